@@ -1,0 +1,37 @@
+/** Returns a Map from each key to the items that have it. Node 20 has no Map.groupBy. */
+export function groupBy(items, getKey) {
+    const groups = new Map();
+    for (const item of items) {
+        const key = getKey(item);
+        const group = groups.get(key);
+        if (group) {
+            group.push(item);
+        } else {
+            groups.set(key, [item]);
+        }
+    }
+    return groups;
+}
+
+/** Returns a Map from each key to the last item that has it. */
+export function indexBy(items, getKey) {
+    return new Map(items.map((item) => [getKey(item), item]));
+}
+
+/** Returns a copy of `object` with only the `keys` whose value is not undefined. */
+export function pickFields(object, keys) {
+    const definedKeys = keys.filter((key) => object[key] !== undefined);
+    return Object.fromEntries(definedKeys.map((key) => [key, object[key]]));
+}
+
+export function splitIntoChunks(items, chunkSize) {
+    const chunks = [];
+    for (let start = 0; start < items.length; start += chunkSize) {
+        chunks.push(items.slice(start, start + chunkSize));
+    }
+    return chunks;
+}
+
+export function sumBy(items, getValue) {
+    return items.reduce((total, item) => total + getValue(item), 0);
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { ALL_ROLES } from '../roles.js';
+import { emailField, idField, listQuerySchema, optionalField, textField } from './fields.js';
+
+const roleField = z.enum(ALL_ROLES, 'Choose a role');
+
+export const userSchema = z.object({
+    name: textField('Enter their name'),
+    email: emailField,
+    role: roleField,
+    departmentId: optionalField(idField()),
+    employeeId: optionalField(idField()),
+});
+
+export const userListQuerySchema = listQuerySchema.extend({
+    role: roleField.optional(),
+    status: z.enum(['active', 'suspended']).optional(),
+});
