@@ -1,0 +1,52 @@
+import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
+import { fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
+import {
+    assertFound,
+    deleteRecord,
+    insertRecord,
+    lockRecord,
+    lockRecordAtVersion,
+    updateRecord,
+} from '#platform/database/records.js';
+
+export const DEPARTMENT = {
+    table: 'departments',
+    name: 'department',
+    describe: (department) => `the department ${department.name}`,
+};
+
+function selectDepartments(context) {
+    return selectFrom(context, 'departments')
+        .leftJoin(...onForeignKey('users as heads', 'departments.headUserId'))
+        .select('departments.*', 'heads.name as headName');
+}
+
+export function listDepartments(context, { q, ...page }) {
+    const query = selectDepartments(context)
+        .modify(limitToDepartment, context, 'departments.id')
+        .modify(whereContains, ['departments.name'], q);
+    return fetchPage(query, page, ['departments.name', 'departments.id']);
+}
+
+export async function getDepartment(context, id) {
+    const department = assertFound(
+        await selectDepartments(context).where('departments.id', id).first(),
+    );
+    assertDepartmentAccess(context, department.id);
+    return department;
+}
+
+export async function createDepartment(context, values) {
+    const { id } = await insertRecord(context, DEPARTMENT, values);
+    return getDepartment(context, id);
+}
+
+export async function editDepartment(context, { id, version, ...changes }) {
+    const department = await lockRecordAtVersion(context, DEPARTMENT, { id, version });
+    await updateRecord(context, DEPARTMENT, department, changes);
+    return getDepartment(context, id);
+}
+
+export async function deleteDepartment(context, id) {
+    await deleteRecord(context, DEPARTMENT, await lockRecord(context, DEPARTMENT, id));
+}

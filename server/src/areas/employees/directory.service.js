@@ -1,0 +1,63 @@
+// What every other area needs to know of an employee. It imports no area, so any area may use it.
+import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
+import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { getRecord } from '#platform/database/records.js';
+import { FieldError } from '#platform/errors.js';
+
+export const EMPLOYEE = {
+    table: 'employees',
+    name: 'employee',
+    describe: (employee) => `${employee.name}’s record`,
+    getEmployeeId: (employee) => employee.id,
+    jsonFields: ['pastEmployments'],
+    maskedFields: ['pan', 'uan', 'esicNo', 'bankAccount'],
+    teamFields: [
+        'code',
+        'name',
+        'email',
+        'phone',
+        'designation',
+        'departmentId',
+        'managerId',
+        'officeId',
+        'state',
+        'status',
+        'joinDate',
+        'lastDay',
+    ],
+};
+
+/** Returns the whole row, for the server's use. Throws a 403 outside a manager's department. */
+export async function getAccessibleEmployee(context, id) {
+    const employee = await getRecord(context, EMPLOYEE, id);
+    assertDepartmentAccess(context, employee.departmentId);
+    return employee;
+}
+
+/** As getAccessibleEmployee, for an id that came in the body's field `fieldName`. */
+export async function getReferencedEmployee(context, id, fieldName = 'employeeId') {
+    const employee = await selectFrom(context, 'employees').where({ id }).first();
+    if (!employee) {
+        throw new FieldError({ [fieldName]: 'Choose an employee from the list' });
+    }
+    assertDepartmentAccess(context, employee.departmentId);
+    return employee;
+}
+
+/**
+ * Selects the rows of `table`, which has an employee_id, with the employee's name, code and
+ * department. A manager gets only their own department's rows.
+ */
+export function selectWithEmployee(context, table) {
+    return selectFrom(context, table)
+        .join(...onForeignKey('employees', `${table}.employeeId`))
+        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .modify(limitToDepartment, context)
+        .select(
+            `${table}.*`,
+            'employees.name as employeeName',
+            'employees.code as employeeCode',
+            'employees.departmentId',
+            'departments.name as departmentName',
+        );
+}

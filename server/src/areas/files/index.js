@@ -1,0 +1,3 @@
+import { fileRoutes } from './files.routes.js';
+
+export const filesArea = { routes: fileRoutes };

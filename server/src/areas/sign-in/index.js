@@ -1,0 +1,3 @@
+import { signInRoutes } from './sign-in.routes.js';
+
+export const signInArea = { routes: signInRoutes };

@@ -1,0 +1,57 @@
+import { camelCase, snakeCase } from 'change-case';
+import knex from 'knex';
+import pg from 'pg';
+
+const POOL_SIZE = 10;
+const CONNECT_TIMEOUT_MS = 5_000;
+const ACQUIRE_TIMEOUT_MS = 20_000;
+
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function memoizeByName(convert) {
+    const results = new Map();
+    return (name) => {
+        if (!results.has(name)) {
+            results.set(name, convert(name));
+        }
+        return results.get(name);
+    };
+}
+
+export const toColumnName = memoizeByName((name) => (name === '*' ? name : snakeCase(name)));
+const toFieldName = memoizeByName(camelCase);
+
+function convertRow(row) {
+    if (row?.constructor !== Object) {
+        return row;
+    }
+    const converted = {};
+    for (const column in row) {
+        converted[toFieldName(column)] = row[column];
+    }
+    return converted;
+}
+
+function convertResult(result) {
+    if (result instanceof pg.Result) {
+        return { rows: result.rows.map(convertRow), rowCount: result.rowCount };
+    }
+    return Array.isArray(result) ? result.map(convertRow) : convertRow(result);
+}
+
+/** Identifiers are camelCase in JavaScript and snake_case in SQL, including the rows of `raw`. */
+export function connectDatabase(databaseUrl) {
+    return knex({
+        client: 'pg',
+        connection: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+        pool: { min: 0, max: POOL_SIZE },
+        acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,
+        compileSqlOnError: false,
+        wrapIdentifier: (name, quote) => quote(toColumnName(name)),
+        postProcessResponse: convertResult,
+        // Knex prints connection failures that it also throws; the caller reports those.
+        log: { warn: () => {} },
+    });
+}

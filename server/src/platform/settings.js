@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/;
+const MIN_DISTINCT_KEY_DIGITS = 8;
+
+export class SettingsError extends Error {}
+
+export function isLoopbackHost(host) {
+    return LOOPBACK_HOST.test(host);
+}
+
+const secretKeySchema = z
+    .string('is missing')
+    .regex(/^[0-9a-f]{64}$/i, { error: 'must be 64 hex digits', abort: true })
+    .refine(
+        (key) => new Set(key).size >= MIN_DISTINCT_KEY_DIGITS,
+        'is not random; generate one with `openssl rand -hex 32`',
+    );
+
+function urlSchema(protocol, message) {
+    return z.string('is missing').pipe(z.url({ protocol, error: message }));
+}
+
+const databaseEnvironmentSchema = z.object({
+    DATABASE_URL: z.string('is missing').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    SECRET_KEY: secretKeySchema,
+    PREVIOUS_SECRET_KEYS: z
+        .string()
+        .default('')
+        .transform((keys) => keys.split(',').filter(Boolean))
+        .pipe(z.array(secretKeySchema)),
+});
+
+const serverEnvironmentSchema = z.object({
+    PUBLIC_URL: urlSchema(/^https?$/, 'must be an https:// URL'),
+    SMTP_URL: urlSchema(/^smtps?$/, 'must be an smtp:// or smtps:// URL'),
+    MAIL_FROM: z.string('is missing').includes('@', 'must be an e-mail address'),
+    PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    TLS_CERT_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    TRUST_PROXY: z.string().optional(),
+});
+
+function parseEnvironment(schema, environment) {
+    const result = schema.safeParse(environment);
+    if (!result.success) {
+        const problems = result.error.issues.map(({ path, message }) => `${path[0]} ${message}`);
+        throw new SettingsError(problems.join('; '));
+    }
+    return result.data;
+}
+
+function assertEncryptedTransport(values) {
+    const publicUrl = new URL(values.PUBLIC_URL);
+    if (publicUrl.protocol === 'http:' && !isLoopbackHost(publicUrl.hostname)) {
+        throw new SettingsError('PUBLIC_URL must use https:// unless its host is loopback');
+    }
+    if (Boolean(values.TLS_CERT_FILE) !== Boolean(values.TLS_KEY_FILE)) {
+        throw new SettingsError('TLS_CERT_FILE and TLS_KEY_FILE must be set together');
+    }
+    if (!isLoopbackHost(values.HOST) && !values.TLS_CERT_FILE && !values.TRUST_PROXY) {
+        throw new SettingsError(
+            `HOST ${values.HOST} is not loopback: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY`,
+        );
+    }
+}
+
+/** Reads the settings that the operator's commands need. */
+export function readDatabaseSettings(environment) {
+    const values = parseEnvironment(databaseEnvironmentSchema, environment);
+    return {
+        databaseUrl: values.DATABASE_URL,
+        secretKeys: [values.SECRET_KEY, ...values.PREVIOUS_SECRET_KEYS],
+    };
+}
+
+export function readServerSettings(environment) {
+    const databaseSettings = readDatabaseSettings(environment);
+    const values = parseEnvironment(serverEnvironmentSchema, environment);
+    assertEncryptedTransport(values);
+    return {
+        ...databaseSettings,
+        publicUrl: values.PUBLIC_URL,
+        smtpUrl: values.SMTP_URL,
+        mailFrom: values.MAIL_FROM,
+        port: values.PORT,
+        host: values.HOST,
+        tlsCertFile: values.TLS_CERT_FILE,
+        tlsKeyFile: values.TLS_KEY_FILE,
+        trustProxy: values.TRUST_PROXY,
+    };
+}
