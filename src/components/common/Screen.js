@@ -1,0 +1,91 @@
+import { createContext, useContext, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefreshData } from '../../hooks/useServerData.js';
+import { SPACE, useTheme } from '../../theme/index.js';
+import { AddButton, Stack } from '../ui/index.js';
+import { Header } from './Header.js';
+import { OfflineBanner } from './OfflineBanner.js';
+
+const ADD_BUTTON_CLEARANCE = 68;
+
+// The space that scrolling content leaves at its end for the home bar and the add button.
+const BottomClearanceContext = createContext(0);
+
+/**
+ * The frame of every screen. Its children are a ScrollBody, a PagedList or a QueryView.
+ * `toolbar` is pinned under the header, such as Tabs. `footer` pins the main action.
+ * `addAction` is `{ label, onPress }` for the round add button. Other props go to Header.
+ */
+export function Screen({ headerContent, toolbar, footer, addAction, children, ...header }) {
+    const { palette } = useTheme();
+    const insets = useSafeAreaInsets();
+    const bodyInset = footer ? 0 : insets.bottom;
+    const footerSurface = {
+        paddingBottom: SPACE.gap + insets.bottom,
+        backgroundColor: palette.card,
+        borderColor: palette.line,
+    };
+    return (
+        <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.screen, { backgroundColor: palette.page }]}
+        >
+            <Header {...header}>{headerContent}</Header>
+            {toolbar}
+            <OfflineBanner />
+            <Stack fill gap={0}>
+                <BottomClearanceContext value={bodyInset + (addAction ? ADD_BUTTON_CLEARANCE : 0)}>
+                    {children}
+                </BottomClearanceContext>
+                {addAction ? (
+                    <AddButton
+                        {...addAction}
+                        style={[styles.add, { bottom: SPACE.page + bodyInset }]}
+                    />
+                ) : null}
+            </Stack>
+            {footer ? (
+                <Stack gap={8} style={[styles.footer, footerSurface]}>
+                    {footer}
+                </Stack>
+            ) : null}
+        </KeyboardAvoidingView>
+    );
+}
+
+/** The props that give a ScrollView or a FlatList the page's margins and pull-to-refresh. */
+export function usePageScrollProps({ gap, isRefreshable }) {
+    const bottomClearance = useContext(BottomClearanceContext);
+    const refreshData = useRefreshData();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    async function refreshPage() {
+        setIsRefreshing(true);
+        await refreshData();
+        setIsRefreshing(false);
+    }
+
+    return {
+        keyboardShouldPersistTaps: 'handled',
+        contentContainerStyle: {
+            gap,
+            padding: SPACE.page,
+            paddingTop: SPACE.gap,
+            paddingBottom: SPACE.page + bottomClearance,
+        },
+        refreshControl: isRefreshable ? (
+            <RefreshControl refreshing={isRefreshing} onRefresh={refreshPage} />
+        ) : undefined,
+    };
+}
+
+export function ScrollBody({ gap = SPACE.gap, isRefreshable = true, ...props }) {
+    return <ScrollView {...usePageScrollProps({ gap, isRefreshable })} {...props} />;
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    add: { position: 'absolute', right: SPACE.page },
+    footer: { paddingHorizontal: SPACE.page, paddingTop: SPACE.gap, borderTopWidth: 1 },
+});

@@ -1,0 +1,140 @@
+import { ROLE_LABELS } from '@mohar/core/roles.js';
+import { useState } from 'react';
+import { usePagedList, useServerData } from '../../hooks/useServerData.js';
+import {
+    queryDepartment,
+    queryDepartments,
+    queryOffice,
+    queryOffices,
+} from '../../services/company.service.js';
+import { queryEmployee, queryEmployees } from '../../services/employees.service.js';
+import { queryUser, queryUsers } from '../../services/users.service.js';
+import { QueryStatus } from '../common/index.js';
+import { StatusMessage } from '../ui/index.js';
+import { PickerFrame } from './FieldFrame.js';
+import { OptionSheet } from './OptionSheet.js';
+import { useFormField } from './useSchemaForm.js';
+
+const RECORD_SOURCES = {
+    department: {
+        queryList: queryDepartments,
+        queryRecord: queryDepartment,
+        toOption: ({ id, name }) => ({ value: id, label: name }),
+        empty: {
+            icon: 'sitemap',
+            title: 'No departments yet',
+            message: 'HR adds them in Settings.',
+        },
+    },
+    office: {
+        queryList: queryOffices,
+        queryRecord: queryOffice,
+        toOption: ({ id, name }) => ({ value: id, label: name }),
+        empty: { icon: 'building', title: 'No offices yet', message: 'HR adds them in Settings.' },
+    },
+    employee: {
+        queryList: (filters) => queryEmployees({ status: 'active', ...filters }),
+        queryRecord: queryEmployee,
+        toOption: ({ id, name, code, departmentName }) => ({
+            value: id,
+            label: name,
+            personName: name,
+            description: `${code} · ${departmentName}`,
+        }),
+        empty: {
+            icon: 'users',
+            title: 'No employees yet',
+            message: 'HR adds them under Employees.',
+        },
+    },
+    user: {
+        queryList: (filters) => queryUsers({ status: 'active', ...filters }),
+        queryRecord: queryUser,
+        toOption: ({ id, name, role }) => ({
+            value: id,
+            label: name,
+            personName: name,
+            description: ROLE_LABELS[role],
+        }),
+        empty: {
+            icon: 'user',
+            title: 'No one to choose',
+            message: 'HR invites people in Settings.',
+        },
+    },
+};
+
+function RecordSheet({ source, filters, ...sheet }) {
+    const [searchText, setSearchText] = useState('');
+    const list = usePagedList(source.queryList({ ...filters, q: searchText }));
+    const empty = searchText ? { icon: 'search', title: 'No matches' } : source.empty;
+    return (
+        <OptionSheet
+            {...sheet}
+            options={list.items.map((record) => ({ ...source.toOption(record), record }))}
+            onSearch={setSearchText}
+            onEndReached={list.loadNextPage}
+            emptyContent={list.data ? <StatusMessage {...empty} /> : <QueryStatus query={list} />}
+        />
+    );
+}
+
+/** A searchable sheet of the server's records. `kind` is 'department', 'office', 'employee' or 'user'. */
+export function RecordPickerSheet({ kind, onSelect, ...sheet }) {
+    return (
+        <RecordSheet
+            source={RECORD_SOURCES[kind]}
+            onSelect={(option) => onSelect(option.record)}
+            {...sheet}
+        />
+    );
+}
+
+/** Picks a record outside a form. `onChange` receives `(id, record)`. `filters` narrow the list. */
+export function RecordSelect({ kind, filters, value, onChange, ...frame }) {
+    const [isOpen, setIsOpen] = useState(false);
+    const [pickedRecord, setPickedRecord] = useState(null);
+    const isPicked = Boolean(value) && pickedRecord?.id === value;
+    const initialRecord = useServerData(RECORD_SOURCES[kind].queryRecord(value), {
+        enabled: Boolean(value) && !isPicked,
+    });
+    const record = isPicked ? pickedRecord : initialRecord.data;
+
+    function selectRecord(selectedRecord) {
+        setPickedRecord(selectedRecord);
+        onChange(selectedRecord.id, selectedRecord);
+    }
+
+    return (
+        <>
+            <PickerFrame
+                {...frame}
+                text={value ? (record?.name ?? '…') : undefined}
+                onOpen={() => setIsOpen(true)}
+                onClear={() => onChange(null, null)}
+            />
+            {isOpen ? (
+                <RecordPickerSheet
+                    kind={kind}
+                    filters={filters}
+                    title={frame.label}
+                    value={value}
+                    onSelect={selectRecord}
+                    onClose={() => setIsOpen(false)}
+                />
+            ) : null}
+        </>
+    );
+}
+
+/** The form's value is the record's id. `onRecordChange` receives the picked record. */
+export function RecordField({ name, onRecordChange, ...select }) {
+    const { value, onChange, error } = useFormField(name);
+
+    function changeRecord(id, record) {
+        onChange(id);
+        onRecordChange?.(record);
+    }
+
+    return <RecordSelect value={value} onChange={changeRecord} error={error} {...select} />;
+}

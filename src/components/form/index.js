@@ -1,0 +1,10 @@
+export { ChipField, RadioField, SwitchField, SwitchRow } from './ChoiceFields.js';
+export { DateField, DateSelect, MonthField, TimeField } from './DateFields.js';
+export { FieldFrame } from './FieldFrame.js';
+export { DecisionDialog, FormDialog } from './FormDialog.js';
+export { FormScreen, FormSection } from './FormScreen.js';
+export { OptionSheet } from './OptionSheet.js';
+export { RecordField, RecordPickerSheet, RecordSelect } from './RecordFields.js';
+export { Select, SelectField, StateField, toOptions } from './SelectField.js';
+export { EmailField, MoneyField, NumberField, TextField } from './TextFields.js';
+export { FormContext, useFormField, useSchemaForm } from './useSchemaForm.js';

@@ -1,0 +1,64 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, useTheme } from '../../theme/index.js';
+import { Inline, Stack } from './Layout.js';
+import { Text } from './Text.js';
+
+/** A grey label over a value. A missing value reads `emptyText`. */
+export function Fact({ label, value, color, emptyText = 'Not given' }) {
+    const isEmpty = value == null || value === '';
+    return (
+        <Stack gap={1}>
+            <Text variant="caption" color="muted">
+                {label}
+            </Text>
+            <Text variant="label" color={isEmpty ? 'muted' : color}>
+                {isEmpty ? emptyText : value}
+            </Text>
+        </Stack>
+    );
+}
+
+export function FactGrid({ columnCount = 2, children }) {
+    const width = `${Math.floor(100 / columnCount)}%`;
+    return (
+        <View style={styles.grid}>
+            {Children.toArray(children).map((child) => (
+                <View key={child.key} style={[styles.cell, { width }]}>
+                    {child}
+                </View>
+            ))}
+        </View>
+    );
+}
+
+/** One line of arithmetic. `value` is formatted text. `isTotal` draws the rule above it. */
+export function AmountRow({ label, value, color, isTotal }) {
+    const { palette } = useTheme();
+    return (
+        <Inline
+            align="flex-start"
+            justify="space-between"
+            gap={SPACE.gap}
+            style={isTotal ? [styles.total, { borderColor: palette.line }] : null}
+        >
+            <Text variant={isTotal ? 'row' : 'body'}>{label}</Text>
+            <Text
+                variant={isTotal ? 'row' : 'label'}
+                color={color}
+                align="right"
+                isTabular
+                style={styles.amount}
+            >
+                {value}
+            </Text>
+        </Inline>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.gap },
+    cell: { paddingRight: 6 },
+    total: { borderTopWidth: 1, paddingTop: 8 },
+    amount: { flexShrink: 0, maxWidth: '70%' },
+});

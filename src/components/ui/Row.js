@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme/index.js';
+import { Avatar } from './Avatar.js';
+import { CountBadge } from './Badge.js';
+import { Icon, IconTile } from './Icon.js';
+import { Inline, Stack } from './Layout.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/**
+ * A tile (`icon`, `tone`), initials (`personName`) or any `leading` element; a title over a grey
+ * line; and a `trailing` element, which wraps below them when the text is large.
+ */
+export function Identity({
+    icon,
+    tone,
+    personName,
+    leading,
+    title,
+    subtitle,
+    subtitleColor = 'muted',
+    trailing,
+    fill,
+}) {
+    return (
+        <Inline gap={SPACE.gap} fill={fill}>
+            {icon ? <IconTile icon={icon} tone={tone} /> : null}
+            {personName ? <Avatar name={personName} /> : null}
+            {leading}
+            <Inline fill wrap style={styles.content}>
+                <Stack gap={2} style={styles.titles}>
+                    <Text variant="row">{title}</Text>
+                    {subtitle ? (
+                        <Text variant="caption" color={subtitleColor}>
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </Stack>
+                {trailing}
+            </Inline>
+        </Inline>
+    );
+}
+
+/**
+ * A list row: an Identity, a red `count`, and a chevron when it has `onPress`. `children` go below
+ * it. `action` is a separate control at the right, outside the row's own touch target.
+ */
+export function Row({ count, onPress, disabled, action, children, ...identity }) {
+    const content = (
+        <>
+            <Inline gap={10}>
+                <Identity fill {...identity} />
+                {count ? <CountBadge count={count} /> : null}
+                {onPress && !action ? (
+                    <Icon name="chevron-right" size={12} color="outline" />
+                ) : null}
+            </Inline>
+            {children}
+        </>
+    );
+    return (
+        <Inline gap={0}>
+            {onPress ? (
+                <Touchable onPress={onPress} disabled={disabled} style={styles.row}>
+                    {content}
+                </Touchable>
+            ) : (
+                <View style={styles.row}>{content}</View>
+            )}
+            {action ? <View style={styles.action}>{action}</View> : null}
+        </Inline>
+    );
+}
+
+/** A Row's `trailing` figure, with an optional grey line under it. */
+export function RowValue({ value, note, color }) {
+    return (
+        <Stack gap={2} align="flex-end">
+            <Text variant="row" color={color} isTabular>
+                {value}
+            </Text>
+            {note ? (
+                <Text variant="caption" color="muted">
+                    {note}
+                </Text>
+            ) : null}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flex: 1,
+        gap: 8,
+        minHeight: 52,
+        justifyContent: 'center',
+        paddingHorizontal: SPACE.card,
+        paddingVertical: 12,
+    },
+    content: { rowGap: 4 },
+    titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+    action: { paddingRight: 10 },
+});

@@ -1,0 +1,56 @@
+import { sumBy } from '@mohar/core/collections.js';
+import { LinkGroups, QueryStatus, Screen, ScrollBody } from '../../components/common/index.js';
+import { Logo } from '../../components/ui/index.js';
+import { useAreas } from '../../hooks/useAreas.js';
+import { useCurrentUser } from '../../state/session.js';
+import { CountersCard } from './CountersCard.js';
+import { GreetingCard } from './GreetingCard.js';
+import { useHome } from './useHome.js';
+
+// CountersCard shows two more sections: 'approvals' and 'today'.
+const MENU_SECTIONS = {
+    people: { title: 'People', icon: 'users', tone: 'people' },
+    time: { title: 'Leave and attendance', icon: 'calendar-check', tone: 'leave' },
+    pay: { title: 'Pay', icon: 'rupee-sign', tone: 'payroll' },
+    compliance: { title: 'Compliance', icon: 'landmark', tone: 'teal' },
+    governance: { title: 'Governance', icon: 'shield-alt', tone: 'info' },
+};
+
+export function HomeScreen({ navigation }) {
+    const areas = useAreas();
+    const user = useCurrentUser();
+    const { query, links, waitingLinks } = useHome();
+    const home = query.data;
+    return (
+        <Screen
+            title="Mohar"
+            titleIcon={<Logo size={30} />}
+            leadingAction={{
+                icon: 'search',
+                label: 'Search',
+                onPress: () => navigation.navigate('Search'),
+            }}
+            action={{
+                icon: 'bell',
+                label: 'Waiting for you',
+                count: sumBy(waitingLinks, (link) => link.count),
+                onPress: () => navigation.navigate('Waiting'),
+            }}
+        >
+            <ScrollBody>
+                <GreetingCard user={user} />
+                {home ? (
+                    <>
+                        {areas.map(({ HomeCard }, index) =>
+                            HomeCard ? <HomeCard key={index} home={home} user={user} /> : null,
+                        )}
+                        <CountersCard links={links} />
+                        <LinkGroups sections={MENU_SECTIONS} links={links} />
+                    </>
+                ) : (
+                    <QueryStatus query={query} />
+                )}
+            </ScrollBody>
+        </Screen>
+    );
+}

@@ -1,0 +1,78 @@
+import {
+    CODE_LENGTH,
+    CODE_LIFETIME_MINUTES,
+    codeSignInSchema,
+} from '@mohar/core/schemas/sign-in.js';
+import { FormContext, TextField, useSchemaForm } from '../../components/form/index.js';
+import { Button, ButtonRow, Notice, Stack, Text } from '../../components/ui/index.js';
+import { useServerAction } from '../../hooks/useServerData.js';
+import { createSession, requestSignInCode } from '../../services/sign-in.service.js';
+import { useSessionActions } from '../../state/session.js';
+
+/** Returns null when the code is right but the address has no active membership. */
+async function exchangeCode(values) {
+    try {
+        return await createSession(values);
+    } catch (error) {
+        if (error.code === 'no_membership') {
+            return null;
+        }
+        throw error;
+    }
+}
+
+export function CodeStep({ email, onChangeEmail, onNoMembership }) {
+    const { startSession } = useSessionActions();
+    const form = useSchemaForm({
+        schema: codeSignInSchema,
+        defaultValues: { email, code: '' },
+        onSubmit: exchangeCode,
+    });
+    const resend = useServerAction(() => requestSignInCode({ email }), {
+        successMessage: 'A new code is on its way',
+    });
+    const submitCode = () =>
+        form.submitForm((session) => (session ? startSession(session) : onNoMembership()));
+    return (
+        <FormContext value={form}>
+            <Stack gap={20}>
+                <Stack gap={4}>
+                    <Text role="heading" variant="title">
+                        Check your e-mail
+                    </Text>
+                    <Text color="muted">
+                        We sent a code to {email}. It works for {CODE_LIFETIME_MINUTES} minutes.
+                    </Text>
+                </Stack>
+                <TextField
+                    name="code"
+                    label={`${CODE_LENGTH}-digit code`}
+                    icon="key"
+                    keyboardType="number-pad"
+                    autoComplete="one-time-code"
+                    autoFocus
+                    onSubmitEditing={submitCode}
+                />
+                {form.failure ? <Notice tone="bad" message={form.failure.message} /> : null}
+                <Stack gap={8}>
+                    <Button label="Sign in" isBusy={form.isSubmitting} onPress={submitCode} />
+                    <ButtonRow>
+                        <Button
+                            label="Send a new code"
+                            variant="text"
+                            isCompact
+                            isBusy={resend.isBusy}
+                            onPress={resend.run}
+                        />
+                        <Button
+                            label="Change e-mail"
+                            variant="text"
+                            isCompact
+                            onPress={onChangeEmail}
+                        />
+                    </ButtonRow>
+                </Stack>
+            </Stack>
+        </FormContext>
+    );
+}
