@@ -1,0 +1,65 @@
+body {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: center;
+    align-items: flex-start;
+    gap: 32px;
+    margin: 0;
+    padding: 20px;
+    background: #e9ebf4;
+    color: #111827;
+    font:
+        14px/1.45 Inter-Medium,
+        sans-serif;
+}
+iframe {
+    width: 390px;
+    height: min(844px, 100vh - 40px);
+    border: 0;
+    border-radius: 28px;
+    box-shadow: 0 8px 30px #11182726;
+}
+aside {
+    display: grid;
+    align-content: start;
+    gap: 12px;
+    width: 420px;
+    max-height: calc(100vh - 40px);
+    overflow-y: auto;
+}
+section {
+    padding: 16px;
+    border-radius: 14px;
+    background: #fff;
+}
+h2 {
+    margin: 0 0 8px;
+    font: 16px Inter-ExtraBold;
+}
+strong {
+    font: inherit;
+    font-family: Inter-Bold;
+}
+small {
+    display: block;
+    color: #626875;
+}
+ul {
+    margin: 0;
+    padding: 0;
+    list-style: none;
+}
+li {
+    padding: 8px 0;
+    border-top: 1px solid #e5e7eb;
+    overflow-wrap: anywhere;
+}
+p {
+    margin: 4px 0 0;
+    white-space: pre-line;
+}
+code {
+    color: #4f46e5;
+    font: inherit;
+    user-select: all;
+}

@@ -1,0 +1,4 @@
+export const views = [
+    { name: 'hr', screen: 'Home' },
+    { name: 'waiting', screen: 'Waiting' },
+];

@@ -1,0 +1,21 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE_CONTEXT = {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IN',
+    reducedMotion: 'reduce',
+};
+
+export function getLaunchOptions() {
+    const executablePath =
+        process.env.CHROMIUM_PATH ??
+        EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    if (!executablePath) {
+        throw new Error(
+            'Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable',
+        );
+    }
+    return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
