@@ -8,7 +8,8 @@ export function up(knex) {
             key text primary key check (length(key) between 1 and 200),
             position bigint generated always as identity,
             employee_id uuid not null,
-            kind text not null,
+            -- The kind, payload and attachment are erased when the request is answered.
+            kind text check (kind is not null or status <> 'pending'),
             payload jsonb,
             attachment bytea,
             status text not null default 'pending'
@@ -18,6 +19,8 @@ export function up(knex) {
             created_at timestamptz not null default now()
         );
         create index on employee_app.requests (position) where status = 'pending';
+        create index on employee_app.requests (kind, position) where status = 'pending';
+        create index on employee_app.requests (employee_id, position) where status = 'pending';
 
         -- A request names its employee but not the company.
         create index on employees (id);

@@ -1,93 +1,136 @@
 // Answers the rows that the employee app adds to employee_app.requests. An area declares each kind:
 //   employeeRequests: { leave: { payload: zodSchema, handle(context, request) => recordId } }
 // where `request` is `{ employee, payload, attachment }` and the context's actor is the employee.
+//
+// A kind that arrives in bulk declares `handleBatch(context, requests)` in place of `handle`. It
+// receives requests of one company, each with its `actor` for the audit entry, and returns a record
+// id or an ApiError for each. A kind with `isConfidential` is refused without giving the cause.
 import { setTimeout as delay } from 'node:timers/promises';
+import { indexBy } from '@mohar/core/collections.js';
 import { loadContext, runInTransaction } from '#platform/context.js';
 import { RuleError } from '#platform/errors.js';
 import { isTemporaryFailure, translateError } from '#platform/translate-error.js';
 import { parseInput } from '#platform/validation.js';
+import { claimBatch, claimNextRequest, saveResults } from './intake.queries.js';
 
 const POLL_INTERVAL_MS = 200;
+const GENERIC_REFUSAL = 'Something went wrong. Please send it again.';
 
-async function handleEmployeeRequest(services, row) {
-    const kinds = new Map(
-        services.areas.flatMap((area) => Object.entries(area.employeeRequests ?? {})),
-    );
-    const kind = kinds.get(row.kind);
+async function readRequests(db, kind, rows) {
     if (!kind) {
         throw new RuleError('unknown_kind', 'This kind of request isn’t supported');
     }
-    const employee = await services
-        .db('employees')
-        .where({ id: row.employeeId })
-        .whereNot({ status: 'draft' })
-        .first();
-    if (!employee) {
-        throw new RuleError('unknown_employee', 'We couldn’t find your employee record');
-    }
-    const payload = parseInput(kind.payload, row.payload ?? {});
-    const actor = { kind: 'employee', id: employee.id };
-    const employeeContext = await loadContext(services, { companyId: employee.companyId, actor });
-    return runInTransaction(employeeContext, (context) =>
-        kind.handle(context, { employee, payload, attachment: row.attachment }),
-    );
+    const employees = await db('employees')
+        .whereRaw('id = any(?)', [rows.map((row) => row.employeeId)])
+        .whereNot({ status: 'draft' });
+    const employeesById = indexBy(employees, (employee) => employee.id);
+    return rows.map(({ employeeId, payload, attachment }) => {
+        if (!employeesById.has(employeeId)) {
+            throw new RuleError('unknown_employee', 'We couldn’t find your employee record');
+        }
+        return {
+            employee: employeesById.get(employeeId),
+            actor: { kind: 'employee', id: employeeId },
+            payload: parseInput(kind.payload, payload ?? {}),
+            attachment,
+        };
+    });
 }
 
-async function getRequestResult(services, row) {
+/** `outcome` is a record id or an error. */
+function toResult(services, kind, { key }, outcome) {
+    if (!(outcome instanceof Error)) {
+        return { key, status: 'accepted', recordId: outcome };
+    }
+    const apiError = translateError(services.areas, outcome);
+    if (!apiError) {
+        services.logger.error({ error: outcome }, 'employee request failed');
+    }
+    const message = apiError && !kind?.isConfidential ? apiError.message : GENERIC_REFUSAL;
+    return { key, status: 'refused', message };
+}
+
+async function applyRequests(services, kind, rows) {
+    const requests = await readRequests(services.db, kind, rows);
+    const [{ employee, actor }] = requests;
+    const employeeContext = await loadContext(services, { companyId: employee.companyId, actor });
+    await runInTransaction(employeeContext, async (context) => {
+        const outcomes = kind.handleBatch
+            ? await kind.handleBatch(context, requests)
+            : [await kind.handle(context, requests[0])];
+        await saveResults(
+            context.db,
+            rows.map((row, index) => toResult(services, kind, row, outcomes[index])),
+        );
+    });
+}
+
+async function answerRequests(services, kind, rows) {
     try {
-        return { status: 'accepted', recordId: await handleEmployeeRequest(services, row) };
+        await applyRequests(services, kind, rows);
     } catch (error) {
         if (isTemporaryFailure(error)) {
             throw error;
         }
-        const apiError = translateError(services.areas, error);
-        if (!apiError) {
-            services.logger.error({ error }, 'employee request failed');
+        if (rows.length === 1) {
+            await saveResults(services.db, [toResult(services, kind, rows[0], error)]);
+        } else {
+            // Halving isolates the row at fault. The other half stays pending.
+            await answerRequests(services, kind, rows.slice(0, Math.floor(rows.length / 2)));
         }
-        return {
-            status: 'refused',
-            message: apiError?.message ?? 'Something went wrong. Please send it again.',
-        };
     }
 }
 
-/** The row lock and the single transaction make the answer happen once. Returns false when idle. */
-function answerNextRequest(services) {
+/** The row locks and the single transaction make each answer happen once. Returns false when idle. */
+function answerNextRequests(services, kinds, queue) {
     return services.db.transaction(async (db) => {
-        const row = await db('employeeApp.requests')
-            .where({ status: 'pending' })
-            .orderBy('position')
-            .forUpdate()
-            .skipLocked()
-            .first();
-        if (!row) {
+        const first = await claimNextRequest(db, queue.limitToQueue);
+        if (!first) {
             return false;
         }
-        const result = await getRequestResult({ ...services, db }, row);
-        await db('employeeApp.requests')
-            .where({ key: row.key })
-            .update({ ...result, payload: null, attachment: null });
+        const kind = kinds.get(first.kind);
+        const rows = first.kind === queue.batchKind ? await claimBatch(db, first) : [first];
+        await answerRequests({ ...services, db }, kind, rows);
         return true;
     });
 }
 
-/** Returns a function that stops the intake after the current request. */
+/** Each batched kind has its own queue, so that its backlog does not delay the other kinds. */
+function listQueues(kinds) {
+    const batchKinds = [...kinds.keys()].filter((name) => kinds.get(name).handleBatch);
+    return [
+        { limitToQueue: (query) => query.whereNotIn('kind', batchKinds) },
+        ...batchKinds.map((batchKind) => ({
+            batchKind,
+            limitToQueue: (query) => query.where({ kind: batchKind }),
+        })),
+    ];
+}
+
+/** Returns a function that stops the intake after the current requests. */
 export function startRequestIntake(services) {
+    const kinds = new Map(
+        services.areas.flatMap((area) => Object.entries(area.employeeRequests ?? {})),
+    );
     let isStopped = false;
 
-    async function pollRequests() {
+    async function pollQueue(queue) {
         while (!isStopped) {
-            const hasAnswered = await answerNextRequest(services).catch((error) => {
+            const startedAt = performance.now();
+            const hasAnswered = await answerNextRequests(services, kinds, queue).catch((error) => {
                 services.logger.error({ error }, 'employee request intake failed');
                 return false;
             });
             if (!hasAnswered) {
                 await delay(POLL_INTERVAL_MS);
+            } else if (queue.batchKind) {
+                // Pausing for as long as the batch took leaves half of the time to users' requests.
+                await delay(Math.min(performance.now() - startedAt, POLL_INTERVAL_MS));
             }
         }
     }
 
-    const polling = pollRequests();
+    const polling = Promise.all(listQueues(kinds).map(pollQueue));
     return function stopRequestIntake() {
         isStopped = true;
         return polling;

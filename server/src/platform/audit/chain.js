@@ -26,7 +26,7 @@ export function serializeLink(companyId, entry, previousMac) {
     ]);
 }
 
-function splitEntry({ actor, keyring }, entry) {
+function splitEntry(context, { actor = context.actor, ...entry }) {
     const { action, entity, entityId, employeeId = null, isRestricted, ...details } = entry;
     const columns = {
         actorKind: actor.kind,
@@ -40,7 +40,7 @@ function splitEntry({ actor, keyring }, entry) {
     if (!isRestricted) {
         return { columns, details };
     }
-    const ciphertext = keyring.encryptJson('cases', { ...columns, ...details });
+    const ciphertext = context.keyring.encryptJson('cases', { ...columns, ...details });
     return {
         columns: {
             actorKind: 'restricted',

@@ -11,6 +11,7 @@
  * @param {string} [entry.employeeId] whose record it is
  * @param {string[]} [entry.teamFields] lets that employee's managers read the entry, with only
  *     these fields of `before` and `after`. Without it, only HR and leaders can.
+ * @param {object} [entry.actor] replaces the context's actor
  * @param {boolean} [entry.isRestricted] encrypts everything but the time
  */
 export function recordAudit(context, entry) {

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { idField, listQuerySchema, textField } from './fields.js';
+
+export const policySchema = z.object({
+    title: textField('Enter a title'),
+    bodyMd: textField('Write the policy', 50_000),
+});
+
+export const policyListQuerySchema = listQuerySchema.extend({
+    status: z.enum(['draft', 'published', 'archived']).optional(),
+});
+
+export const editionParameter = z.coerce.number().pipe(z.int32().min(1));
+
+export const policyAckSchema = z.object({
+    policyId: idField('Choose a policy'),
+    // The published version that the employee read. The default is the current one.
+    version: z.int32().min(1).optional(),
+});

@@ -1,0 +1,63 @@
+const BATCH_SIZE = 100;
+
+function selectPending(db) {
+    return db('employeeApp.requests').where({ status: 'pending' }).orderBy('position');
+}
+
+/**
+ * Locks and returns the next request to answer for the queue that `limitToQueue` selects. It is the
+ * oldest pending request, of any kind, of the employee who is first in that queue.
+ */
+export async function claimNextRequest(db, limitToQueue) {
+    const firstInQueue = await selectPending(db)
+        .modify(limitToQueue)
+        .forUpdate()
+        .skipLocked()
+        .first('employeeId');
+    // This waits only for a lower position than the one held, so two workers cannot deadlock.
+    return firstInQueue && selectPending(db).where(firstInQueue).forUpdate().first();
+}
+
+/**
+ * Locks and returns the requests that can be answered together with `first`: those of its kind and
+ * company whose employee has no earlier pending request outside the batch.
+ */
+export async function claimBatch(db, first) {
+    const selectCompanyId = (employeeId) =>
+        db('employees').where({ id: employeeId }).whereNot({ status: 'draft' }).select('companyId');
+    const followers = await selectPending(db)
+        .where({ kind: first.kind })
+        .where('position', '>', first.position)
+        .whereRaw('? = ?', [
+            selectCompanyId(db.ref('requests.employeeId')),
+            selectCompanyId(first.employeeId),
+        ])
+        .limit(BATCH_SIZE - 1)
+        .forUpdate()
+        .skipLocked();
+    const claimed = [first, ...followers];
+    const { rows: blocked } = await db.raw(
+        `select claimed.key
+         from employee_app.requests claimed
+         where claimed.key = any(:keys) and claimed.position > (
+             select min(other.position) filter (where other.key <> all(:keys))
+             from employee_app.requests other
+             where other.employee_id = claimed.employee_id and other.status = 'pending'
+         )`,
+        { keys: claimed.map(({ key }) => key) },
+    );
+    const blockedKeys = new Set(blocked.map(({ key }) => key));
+    return [first, ...followers.filter(({ key }) => !blockedKeys.has(key))];
+}
+
+/** Stores each `{ key, status, message, recordId }`, and erases what the request contained. */
+export function saveResults(db, results) {
+    return db.raw(
+        `update employee_app.requests
+         set status = results.status, message = results.message, record_id = results."recordId",
+             kind = null, payload = null, attachment = null
+         from json_to_recordset(?) as results (key text, status text, message text, "recordId" uuid)
+         where requests.key = results.key`,
+        [JSON.stringify(results)],
+    );
+}
