@@ -1,1 +1,5 @@
-export const ratesArea = {};
+import { addStartingRateTables } from './rates.service.js';
+
+export const ratesArea = {
+    listeners: { companyCreated: addStartingRateTables },
+};

@@ -1,0 +1,101 @@
+import { toPaise } from '../money.js';
+import { getAgeOn } from './periods.js';
+import { projectSalary, sumComponents } from './salary.js';
+
+// Article 276 of the Constitution.
+const MAX_YEARLY_PAISE = toPaise(2_500);
+
+function listInHalfYear(period, periods) {
+    return periods.filter((other) => other.halfYearFirstMonth === period.halfYearFirstMonth);
+}
+
+// The amount that selects the slab, by the table's `basis`.
+const BASIS_READERS = {
+    month: (_period, { payPaise }) => payPaise,
+    year: (_period, { salary }) =>
+        12 * sumComponents(salary.segments[salary.segments.length - 1].salary),
+    halfYear(period, { history, payPaise, halfYearPayBeforePaise, projectedPeriods }) {
+        const projected = projectSalary(listInHalfYear(period, projectedPeriods), history);
+        return halfYearPayBeforePaise + payPaise + projected.grossPaise;
+    },
+    taxableIncome: (_period, { getIncomeAboveNilLimit }) => getIncomeAboveNilLimit(),
+};
+
+/** A leaver's half-year tax is taken in their last month if its collection month is still ahead. */
+function isCollectedIn(period, table, { employee, projectedPeriods }) {
+    const isCollectionMonth = ({ monthNumber }) => table.collectionMonths.includes(monthNumber);
+    if (!table.collectionMonths?.length || isCollectionMonth(period)) {
+        return true;
+    }
+    return (
+        table.basis === 'halfYear' &&
+        Boolean(employee.lastDay?.startsWith(period.month)) &&
+        listInHalfYear(period, projectedPeriods).some(
+            (other) => other.month > period.month && isCollectionMonth(other),
+        )
+    );
+}
+
+function findExemption(period, table, inputs) {
+    const { employee, salary, payPaise } = inputs;
+    if (table.basis === 'none') {
+        return 'notLevied';
+    }
+    if (table.exemptFromAge && getAgeOn(employee.birthDate, period.start) >= table.exemptFromAge) {
+        return 'age';
+    }
+    if (!isCollectedIn(period, table, inputs)) {
+        return 'otherMonth';
+    }
+    const isUnpaidMonth = payPaise <= 0 && !table.collectionMonths?.length;
+    const hasLeft = salary.segments.length === 0 && table.basis !== 'month';
+    return isUnpaidMonth || hasLeft ? 'noPay' : null;
+}
+
+function applySlabs(period, table, slabs, basisPaise) {
+    const index = slabs.findIndex(({ upTo }) => upTo == null || basisPaise <= toPaise(upTo));
+    const { upTo, amount, specialAmount } = slabs[index];
+    return {
+        amountPaise: toPaise(
+            period.monthNumber === table.specialMonth ? (specialAmount ?? amount) : amount,
+        ),
+        fromPaise: index === 0 ? 0 : toPaise(slabs[index - 1].upTo),
+        toPaise: upTo == null ? null : toPaise(upTo),
+    };
+}
+
+/**
+ * Returns `{ ptPaise }` with one of `slab` (and its `basisPaise`), `exemption` or `issue`.
+ *
+ * @param {object} inputs.salary the result of computeSalary
+ * @param {number} inputs.payPaise the month's salary, arrears and other earnings
+ * @param {object[]} inputs.projectedPeriods the year's other months that no locked run covers
+ */
+export function computePt(period, inputs) {
+    const { employee, ptBeforePaise } = inputs;
+    if (!period.rates.schemes.includes('PT')) {
+        return { ptPaise: 0, exemption: 'schemeOff' };
+    }
+    if (employee.isPtExempt) {
+        return { ptPaise: 0, exemption: 'employee' };
+    }
+    const table = period.rates.pt[employee.state];
+    if (!table) {
+        return { ptPaise: 0, issue: 'missing_pt_table' };
+    }
+    const exemption = findExemption(period, table, inputs);
+    if (exemption) {
+        return { ptPaise: 0, exemption };
+    }
+    const basisPaise = BASIS_READERS[table.basis](period, inputs);
+    const generalSlab = applySlabs(period, table, table.slabs, basisPaise);
+    const femaleSlab = table.femaleSlabs?.length
+        ? applySlabs(period, table, table.femaleSlabs, basisPaise)
+        : generalSlab;
+    if (!employee.gender && femaleSlab.amountPaise !== generalSlab.amountPaise) {
+        return { ptPaise: 0, issue: 'missing_gender' };
+    }
+    const slab = employee.gender === 'female' ? femaleSlab : generalSlab;
+    const ptPaise = Math.min(slab.amountPaise, Math.max(0, MAX_YEARLY_PAISE - ptBeforePaise));
+    return { ptPaise, slab, basisPaise };
+}

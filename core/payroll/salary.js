@@ -1,0 +1,109 @@
+// Salary by calendar days. A `history` holds an employee's dated inputs, each list ascending:
+//   employments  [{ joinDate, lastDay }]; lastDay is null while employed
+//   salaries     [{ effectiveFrom, basicPaise, hraPaise, allowancePaise }], monthly amounts
+//   unpaidLeave  [{ date, days }]
+import { roundToRupee } from './rounding.js';
+
+export function sumComponents({ basicPaise, hraPaise, allowancePaise }) {
+    return basicPaise + hraPaise + allowancePaise;
+}
+
+/** Returns the day of the month, 0 for a date before `period` and dayCount + 1 for one after it. */
+function toDayNumber(period, date) {
+    if (date < period.start) {
+        return 0;
+    }
+    return date > period.end ? period.dayCount + 1 : Number(date.slice(8));
+}
+
+function countUnpaidDays(period, unpaidLeave, firstDay, lastDay) {
+    let total = 0;
+    for (const { date, days } of unpaidLeave) {
+        const day = toDayNumber(period, date);
+        total += day >= firstDay && day <= lastDay ? days : 0;
+    }
+    return total;
+}
+
+/**
+ * Splits the days employed in `period`, or in its `dayRange`, into segments of one salary each.
+ * The earliest salary also covers the days before it, as when a join date is corrected.
+ */
+export function listSegments(period, { employments, salaries, unpaidLeave }, dayRange) {
+    const segments = [];
+    for (const employment of employments) {
+        const firstEmployedDay = Math.max(
+            dayRange?.firstDay ?? 1,
+            toDayNumber(period, employment.joinDate),
+        );
+        const lastEmployedDay = Math.min(
+            dayRange?.lastDay ?? period.dayCount,
+            employment.lastDay ? toDayNumber(period, employment.lastDay) : period.dayCount,
+        );
+        for (let index = 0; index < salaries.length; index += 1) {
+            const salary = salaries[index];
+            const nextSalary = salaries[index + 1];
+            const firstDay = Math.max(
+                firstEmployedDay,
+                index === 0 ? 1 : toDayNumber(period, salary.effectiveFrom),
+            );
+            const lastDay = Math.min(
+                lastEmployedDay,
+                nextSalary ? toDayNumber(period, nextSalary.effectiveFrom) - 1 : period.dayCount,
+            );
+            if (firstDay <= lastDay) {
+                const unpaidDays = countUnpaidDays(period, unpaidLeave, firstDay, lastDay);
+                const paidDays = lastDay - firstDay + 1 - unpaidDays;
+                segments.push({ firstDay, lastDay, paidDays, unpaidDays, salary });
+            }
+        }
+    }
+    return segments;
+}
+
+/** Each component is its monthly amount × paid days ÷ days in the month, to the nearest rupee. */
+export function computeSalary(period, history) {
+    const segments = listSegments(period, history);
+    let [paidDays, unpaidDays, basic, hra, allowance, unpaidLeave] = [0, 0, 0, 0, 0, 0];
+    for (const segment of segments) {
+        paidDays += segment.paidDays;
+        unpaidDays += segment.unpaidDays;
+        basic += segment.salary.basicPaise * segment.paidDays;
+        hra += segment.salary.hraPaise * segment.paidDays;
+        allowance += segment.salary.allowancePaise * segment.paidDays;
+        unpaidLeave += sumComponents(segment.salary) * segment.unpaidDays;
+    }
+    return {
+        segments,
+        paidDays,
+        unpaidDays,
+        basicPaise: roundToRupee(basic, period.dayCount),
+        hraPaise: roundToRupee(hra, period.dayCount),
+        allowancePaise: roundToRupee(allowance, period.dayCount),
+        unpaidLeavePaise: roundToRupee(unpaidLeave, period.dayCount),
+    };
+}
+
+/** Sums the salary of `periods`. `monthCount` counts those with a day of employment. */
+export function projectSalary(periods, history) {
+    const total = { monthCount: 0, basicPaise: 0, hraPaise: 0, grossPaise: 0 };
+    for (const period of periods) {
+        const salary = computeSalary(period, history);
+        total.monthCount += salary.segments.length > 0 ? 1 : 0;
+        total.basicPaise += salary.basicPaise;
+        total.hraPaise += salary.hraPaise;
+        total.grossPaise += sumComponents(salary);
+    }
+    return total;
+}
+
+/** Returns the salaries in force on any day from `from` to `to`. */
+export function listSalariesInForce(salaries, from, to) {
+    return salaries.filter((salary, index) => {
+        const nextSalary = salaries[index + 1];
+        return (
+            (index === 0 || salary.effectiveFrom <= to) &&
+            (!nextSalary || nextSalary.effectiveFrom > from)
+        );
+    });
+}
