@@ -55,3 +55,15 @@ export function projectSchedule(loan, firstMonth) {
     }
     return entries;
 }
+
+/** Returns the installments of a loan on `terms` from its start, when `firstMonth` is its first. */
+export function planSchedule(terms, firstMonth) {
+    const loan = {
+        ...terms,
+        emiPaise: terms.emiPaise ?? computeEmi(terms),
+        outstandingPaise: terms.principalPaise,
+        paidEmiCount: 0,
+        skippedMonths: [],
+    };
+    return projectSchedule(loan, firstMonth);
+}

@@ -4,10 +4,16 @@ import { createContext, OPERATOR_ACTOR, runInTransaction } from '#platform/conte
 import {
     createId,
     insertRecord,
+    lockRecord,
     lockRecordAtVersion,
     updateRecord,
 } from '#platform/database/records.js';
 import { emitEvent } from '#platform/events.js';
+import {
+    decideThresholdRequest,
+    findPendingThresholdRequest,
+    proposeThreshold,
+} from './threshold-requests.service.js';
 
 export const COMPANY = {
     table: 'companies',
@@ -41,14 +47,33 @@ export function createCompany(services, { name, state, hrName, hrEmail }) {
     });
 }
 
+/** `pendingThreshold` in the result is a higher threshold that waits for a leader. */
 export async function editCompany(context, { version, approvalThresholdInr, ...changes }) {
     const company = await lockRecordAtVersion(context, COMPANY, { id: context.companyId, version });
     if (approvalThresholdInr !== undefined) {
-        changes.approvalThresholdPaise = toPaise(approvalThresholdInr);
+        changes.approvalThresholdPaise = await proposeThreshold(
+            context,
+            company,
+            toPaise(approvalThresholdInr),
+        );
     }
     const edited = await updateRecord(context, COMPANY, company, changes);
     if (changes.workWeek) {
         await emitEvent({ ...context, company: edited }, 'workWeekChanged');
     }
-    return presentCompany(edited);
+    const request = await findPendingThresholdRequest(context);
+    return { ...presentCompany(edited), pendingThresholdPaise: request?.thresholdPaise ?? null };
+}
+
+export async function approveThresholdRequest(context, decision) {
+    const company = await lockRecord(context, COMPANY, context.companyId);
+    const request = await decideThresholdRequest(context, decision, 'approved');
+    await updateRecord(
+        context,
+        COMPANY,
+        company,
+        { approvalThresholdPaise: request.thresholdPaise },
+        { summary: 'raised the approval threshold' },
+    );
+    return request;
 }

@@ -2,6 +2,8 @@ import { newCompanySchema } from '@mohar/core/schemas/company.js';
 import { parseInput } from '#platform/validation.js';
 import { companyRoutes } from './company.routes.js';
 import { createCompany } from './company.service.js';
+import { thresholdRequestRoutes } from './threshold-requests.routes.js';
+import { getThresholdSummary } from './threshold-requests.service.js';
 
 const createCompanyCommand = {
     name: 'create-company',
@@ -22,7 +24,8 @@ const createCompanyCommand = {
 };
 
 export const companyArea = {
-    routes: companyRoutes,
+    routes: [...companyRoutes, ...thresholdRequestRoutes],
+    getHomeSummary: getThresholdSummary,
     adminCommands: [createCompanyCommand],
     constraintErrors: {
         departments_name_unique: { name: 'A department with this name already exists' },

@@ -1,1 +1,16 @@
-export const loansArea = {};
+import { loanRequestSchema } from '@mohar/core/schemas/loans.js';
+import { getLoansSummary } from './loans.queries.js';
+import { loanRoutes } from './loans.routes.js';
+import { requestLoan } from './loans.service.js';
+
+export const loansArea = {
+    routes: loanRoutes,
+    getHomeSummary: getLoansSummary,
+    employeeRequests: {
+        loan: {
+            payload: loanRequestSchema,
+            handle: (context, { employee, payload }) =>
+                requestLoan(context, employee, { ...payload, ratePct: 0 }),
+        },
+    },
+};

@@ -1,0 +1,95 @@
+import { createHash } from 'node:crypto';
+import { toPaise } from '@mohar/core/money.js';
+import { assertTeamDecider, describeDecision } from '#areas/approvals/approvals.service.js';
+import {
+    getAccessibleEmployee,
+    getReferencedEmployee,
+} from '#areas/employees/directory.service.js';
+import { attachFile, loadFileBytes, storeFile } from '#areas/files/files.service.js';
+import {
+    assertVersion,
+    createId,
+    insertRecord,
+    lockRecord,
+    updateRecord,
+} from '#platform/database/records.js';
+import { FieldError, RuleError } from '#platform/errors.js';
+import { getClaim } from './claims.queries.js';
+import { CLAIM } from './payouts.service.js';
+
+async function insertClaim(context, employee, { amount, receiptKey, ...details }) {
+    if (employee.status === 'draft') {
+        throw new FieldError({ employeeId: 'Make this employee active first' });
+    }
+    if (details.spentOn > context.today) {
+        throw new FieldError({ spentOn: 'The date can’t be in the future' });
+    }
+    const id = createId();
+    const receipt = await attachFile(context, receiptKey, {
+        recordType: CLAIM.name,
+        recordId: id,
+        fieldName: 'receiptKey',
+    });
+    const receiptBytes = await loadFileBytes(context, receiptKey);
+    await insertRecord(
+        context,
+        CLAIM,
+        {
+            ...details,
+            id,
+            employeeId: employee.id,
+            amountPaise: toPaise(amount),
+            receiptKey,
+            receiptMime: receipt.mime,
+            receiptHash: createHash('sha256').update(receiptBytes).digest('hex'),
+        },
+        { summary: `submitted a claim for ${employee.name}` },
+    );
+    return id;
+}
+
+export async function createClaim(context, { employeeId, ...values }) {
+    const employee = await getReferencedEmployee(context, employeeId);
+    return getClaim(context, await insertClaim(context, employee, values));
+}
+
+/** Handles the employee app's request, and returns the new claim's id. */
+export async function receiveClaim(context, { employee, payload, attachment }) {
+    if (!attachment) {
+        throw new RuleError('receipt_missing', 'Attach the receipt');
+    }
+    const { fileKey } = await storeFile(context, attachment);
+    return insertClaim(context, employee, { ...payload, receiptKey: fileKey });
+}
+
+async function decideClaim(context, { id, version, reason }, { action, status }) {
+    const claim = await lockRecord(context, CLAIM, id);
+    const employee = await getAccessibleEmployee(context, claim.employeeId);
+    await assertTeamDecider(context, employee.id);
+    assertVersion(claim, version);
+    if (claim.status !== 'pending') {
+        throw new RuleError('wrong_status', 'This claim has already been decided');
+    }
+    const summary = describeDecision(context, employee.id, `${status} ${employee.name}’s claim`);
+    await updateRecord(
+        context,
+        CLAIM,
+        claim,
+        { status, reason, decidedBy: context.actor.id, decidedAt: context.now },
+        { action, summary, note: reason },
+    );
+    return getClaim(context, id);
+}
+
+export function approveClaim(context, decision) {
+    return decideClaim(context, decision, { action: 'approve', status: 'approved' });
+}
+
+export function rejectClaim(context, decision) {
+    return decideClaim(context, decision, { action: 'reject', status: 'rejected' });
+}
+
+export async function authorizeReceiptView(context, id) {
+    const { employeeId, employeeName } = await getClaim(context, id);
+    return { employeeId, summary: `viewed the receipt of ${employeeName}’s claim` };
+}
