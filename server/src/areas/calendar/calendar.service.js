@@ -1,0 +1,13 @@
+import { createWorkCalendar } from '@mohar/core/work-calendar.js';
+import { selectFrom } from '#platform/database/queries.js';
+
+/** Returns the company's work calendar, which knows the holidays between `from` and `to` only. */
+export async function loadWorkCalendar(context, { from, to }) {
+    const offices = await selectFrom(context, 'offices')
+        .whereNotNull('workWeek')
+        .select('id', 'workWeek');
+    const holidays = await selectFrom(context, 'holidays')
+        .whereBetween('date', [from, to])
+        .select('date', 'name', 'officeId');
+    return createWorkCalendar({ workWeek: context.company.workWeek, offices, holidays });
+}
