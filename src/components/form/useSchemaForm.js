@@ -31,6 +31,8 @@ export function useSchemaForm({ schema, defaultValues, record, onSubmit }) {
     });
     const refreshData = useRefreshData();
     const [mountedFields] = useState(() => new Set());
+    // A message by field name. A field that is busy, such as an upload, blocks submission.
+    const [busyFields] = useState(() => new Map());
     const [failure, setFailure] = useState(null);
     const { dirtyFields, errors, isSubmitting } = form.formState;
 
@@ -56,6 +58,9 @@ export function useSchemaForm({ schema, defaultValues, record, onSubmit }) {
     /** Validates, submits and then calls `onSaved(result)`. */
     function submitForm(onSaved) {
         setFailure(null);
+        if (busyFields.size > 0) {
+            return reportFailure({ fields: Object.fromEntries(busyFields) });
+        }
         return form.handleSubmit(async (values) => {
             try {
                 onSaved(await onSubmit(values, pickFields(values, Object.keys(dirtyFields))));
@@ -69,6 +74,7 @@ export function useSchemaForm({ schema, defaultValues, record, onSubmit }) {
     return {
         ...form,
         mountedFields,
+        busyFields,
         submitForm,
         isSubmitting,
         failure,

@@ -1,7 +1,9 @@
+import { EXTENSIONS_BY_MIME } from '@mohar/core/files.js';
 import { ALL_ROLES, HR_AND_MANAGERS } from '@mohar/core/roles.js';
 import { FileResponse } from '#platform/http/responses.js';
 import { defineRoute } from '#platform/http/route.js';
 import { MAX_FILE_BYTES, openFile, uploadFile } from './files.service.js';
+import { getPreview, getThumbnail } from './previews.service.js';
 
 export const fileRoutes = [
     defineRoute({
@@ -21,7 +23,23 @@ export const fileRoutes = [
         allow: ALL_ROLES,
         async handler(context, { params }) {
             const file = await openFile(context, params.fileKey);
-            return new FileResponse({ ...file, fileName: params.fileKey });
+            const fileName = `${params.fileKey}.${EXTENSIONS_BY_MIME[file.mime]}`;
+            return new FileResponse({ ...file, fileName });
         },
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/files/:fileKey/thumbnail',
+        summary: 'Read a small picture of a photo or of a PDF’s first page',
+        allow: ALL_ROLES,
+        handler: (context, { params }) => getThumbnail(context, params.fileKey),
+    }),
+    defineRoute({
+        method: 'get',
+        path: '/files/:fileKey/preview',
+        summary: 'Read a file’s type and, for a photo, an upright JPEG of it',
+        allow: ALL_ROLES,
+        rateLimit: { name: 'previews', maxCount: 120, windowSeconds: 60 },
+        handler: (context, { params }) => getPreview(context, params.fileKey),
     }),
 ];

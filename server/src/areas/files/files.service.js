@@ -1,11 +1,20 @@
+import { createHash } from 'node:crypto';
+import { MAX_FILE_BYTES } from '@mohar/core/files.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { assertFound, createId } from '#platform/database/records.js';
 import { ApiError, FieldError, NotFoundError } from '#platform/errors.js';
 import { detectMimeType } from './file-types.js';
 
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+export { MAX_FILE_BYTES };
+
 const KEY_PURPOSE = 'files';
+const UNATTACHED_LIFETIME_MS = 24 * 3_600_000;
+
+function hashContent(context, bytes) {
+    const digest = createHash('sha256').update(context.companyId).update(bytes).digest('hex');
+    return context.keyring.signText('file-hash', digest);
+}
 
 /** Checks and stores `bytes`, encrypted. The caller records the audit entry. */
 export async function storeFile(context, bytes) {
@@ -18,6 +27,7 @@ export async function storeFile(context, bytes) {
         ...file,
         companyId: context.companyId,
         id: fileKey,
+        contentHash: hashContent(context, bytes),
         uploadedBy: context.actor.id,
         createdAt: context.now,
         updatedAt: context.now,
@@ -69,19 +79,29 @@ export async function loadFileBytes(context, fileKey) {
     );
 }
 
-export async function openFile(context, fileKey) {
+/** Throws unless the actor may read the file. `viewEntry` is null for their own unattached upload. */
+export async function authorizeFile(context, fileKey) {
     const file = assertFound(await selectFrom(context, 'files').where({ id: fileKey }).first());
-    if (file.recordType) {
-        const fileReaders = Object.assign({}, ...context.areas.map((area) => area.fileReaders));
-        const auditEntry = await fileReaders[file.recordType](context, file.recordId);
-        recordAudit(context, {
-            action: 'view',
-            entity: file.recordType,
-            entityId: file.recordId,
-            ...auditEntry,
-        });
-    } else if (file.uploadedBy !== context.actor.id) {
-        throw new NotFoundError();
+    if (!file.recordType) {
+        if (file.uploadedBy !== context.actor.id) {
+            throw new NotFoundError();
+        }
+        return { file, viewEntry: null };
+    }
+    const fileReaders = Object.assign({}, ...context.areas.map((area) => area.fileReaders));
+    const viewEntry = {
+        action: 'view',
+        entity: file.recordType,
+        entityId: file.recordId,
+        ...(await fileReaders[file.recordType](context, file.recordId)),
+    };
+    return { file, viewEntry };
+}
+
+export async function openFile(context, fileKey) {
+    const { file, viewEntry } = await authorizeFile(context, fileKey);
+    if (viewEntry) {
+        recordAudit(context, viewEntry);
     }
     return { mime: file.mime, content: await loadFileBytes(context, fileKey) };
 }
@@ -89,4 +109,16 @@ export async function openFile(context, fileKey) {
 export async function deleteFile(context, fileKey) {
     await selectFrom(context, 'files').where({ id: fileKey }).delete();
     await context.storage.deleteBytes(context, fileKey);
+}
+
+/** Deletes uploads whose form was abandoned. */
+export async function deleteUnattachedFiles(context) {
+    const files = await selectFrom(context, 'files')
+        .where({ recordType: null })
+        .where('createdAt', '<', new Date(context.now - UNATTACHED_LIFETIME_MS))
+        .delete()
+        .returning('id');
+    for (const { id } of files) {
+        await context.storage.deleteBytes(context, id);
+    }
 }

@@ -1,3 +1,4 @@
 import { fileRoutes } from './files.routes.js';
+import { deleteUnattachedFiles } from './files.service.js';
 
-export const filesArea = { routes: fileRoutes };
+export const filesArea = { routes: fileRoutes, scheduledTasks: { deleteUnattachedFiles } };

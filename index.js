@@ -1,0 +1,37 @@
+import { AppRegistry, Linking } from 'react-native';
+import Config from 'react-native-config';
+import { App } from './src/App.js';
+import { calendar } from './src/device/calendar.js';
+import { camera } from './src/device/camera.js';
+import { connectivity } from './src/device/connectivity.js';
+import { DateTimePicker } from './src/device/DateTimePicker.js';
+import { filePicker } from './src/device/file-picker.js';
+import { files } from './src/device/files.js';
+import { keychain } from './src/device/keychain.js';
+import { MapView } from './src/device/MapView.js';
+import { passkeys } from './src/device/passkeys.js';
+import { PdfView } from './src/device/PdfView.js';
+import { reminders } from './src/device/reminders.js';
+import { storage } from './src/device/storage.js';
+
+const device = {
+    calendar,
+    camera,
+    connectivity,
+    DateTimePicker,
+    filePicker,
+    files,
+    keychain,
+    MapView,
+    openAppSettings: () => Linking.openSettings(),
+    passkeys,
+    PdfView,
+    reminders,
+    storage,
+};
+
+function PhoneApp() {
+    return <App device={device} serverUrl={Config.SERVER_URL} />;
+}
+
+AppRegistry.registerComponent('Mohar', () => PhoneApp);

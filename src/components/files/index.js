@@ -1,0 +1,7 @@
+export { ExportButton, ExportSheet } from './ExportSheet.js';
+export { FileField } from './FileField.js';
+export { FileSourceButtons } from './FileSourceButtons.js';
+export { FileThumbnail } from './FileThumbnail.js';
+export { UploadStatus } from './UploadStatus.js';
+export { useFileExport } from './useFileExport.js';
+export { useUpload } from './useUpload.js';

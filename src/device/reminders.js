@@ -1,0 +1,30 @@
+import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native';
+
+// Android allows 50 trigger notifications at a time, and iOS allows 64.
+const MAX_REMINDER_COUNT = 50;
+
+function isAuthorized({ authorizationStatus }) {
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+export const reminders = {
+    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+
+    /** Replaces the scheduled set with the earliest future items of `[{ id, title, body, at: Date }]`. */
+    async replaceReminders(newReminders) {
+        const upcomingReminders = newReminders
+            .filter(({ at }) => at > Date.now())
+            .sort((first, second) => first.at - second.at)
+            .slice(0, MAX_REMINDER_COUNT);
+        await notifee.cancelTriggerNotifications();
+        const channelId = await notifee.createChannel({ id: 'deadlines', name: 'Deadlines' });
+        const android = { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } };
+        for (const { id, title, body, at } of upcomingReminders) {
+            await notifee.createTriggerNotification(
+                { id, title, body, android },
+                { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
+            );
+        }
+    },
+};
