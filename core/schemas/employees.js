@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
     dateField,
     emailField,
+    flagField,
     identifierField,
     idField,
     listQuerySchema,
@@ -11,7 +12,7 @@ import {
     rupeesField,
     stateField,
     textField,
-    versionSchema,
+    toPatchSchema,
 } from './fields.js';
 
 export const EXIT_KIND_LABELS = {
@@ -24,6 +25,18 @@ export const EXIT_KIND_LABELS = {
     died: 'Died',
 };
 
+export const GENDER_LABELS = { female: 'Female', male: 'Male', other: 'Other' };
+
+/** The numbers that stay masked on screen until they are revealed. */
+export const SECRET_IDENTIFIER_LABELS = {
+    bankAccount: 'Bank account',
+    pan: 'PAN',
+    uan: 'UAN',
+    esicNo: 'ESI number',
+};
+
+const statusField = z.enum(['draft', 'active', 'exited'], 'Choose draft, active or exited');
+
 const VOLUNTARY_PF_MESSAGE = 'Enter a share from 0 to 88%';
 
 export const salaryAmountsSchema = z.object({
@@ -33,6 +46,8 @@ export const salaryAmountsSchema = z.object({
     allowanceMonthly: optionalField(rupeesField),
 });
 
+export const SALARY_FIELDS = Object.keys(salaryAmountsSchema.shape);
+
 export const salarySchema = salaryAmountsSchema.extend({ effectiveFrom: dateField });
 
 export const employeeProfileSchema = z.object({
@@ -40,7 +55,7 @@ export const employeeProfileSchema = z.object({
     name: textField('Enter their name'),
     email: optionalField(emailField),
     phone: optionalField(textField('Enter a phone number', 20)),
-    gender: optionalField(z.enum(['female', 'male', 'other'], 'Choose a gender')),
+    gender: optionalField(z.enum(Object.keys(GENDER_LABELS), 'Choose a gender')),
     birthDate: optionalField(dateField),
     designation: optionalField(textField('Enter a job title', 80)),
     departmentId: idField('Choose a department'),
@@ -67,10 +82,33 @@ export const employeeProfileSchema = z.object({
 
 export const newEmployeeSchema = employeeProfileSchema.extend({
     ...salaryAmountsSchema.shape,
-    status: z.enum(['draft', 'active']).default('active'),
+    status: z.enum(['draft', 'active'], 'Choose draft or active').default('active'),
 });
 
-export const employeeExitSchema = versionSchema.extend({
+export const employeePatchSchema = toPatchSchema(newEmployeeSchema.extend({ status: statusField }));
+
+/** The salary, and the facts about the person that decide its deductions. */
+export const salaryPreviewSchema = employeeProfileSchema
+    .pick({
+        state: true,
+        gender: true,
+        birthDate: true,
+        isPfMember: true,
+        isEpsMember: true,
+        isPfOnFullBasic: true,
+        voluntaryPfPct: true,
+        hasDisability: true,
+        isPtExempt: true,
+    })
+    .extend({ ...salaryAmountsSchema.shape, effectiveFrom: optionalField(dateField) });
+
+export const employeeTransferSchema = employeeProfileSchema
+    .pick({ departmentId: true, managerId: true, officeId: true, state: true, designation: true })
+    .extend({ reason: optionalField(reasonField) });
+
+export const employeeRehireSchema = salaryAmountsSchema.extend({ joinDate: dateField });
+
+export const employeeExitSchema = z.object({
     lastDay: dateField,
     exitKind: z.enum(Object.keys(EXIT_KIND_LABELS), 'Choose why they left').default('resigned'),
     reason: optionalField(reasonField),
@@ -78,5 +116,12 @@ export const employeeExitSchema = versionSchema.extend({
 
 export const employeeListQuerySchema = listQuerySchema.extend({
     departmentId: idField().optional(),
-    status: z.enum(['draft', 'active', 'exited']).optional(),
+    officeId: idField().optional(),
+    managerId: idField().optional(),
+    code: employeeProfileSchema.shape.code.optional(),
+    email: emailField.optional(),
+    state: stateField.optional(),
+    status: statusField.optional(),
 });
+
+export const employeeQuerySchema = z.object({ masked: flagField.default(false) });

@@ -14,5 +14,13 @@ export const userSchema = z.object({
 
 export const userListQuerySchema = listQuerySchema.extend({
     role: roleField.optional(),
+    // Any of several, separated by commas.
+    roles: z
+        .string()
+        .max(100)
+        .transform((roles) => roles.split(','))
+        .pipe(z.array(roleField))
+        .optional(),
+    departmentId: idField().optional(),
     status: z.enum(['active', 'suspended']).optional(),
 });

@@ -92,6 +92,7 @@ export function up(knex) {
             employee_id uuid,
             is_committee_member boolean not null default false,
             last_signed_in_at timestamptz,
+            erased_at timestamptz,
             constraint users_email_unique unique (company_id, email),
             constraint users_employee_unique unique (company_id, employee_id),
             constraint users_manager_has_department

@@ -17,6 +17,7 @@ export function FormScreen({
     successMessage,
     onSaved,
     footer,
+    scrollRef,
     children,
     ...screen
 }) {
@@ -61,7 +62,9 @@ export function FormScreen({
             }
         >
             <FormContext value={form}>
-                <ScrollBody isRefreshable={false}>{children}</ScrollBody>
+                <ScrollBody ref={scrollRef} isRefreshable={false}>
+                    {children}
+                </ScrollBody>
             </FormContext>
             {blockedAction ? (
                 <DiscardDialog

@@ -1,139 +1,144 @@
 import { pickFields } from '@mohar/core/collections.js';
-import { linkUsersToEmployees } from '#areas/users/users.service.js';
-import { assertDepartmentAccess, isManager, limitToDepartment } from '#platform/access.js';
-import {
-    fetchPage,
-    onForeignKey,
-    selectFrom,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { findDateConflicts } from '@mohar/core/employees.js';
+import { SALARY_FIELDS, SECRET_IDENTIFIER_LABELS } from '@mohar/core/schemas/employees.js';
+import { moveLinkedUser } from '#areas/users/employee-links.service.js';
+import { assertDepartmentAccess, isManager } from '#platform/access.js';
+import { recordAudit } from '#platform/audit/record.js';
+import { selectFrom } from '#platform/database/queries.js';
 import {
     assertFound,
-    deleteRecord,
+    getRecord,
     insertRecord,
-    lockRecord,
     lockRecordAtVersion,
     updateRecord,
 } from '#platform/database/records.js';
-import { RuleError } from '#platform/errors.js';
+import { FieldError } from '#platform/errors.js';
 import { emitEvent } from '#platform/events.js';
 import { EMPLOYEE } from './directory.service.js';
-import { getCurrentSalary, saveSalary } from './salaries.service.js';
+import { DIRECTORY_COLUMNS, selectEmployees } from './employees.queries.js';
+import { findReportingLoops } from './reporting-lines.service.js';
+import {
+    amendSalary,
+    getCurrentSalary,
+    moveOpeningSalary,
+    saveSalary,
+} from './salaries.service.js';
 
-const DIRECTORY_FIELDS = [
-    'id',
-    'version',
-    'departmentName',
-    'managerName',
-    'officeName',
-    ...EMPLOYEE.teamFields,
-];
+const VISIBLE_ENDING_LENGTH = 4;
 
-function selectEmployees(context) {
-    return selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
-        .leftJoin(...onForeignKey('employees as managers', 'employees.managerId'))
-        .leftJoin(...onForeignKey('offices', 'employees.officeId'))
-        .select(
-            'employees.*',
-            'departments.name as departmentName',
-            'managers.name as managerName',
-            'offices.name as officeName',
-        );
+function splitSalaryFields(values) {
+    const { ctcAnnual, basicMonthly, hraMonthly, allowanceMonthly, ...profile } = values;
+    return { profile, amounts: pickFields(values, SALARY_FIELDS) };
 }
 
-function assertStatus(employee, expectedStatus, message) {
-    if (employee.status !== expectedStatus) {
-        throw new RuleError('wrong_status', message);
+function maskIdentifiers(employee) {
+    const masked = { ...employee };
+    for (const field of EMPLOYEE.maskedFields) {
+        const value = employee[field];
+        masked[field] = value && value.slice(-VISIBLE_ENDING_LENGTH).padStart(value.length, '•');
+    }
+    return masked;
+}
+
+function assertConsistentDates(employee) {
+    const conflicts = findDateConflicts(employee);
+    if (Object.keys(conflicts).length > 0) {
+        throw new FieldError(conflicts);
     }
 }
 
-async function getDefaultState(context, officeId) {
+async function assertNoReportingLoop(context, employee) {
+    if ((await findReportingLoops(context, [employee.id])).length > 0) {
+        throw new FieldError({
+            managerId: `${employee.name} can’t report to themselves or to someone under them`,
+        });
+    }
+}
+
+async function findOfficeState(context, officeId) {
     const office =
         officeId && (await selectFrom(context, 'offices').where({ id: officeId }).first());
-    return office?.state ?? context.company.state;
+    return office?.state;
 }
 
-export async function listEmployees(context, { q, departmentId, status, ...page }) {
-    const query = selectEmployees(context)
-        .modify(limitToDepartment, context)
-        .modify(whereDefined, {
-            'employees.departmentId': departmentId,
-            'employees.status': status,
-        })
-        .modify(whereContains, ['employees.name', 'employees.code', 'employees.email'], q);
-    const { items, nextCursor } = await fetchPage(query, page, ['employees.name', 'employees.id']);
-    return { items: items.map((employee) => pickFields(employee, DIRECTORY_FIELDS)), nextCursor };
-}
-
-export async function getEmployee(context, id) {
-    const employee = assertFound(await selectEmployees(context).where('employees.id', id).first());
+export async function getEmployee(context, id, { masked = false } = {}) {
+    const columns = isManager(context) ? DIRECTORY_COLUMNS : '*';
+    const employee = assertFound(await selectEmployees(context, columns).where({ id }).first());
     assertDepartmentAccess(context, employee.departmentId);
     if (isManager(context)) {
-        return pickFields(employee, DIRECTORY_FIELDS);
+        return employee;
     }
-    return { ...employee, ...(await getCurrentSalary(context, employee)) };
+    return {
+        ...(masked ? maskIdentifiers(employee) : employee),
+        ...(await getCurrentSalary(context, employee)),
+    };
 }
 
-async function completeChange(context, id) {
-    await linkUsersToEmployees(context);
+export async function revealIdentifier(context, { id, field }) {
+    const employee = await getRecord(context, EMPLOYEE, id);
+    const label = field === 'bankAccount' ? 'bank account' : SECRET_IDENTIFIER_LABELS[field];
+    recordAudit(context, {
+        action: 'reveal',
+        entity: EMPLOYEE.name,
+        entityId: id,
+        employeeId: id,
+        summary: `revealed ${employee.name}’s ${label}`,
+    });
+    return { value: employee[field] };
+}
+
+/** Tells the other areas of a change to the employee `id`, and returns the new record. */
+export async function publishChange(context, id) {
     await emitEvent(context, 'employeesChanged', { employeeIds: [id] });
     return getEmployee(context, id);
 }
 
+/** Applies `changes` to the locked `employee`, with the rules that every change must keep. */
+export async function applyEmployeeChanges(context, employee, changes, audit) {
+    const movesOffice = changes.officeId && changes.officeId !== employee.officeId;
+    const officeState = movesOffice ? await findOfficeState(context, changes.officeId) : undefined;
+    assertConsistentDates({ ...employee, ...changes });
+    const updated = await updateRecord(
+        context,
+        EMPLOYEE,
+        employee,
+        { ...changes, state: changes.state ?? officeState },
+        audit,
+    );
+    if (updated.managerId !== employee.managerId) {
+        await assertNoReportingLoop(context, updated);
+    }
+    if (updated.departmentId !== employee.departmentId) {
+        await moveLinkedUser(context, updated, employee.departmentId);
+    }
+    return updated;
+}
+
 export async function createEmployee(context, values) {
-    const { ctcAnnual, basicMonthly, hraMonthly, allowanceMonthly, ...profile } = values;
-    const state = profile.state ?? (await getDefaultState(context, profile.officeId));
+    const { profile, amounts } = splitSalaryFields(values);
+    assertConsistentDates(profile);
+    const state =
+        profile.state ??
+        (await findOfficeState(context, profile.officeId)) ??
+        context.company.state;
     const employee = await insertRecord(context, EMPLOYEE, { ...profile, state });
-    await saveSalary(context, employee, {
-        effectiveFrom: employee.joinDate,
-        ctcAnnual,
-        basicMonthly,
-        hraMonthly,
-        allowanceMonthly,
-    });
-    return completeChange(context, employee.id);
+    await saveSalary(context, employee, { ...amounts, effectiveFrom: employee.joinDate });
+    return publishChange(context, employee.id);
 }
 
 export async function editEmployee(context, { id, version, ...changes }) {
     const employee = await lockRecordAtVersion(context, EMPLOYEE, { id, version });
-    await updateRecord(context, EMPLOYEE, employee, changes);
-    return completeChange(context, id);
-}
-
-export async function reviseSalary(context, { id, ...salary }) {
-    return saveSalary(context, await lockRecord(context, EMPLOYEE, id), salary);
-}
-
-export async function activateEmployee(context, { id, version }) {
-    const employee = await lockRecordAtVersion(context, EMPLOYEE, { id, version });
-    assertStatus(employee, 'draft', 'Only a draft can be made active');
-    await updateRecord(
-        context,
-        EMPLOYEE,
-        employee,
-        { status: 'active' },
-        { action: 'activate', summary: `made ${employee.name} active` },
-    );
-    return completeChange(context, id);
-}
-
-export async function exitEmployee(context, { id, version, lastDay, exitKind, reason }) {
-    const employee = await lockRecordAtVersion(context, EMPLOYEE, { id, version });
-    assertStatus(employee, 'active', 'Only an active employee can exit');
-    await updateRecord(
-        context,
-        EMPLOYEE,
-        employee,
-        { status: 'exited', lastDay, exitKind, exitReason: reason },
-        { action: 'exit', summary: `recorded ${employee.name}’s exit` },
-    );
-    return completeChange(context, id);
-}
-
-export async function deleteEmployee(context, id) {
-    const employee = await lockRecord(context, EMPLOYEE, id);
-    assertStatus(employee, 'draft', 'Only a draft can be deleted. Record an exit instead.');
-    await deleteRecord(context, EMPLOYEE, employee);
+    const { profile, amounts } = splitSalaryFields(changes);
+    const isActivation = employee.status === 'draft' && profile.status === 'active';
+    if (profile.status && profile.status !== employee.status && !isActivation) {
+        throw new FieldError({ status: 'Record an exit or a rehire to change this status' });
+    }
+    const updated = await applyEmployeeChanges(context, employee, profile);
+    if (updated.joinDate !== employee.joinDate) {
+        await moveOpeningSalary(context, updated, employee.joinDate);
+    }
+    if (Object.keys(amounts).length > 0) {
+        await amendSalary(context, updated, amounts);
+    }
+    return publishChange(context, id);
 }

@@ -1,44 +1,210 @@
+import { pickFields } from '@mohar/core/collections.js';
+import { getMonthStart, shiftMonth, toMonth } from '@mohar/core/dates.js';
+import { clampToEmployment } from '@mohar/core/employees.js';
 import { formatFullDate } from '@mohar/core/format.js';
-import { toPaise } from '@mohar/core/money.js';
+import { toRupees } from '@mohar/core/money.js';
+import { getPfRate } from '@mohar/core/payroll/contributions.js';
+import { completeSalary, estimateSalary } from '@mohar/core/salary-structure.js';
+import { SALARY_FIELDS } from '@mohar/core/schemas/employees.js';
+import { STATE_NAMES } from '@mohar/core/states.js';
+import { loadRates } from '#areas/rates/rates.service.js';
 import { selectFrom } from '#platform/database/queries.js';
-import { insertRecord, updateRecord } from '#platform/database/records.js';
-import { FieldError } from '#platform/errors.js';
+import {
+    assertFound,
+    deleteRecord,
+    getRecord,
+    insertRecord,
+    lockRecord,
+    updateRecord,
+} from '#platform/database/records.js';
+import { FieldError, RuleError } from '#platform/errors.js';
+import { EMPLOYEE } from './directory.service.js';
 
 const SALARY = { table: 'salaries', name: 'salary' };
+const AMOUNT_COLUMNS = SALARY_FIELDS.map((field) => `${field}Paise`);
 
-function completeSalary({ ctcAnnual, basicMonthly, hraMonthly, allowanceMonthly }) {
-    const remainder = Math.round(ctcAnnual / 12) - basicMonthly - (hraMonthly ?? 0);
-    const allowance = allowanceMonthly ?? remainder;
-    if (allowance < 0) {
-        throw new FieldError({ basicMonthly: 'Basic and HRA come to more than a twelfth of CTC' });
+function describeSalary(employee, { effectiveFrom }) {
+    return `${employee.name}’s salary from ${formatFullDate(effectiveFrom)}`;
+}
+
+function getGrossPaise(salary) {
+    return salary.basicMonthlyPaise + salary.hraMonthlyPaise + salary.allowanceMonthlyPaise;
+}
+
+function selectSalaries(context, employee) {
+    return selectFrom(context, 'salaries')
+        .where({ employeeId: employee.id })
+        .orderBy('effectiveFrom', 'desc');
+}
+
+function getSalaryOn(context, employee, date) {
+    return selectSalaries(context, employee).where('effectiveFrom', '<=', date).first();
+}
+
+/** A salary that began in the past is judged on today's rates, because those are what it is paid on. */
+async function loadTerms(context, employee, effectiveFrom) {
+    const month = toMonth(effectiveFrom > context.today ? effectiveFrom : context.today);
+    return { month, rates: await loadRates(context, month), employee };
+}
+
+async function resolveAmounts(context, employee, { effectiveFrom, ...amounts }) {
+    const contributionTerms = context.company.ctcIncludesEmployerContributions
+        ? await loadTerms(context, employee, effectiveFrom)
+        : undefined;
+    const { salary, fieldErrors } = completeSalary(amounts, contributionTerms);
+    if (fieldErrors) {
+        throw new FieldError(fieldErrors);
     }
-    return {
-        ctcAnnualPaise: toPaise(ctcAnnual),
-        basicMonthlyPaise: toPaise(basicMonthly),
-        hraMonthlyPaise: toPaise(hraMonthly ?? 0),
-        allowanceMonthlyPaise: toPaise(allowance),
-    };
+    return salary;
+}
+
+/** Returns the day after the last locked month, or null when no run is locked. */
+export async function getFirstUnlockedDate(context) {
+    const { month } = await selectFrom(context, 'payrollRuns')
+        .where({ status: 'locked' })
+        .max('month as month')
+        .first();
+    return month && getMonthStart(shiftMonth(month, 1));
 }
 
 /** Adds a dated salary row, or replaces the employee's row of the same date. */
-export async function saveSalary(context, employee, { effectiveFrom, ...amounts }) {
-    const key = { employeeId: employee.id, effectiveFrom };
-    const values = { ...key, ...completeSalary(amounts) };
-    const audit = {
-        summary: `set ${employee.name}’s salary from ${formatFullDate(effectiveFrom)}`,
-    };
+export async function saveSalary(context, employee, salary) {
+    const key = { employeeId: employee.id, effectiveFrom: salary.effectiveFrom };
+    const values = { ...key, ...(await resolveAmounts(context, employee, salary)) };
+    const audit = { summary: `set ${describeSalary(employee, salary)}` };
     const existing = await selectFrom(context, 'salaries').where(key).first();
     return existing
         ? updateRecord(context, SALARY, existing, values, audit)
         : insertRecord(context, SALARY, values, audit);
 }
 
-/** Returns the salary in force today, or on the join date of someone who has yet to join. */
-export function getCurrentSalary(context, employee) {
-    const date = employee.joinDate > context.today ? employee.joinDate : context.today;
-    return selectFrom(context, 'salaries')
-        .where({ employeeId: employee.id })
-        .where('effectiveFrom', '<=', date)
-        .orderBy('effectiveFrom', 'desc')
-        .first('ctcAnnualPaise', 'basicMonthlyPaise', 'hraMonthlyPaise', 'allowanceMonthlyPaise');
+/** Returns the salary in force today, or on the nearest day of the employment. */
+export async function getCurrentSalary(context, employee) {
+    const salary =
+        (await getSalaryOn(context, employee, clampToEmployment(employee, context.today))) ??
+        (await selectSalaries(context, employee)).at(-1);
+    return (
+        salary && {
+            ...pickFields(salary, AMOUNT_COLUMNS),
+            grossMonthlyPaise: getGrossPaise(salary),
+        }
+    );
+}
+
+export async function reviseSalary(context, { id, ...salary }) {
+    const employee = await lockRecord(context, EMPLOYEE, id);
+    const nearestDate = clampToEmployment(employee, salary.effectiveFrom);
+    if (nearestDate !== salary.effectiveFrom) {
+        const bound =
+            nearestDate > salary.effectiveFrom ? 'from their join date' : 'up to their last day';
+        throw new FieldError({
+            effectiveFrom: `Choose a date ${bound}, ${formatFullDate(nearestDate)}`,
+        });
+    }
+    return saveSalary(context, employee, salary);
+}
+
+/**
+ * Applies salary fields that came without a date. They correct the current row, unless a locked run
+ * has paid it: then they start after the last locked month, so that they raise no arrears.
+ */
+export async function amendSalary(context, employee, changes) {
+    const current = await getSalaryOn(
+        context,
+        employee,
+        clampToEmployment(employee, context.today),
+    );
+    const amounts = Object.fromEntries(
+        SALARY_FIELDS.map((field) => [field, toRupees(current[`${field}Paise`])]),
+    );
+    if (Object.keys(changes).every((field) => changes[field] === amounts[field])) {
+        return;
+    }
+    const firstUnlockedDate = await getFirstUnlockedDate(context);
+    const isPaid = firstUnlockedDate !== null && current.effectiveFrom < firstUnlockedDate;
+    await saveSalary(context, employee, {
+        ...amounts,
+        allowanceMonthly: null,
+        ...changes,
+        effectiveFrom: isPaid ? firstUnlockedDate : current.effectiveFrom,
+    });
+}
+
+/** Makes the employment's first salary start on its changed join date. */
+export async function moveOpeningSalary(context, employee, previousJoinDate) {
+    const laterJoinDate = clampToEmployment(employee, previousJoinDate);
+    const [opening, ...superseded] = await selectSalaries(context, employee).whereBetween(
+        'effectiveFrom',
+        [previousJoinDate, laterJoinDate],
+    );
+    for (const salary of superseded) {
+        await deleteRecord(context, SALARY, salary, {
+            summary: `deleted ${describeSalary(employee, salary)}`,
+        });
+    }
+    if (opening) {
+        const audit = { summary: `moved ${employee.name}’s first salary to the new join date` };
+        await updateRecord(context, SALARY, opening, { effectiveFrom: employee.joinDate }, audit);
+    }
+}
+
+function isDeletable({ effectiveFrom }, employee, firstUnlockedDate) {
+    return (
+        effectiveFrom > employee.joinDate && effectiveFrom >= (firstUnlockedDate ?? effectiveFrom)
+    );
+}
+
+export async function listSalaries(context, employeeId) {
+    const employee = await getRecord(context, EMPLOYEE, employeeId);
+    const salaries = await selectSalaries(context, employee);
+    const firstUnlockedDate = await getFirstUnlockedDate(context);
+    const items = salaries.map((salary, index) => ({
+        ...salary,
+        grossMonthlyPaise: getGrossPaise(salary),
+        grossChangePaise: getGrossPaise(salary) - getGrossPaise(salaries[index + 1] ?? salary),
+        isDeletable: isDeletable(salary, employee, firstUnlockedDate),
+    }));
+    return { items, nextCursor: null };
+}
+
+export async function deleteSalary(context, { id, salaryId }) {
+    const employee = await lockRecord(context, EMPLOYEE, id);
+    const salary = assertFound(
+        await selectSalaries(context, employee).where({ id: salaryId }).first(),
+    );
+    if (!isDeletable(salary, employee, await getFirstUnlockedDate(context))) {
+        throw new RuleError(
+            'salary_in_use',
+            'A first salary, or one that a locked run has paid, can be revised but not deleted',
+        );
+    }
+    await deleteRecord(context, SALARY, salary, {
+        summary: `deleted ${describeSalary(employee, salary)}`,
+    });
+}
+
+export async function previewSalary(context, values) {
+    const employee = { ...values, state: values.state ?? context.company.state };
+    const salary = await resolveAmounts(context, employee, values);
+    const terms = await loadTerms(context, employee, values.effectiveFrom);
+    const { grossPaise, netPaise, ...contributions } = estimateSalary(salary, terms);
+    const { rates } = terms;
+    const warnings = [
+        toRupees(grossPaise) > Math.ceil(values.ctcAnnual / 12) &&
+            'Gross is more than a twelfth of CTC.',
+        rates.schemes.includes('PT') &&
+            !rates.pt[employee.state] &&
+            `Professional tax is left out: ${STATE_NAMES[employee.state]} has no table yet.`,
+        rates.schemes.includes('TDS') &&
+            !rates.tax &&
+            'Income tax is left out: that year has no table yet.',
+    ];
+    return {
+        ...salary,
+        ...contributions,
+        grossMonthlyPaise: grossPaise,
+        takeHomePaise: netPaise,
+        pfWageCeiling: getPfRate(rates).ceiling,
+        warnings: warnings.filter(Boolean),
+    };
 }

@@ -1,7 +1,15 @@
+import { linkUsersToEmployees, suspendLeavers } from './employee-links.service.js';
 import { userRoutes } from './users.routes.js';
 
 export const usersArea = {
     routes: userRoutes,
+    listeners: {
+        async employeesChanged(context) {
+            await linkUsersToEmployees(context);
+            await suspendLeavers(context);
+        },
+    },
+    scheduledTasks: { suspendLeavers },
     constraintErrors: {
         users_email_unique: { email: 'This e-mail already has an account' },
         users_employee_unique: { employeeId: 'This employee already has an account' },

@@ -1,7 +1,9 @@
-import { ROLE_LABELS } from '@mohar/core/roles.js';
+import { ALL_ROLES, ROLE_LABELS } from '@mohar/core/roles.js';
 import { isManager } from '#platform/access.js';
 import {
+    acquireLock,
     fetchPage,
+    hasRows,
     onForeignKey,
     selectFrom,
     whereContains,
@@ -13,8 +15,8 @@ import {
     lockRecordAtVersion,
     updateRecord,
 } from '#platform/database/records.js';
-import { RuleError } from '#platform/errors.js';
-import { enqueueMail } from '#platform/mail.js';
+import { FieldError, RuleError } from '#platform/errors.js';
+import { announceNewLeader, sendAccessNotice, sendInvitation } from './user-mail.js';
 
 export const USER = {
     table: 'users',
@@ -26,6 +28,7 @@ export const USER = {
 function selectUsers(context) {
     const query = selectFrom(context, 'users')
         .leftJoin(...onForeignKey('departments', 'users.departmentId'))
+        .whereNull('users.erasedAt')
         .select('users.*', 'departments.name as departmentName');
     // A manager assigns work to colleagues in the department and to HR.
     if (isManager(context)) {
@@ -38,9 +41,14 @@ function selectUsers(context) {
     return query;
 }
 
-export function listUsers(context, { q, role, status, ...page }) {
+export function listUsers(context, { q, role, roles = ALL_ROLES, status, departmentId, ...page }) {
     const query = selectUsers(context)
-        .modify(whereDefined, { 'users.role': role, 'users.status': status })
+        .whereIn('users.role', roles)
+        .modify(whereDefined, {
+            'users.role': role,
+            'users.status': status,
+            'users.departmentId': departmentId,
+        })
         .modify(whereContains, ['users.name', 'users.email'], q);
     return fetchPage(query, page, ['users.name', 'users.id']);
 }
@@ -49,61 +57,158 @@ export async function getUser(context, id) {
     return assertFound(await selectUsers(context).where('users.id', id).first());
 }
 
-/**
- * Links each unlinked user to the employee with the same e-mail. The link outlives a later change
- * of the employee's e-mail, so nobody can decide their own request by editing their record.
- */
-export async function linkUsersToEmployees(context) {
-    await context.db.raw(
-        `update users set employee_id = employees.id
-         from employees
-         where users.company_id = ? and users.employee_id is null
-            and employees.company_id = users.company_id and employees.email = users.email
-            and not exists (
-                select from users linked
-                where linked.company_id = users.company_id and linked.employee_id = employees.id
-            )`,
-        [context.companyId],
-    );
+/** The lock keeps two HR users from removing each other at the same moment. */
+export async function isLastHrUser(context, user) {
+    if (user.role !== 'hr' || user.status !== 'active') {
+        return false;
+    }
+    await acquireLock(context, 'hr-users');
+    const activeHrUsers = selectFrom(context, 'users').where({ role: 'hr', status: 'active' });
+    return !(await hasRows(activeHrUsers.whereNot({ id: user.id })));
 }
 
-export async function inviteUser(context, values) {
-    const employee = await selectFrom(context, 'employees')
-        .where(values.employeeId ? { id: values.employeeId } : { email: values.email })
-        .first('id', 'departmentId');
-    const roleLabel = ROLE_LABELS[values.role];
+export async function assertNotLastHrUser(context, user) {
+    if (await isLastHrUser(context, user)) {
+        throw new RuleError(
+            'last_hr_user',
+            `${user.name} is the only HR admin. Add another first.`,
+        );
+    }
+}
+
+async function lockUser(context, { id, version }) {
+    const user = await lockRecordAtVersion(context, USER, { id, version });
+    return assertFound(user.erasedAt ? null : user);
+}
+
+/** An employee with the account's e-mail is that person, so no other link is accepted. */
+async function findEmployeeToLink(context, { email, employeeId }) {
+    const employees = selectFrom(context, 'employees').select('id', 'name', 'departmentId');
+    const sameEmail = await employees.clone().where({ email }).orderBy('joinDate', 'desc');
+    if (employeeId === undefined) {
+        return sameEmail[0];
+    }
+    if (sameEmail.length > 0 && !sameEmail.some(({ id }) => id === employeeId)) {
+        throw new FieldError({
+            employeeId: `This e-mail belongs to ${sameEmail[0].name}’s record`,
+        });
+    }
+    return employees.where({ id: employeeId }).first();
+}
+
+function assertEditable(context, user, changes) {
+    const isChanged = (field) => changes[field] !== undefined && changes[field] !== user[field];
+    if (isChanged('email')) {
+        throw new FieldError({
+            email: 'An account’s e-mail can’t change. Invite the new address.',
+        });
+    }
+    if (user.id !== context.actor.id) {
+        return;
+    }
+    if (isChanged('role')) {
+        throw new FieldError({ role: 'You can’t change your own role' });
+    }
+    if (isChanged('employeeId')) {
+        throw new FieldError({ employeeId: 'You can’t change which employee record is yours' });
+    }
+}
+
+export async function inviteUser(context, { employeeId, ...values }) {
+    const employee = await findEmployeeToLink(context, {
+        email: values.email,
+        employeeId: employeeId ?? undefined,
+    });
     const user = await insertRecord(
         context,
         USER,
         {
             ...values,
-            employeeId: values.employeeId ?? employee?.id,
+            employeeId: employeeId ?? employee?.id,
             departmentId: values.departmentId ?? employee?.departmentId,
         },
-        { summary: `invited ${values.name} (${roleLabel})` },
+        { summary: `invited ${values.name} (${ROLE_LABELS[values.role]})` },
     );
-    await enqueueMail(context, {
-        to: user.email,
-        subject: `You can now sign in to ${context.company.name} on Mohar`,
-        text:
-            `Hello ${user.name},\n\n${context.company.name} has given you a Mohar account ` +
-            `(${roleLabel}). Open the app and sign in with this e-mail address.`,
-    });
+    await sendInvitation(context, user);
+    await announceNewLeader(context, user);
     return getUser(context, user.id);
 }
 
-export async function suspendUser(context, { id, version }) {
-    const user = await lockRecordAtVersion(context, USER, { id, version });
-    if (user.id === context.actor.id) {
-        throw new RuleError('own_account', 'You can’t suspend your own account');
+export async function editUser(context, { id, version, ...changes }) {
+    const user = await lockUser(context, { id, version });
+    assertEditable(context, user, changes);
+    if (changes.employeeId !== undefined && changes.employeeId !== user.employeeId) {
+        await findEmployeeToLink(context, { email: user.email, employeeId: changes.employeeId });
     }
+    if (!changes.role || changes.role === user.role) {
+        await updateRecord(context, USER, user, changes);
+        return getUser(context, id);
+    }
+    await assertNotLastHrUser(context, user);
+    const roleLabel = ROLE_LABELS[changes.role];
+    const edited = await updateRecord(context, USER, user, changes, {
+        summary: `changed ${user.name}’s role to ${roleLabel}`,
+    });
+    await sendAccessNotice(context, edited, `changed your role to ${roleLabel}`);
+    await announceNewLeader(context, edited);
+    return getUser(context, id);
+}
+
+/** Suspends the locked `user` and ends their sign-ins. */
+export async function revokeAccess(context, user, summary) {
     await updateRecord(
         context,
         USER,
         user,
         { status: 'suspended' },
-        { action: 'suspend', summary: `suspended ${USER.describe(user)}` },
+        { action: 'suspend', summary },
     );
-    await selectFrom(context, 'sessions').where({ userId: id }).delete();
+    await selectFrom(context, 'sessions').where({ userId: user.id }).delete();
+}
+
+export async function suspendUser(context, { id, version }) {
+    const user = await lockUser(context, { id, version });
+    await assertNotLastHrUser(context, user);
+    if (user.id === context.actor.id) {
+        throw new RuleError('own_account', 'You can’t suspend your own account');
+    }
+    await revokeAccess(context, user, `suspended ${USER.describe(user)}`);
+    await sendAccessNotice(context, user, 'suspended your account');
     return getUser(context, id);
+}
+
+export async function reactivateUser(context, { id, version }) {
+    const user = await lockUser(context, { id, version });
+    if (user.status !== 'suspended') {
+        throw new RuleError('wrong_status', 'This account is already active');
+    }
+    const leaver = selectFrom(context, 'employees')
+        .where({ id: user.employeeId })
+        .where('lastDay', '<', context.today);
+    if (await hasRows(leaver)) {
+        throw new RuleError('employee_exited', `${user.name} has left. Rehire them first.`);
+    }
+    const audit = { action: 'reactivate', summary: `restored ${USER.describe(user)}` };
+    const restored = await updateRecord(context, USER, user, { status: 'active' }, audit);
+    await sendAccessNotice(context, restored, 'restored your account');
+    await announceNewLeader(context, restored);
+    return getUser(context, id);
+}
+
+/** Removes the person from the account, whose id stays on what they did. The caller logs it. */
+export async function anonymizeUser(context, user) {
+    await assertNotLastHrUser(context, user);
+    await selectFrom(context, 'users')
+        .where({ id: user.id })
+        .update({
+            name: 'Erased user',
+            email: `${user.id}@erased.invalid`,
+            status: 'suspended',
+            employeeId: null,
+            lastSignedInAt: null,
+            erasedAt: context.now,
+            updatedAt: context.now,
+            version: user.version + 1,
+        });
+    await selectFrom(context, 'sessions').where({ userId: user.id }).delete();
 }

@@ -1,0 +1,70 @@
+import { PAISE_PER_RUPEE, toPaise } from './money.js';
+import { estimateMonthlyPay } from './payroll/estimate.js';
+
+/** Estimates a whole month's pay on a stored salary row. `terms` is `{ month, rates, employee }`. */
+export function estimateSalary(salary, { month, rates, employee }) {
+    return estimateMonthlyPay({
+        month,
+        rates,
+        employee,
+        salary: {
+            basicPaise: salary.basicMonthlyPaise,
+            hraPaise: salary.hraMonthlyPaise,
+            allowancePaise: salary.allowanceMonthlyPaise,
+        },
+    });
+}
+
+/**
+ * Returns the largest allowance that leaves room in `budgetPaise` for the employer's PF and ESI.
+ * Those depend on the allowance itself, so it steps down until they fit and then up by the rupee.
+ */
+function fitAllowance(salary, budgetPaise, terms) {
+    function getExcessPaise(allowanceMonthlyPaise) {
+        const { pfErPaise, esiErPaise } = estimateSalary(
+            { ...salary, allowanceMonthlyPaise },
+            terms,
+        );
+        return allowanceMonthlyPaise + pfErPaise + esiErPaise - budgetPaise;
+    }
+
+    let allowancePaise = budgetPaise;
+    while (getExcessPaise(allowancePaise) > 0) {
+        allowancePaise -= getExcessPaise(allowancePaise);
+    }
+    while (getExcessPaise(allowancePaise + PAISE_PER_RUPEE) <= 0) {
+        allowancePaise += PAISE_PER_RUPEE;
+    }
+    return allowancePaise;
+}
+
+/**
+ * Converts the API's salary fields to a salary row's amounts. A missing allowance fills gross up to
+ * a twelfth of CTC. Returns `{ salary }`, or `{ fieldErrors }` when the parts do not fit in CTC.
+ *
+ * @param {object} [contributionTerms] estimateSalary's terms, when CTC includes employer PF and ESI
+ */
+export function completeSalary(amounts, contributionTerms) {
+    const salary = {
+        ctcAnnualPaise: toPaise(amounts.ctcAnnual),
+        basicMonthlyPaise: toPaise(amounts.basicMonthly),
+        hraMonthlyPaise: toPaise(amounts.hraMonthly ?? 0),
+    };
+    if (amounts.allowanceMonthly != null) {
+        return { salary: { ...salary, allowanceMonthlyPaise: toPaise(amounts.allowanceMonthly) } };
+    }
+    const monthlyCtcPaise = toPaise(Math.round(amounts.ctcAnnual / 12));
+    const budgetPaise = monthlyCtcPaise - salary.basicMonthlyPaise - salary.hraMonthlyPaise;
+    const allowancePaise =
+        contributionTerms && budgetPaise >= 0
+            ? fitAllowance(salary, budgetPaise, contributionTerms)
+            : budgetPaise;
+    // A shortfall under one rupee comes only from rounding the monthly CTC.
+    if (allowancePaise <= -PAISE_PER_RUPEE) {
+        const parts = contributionTerms
+            ? 'Basic, HRA and the employer’s PF and ESI'
+            : 'Basic and HRA';
+        return { fieldErrors: { basicMonthly: `${parts} come to more than a twelfth of CTC` } };
+    }
+    return { salary: { ...salary, allowanceMonthlyPaise: Math.max(0, allowancePaise) } };
+}

@@ -1,0 +1,57 @@
+import { getMonthStart, toMonth } from '@mohar/core/dates.js';
+import { limitToDepartment } from '#platform/access.js';
+import { countRows, fetchPage, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { EMPLOYEE } from './directory.service.js';
+
+/** What a manager may read, and all that a list carries. */
+export const DIRECTORY_COLUMNS = ['id', 'version', ...EMPLOYEE.teamFields];
+
+const SEARCH_TEXT = "(' ' || name || ' ' || code || ' ' || coalesce(email, ''))";
+const TRIGRAM_LENGTH = 3;
+
+// Unlike a join, a subquery in the select list runs only for the rows of the page.
+function selectRelatedName({ db }, table, foreignKey) {
+    return db(`${table} as related`)
+        .where('related.companyId', db.ref('employees.companyId'))
+        .where('related.id', db.ref(`employees.${foreignKey}`))
+        .select('related.name');
+}
+
+export function selectEmployees(context, columns) {
+    return selectFrom(context, 'employees')
+        .select(columns)
+        .select({
+            departmentName: selectRelatedName(context, 'departments', 'departmentId'),
+            managerName: selectRelatedName(context, 'employees', 'managerId'),
+            officeName: selectRelatedName(context, 'offices', 'officeId'),
+        });
+}
+
+/** A term too short for a trigram must start a word, which the index can still look up. */
+function whereMatchesEveryTerm(query, searchText = '') {
+    for (const term of searchText.split(/\s+/).filter(Boolean)) {
+        const wordBoundary = term.length < TRIGRAM_LENGTH ? ' ' : '';
+        const escapedTerm = term.replace(/[\\%_]/g, '\\$&');
+        query.whereRaw(`${SEARCH_TEXT} ilike ?`, [`%${wordBoundary}${escapedTerm}%`]);
+    }
+}
+
+export function listEmployees(context, { q, limit, cursor, ...filters }) {
+    const query = selectEmployees(context, DIRECTORY_COLUMNS)
+        .modify(limitToDepartment, context)
+        .modify(whereDefined, filters)
+        .modify(whereMatchesEveryTerm, q);
+    return fetchPage(query, { limit, cursor }, ['employees.name', 'employees.id']);
+}
+
+export async function countEmployees(context) {
+    const active = selectFrom(context, 'employees')
+        .modify(limitToDepartment, context)
+        .where({ status: 'active' });
+    const monthToDate = [getMonthStart(toMonth(context.today)), context.today];
+    const [activeCount, joinedThisMonthCount] = await Promise.all([
+        countRows(active),
+        countRows(active.clone().whereBetween('joinDate', monthToDate)),
+    ]);
+    return { activeCount, joinedThisMonthCount };
+}

@@ -1,0 +1,80 @@
+import { describeTenure } from '@mohar/core/employees.js';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Inline, Stack, Text } from '../../components/ui/index.js';
+import { useToday } from '../../hooks/useToday.js';
+import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
+import { EmployeeStatusBadge } from './EmployeeRow.js';
+
+// The hero does not scroll, so its text must leave room for the tab below it.
+const MAX_FONT_SCALE = 1.3;
+
+function HeroFigures({ employee, today }) {
+    const { palette, tones } = useTheme();
+    const figures = [{ label: 'With us', value: describeTenure(employee, today) }];
+    return (
+        <Inline gap={0} style={[styles.figures, { backgroundColor: palette.heroRaised }]}>
+            {figures.map(({ label, value }, index) => (
+                <Fragment key={label}>
+                    {index > 0 ? (
+                        <View style={[styles.rule, { backgroundColor: tones.brand.bar }]} />
+                    ) : null}
+                    <Stack fill gap={0}>
+                        <Text
+                            variant="row"
+                            color="onDark"
+                            align="center"
+                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        >
+                            {value ?? '–'}
+                        </Text>
+                        <Text
+                            variant="caption"
+                            color="onDarkMuted"
+                            align="center"
+                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        >
+                            {label}
+                        </Text>
+                    </Stack>
+                </Fragment>
+            ))}
+        </Inline>
+    );
+}
+
+export function EmployeeHero({ employee }) {
+    const today = useToday();
+    return (
+        <Stack style={styles.hero}>
+            <Inline gap={SPACE.gap}>
+                <Avatar name={employee.name} tone="brand" size={64} />
+                <Stack fill gap={0}>
+                    <Text
+                        variant="title"
+                        color="onDark"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
+                        {employee.name}
+                    </Text>
+                    <Text
+                        color="onDarkMuted"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    >
+                        {[employee.designation, employee.code].filter(Boolean).join(' · ')}
+                    </Text>
+                </Stack>
+                <EmployeeStatusBadge employee={employee} today={today} />
+            </Inline>
+            <HeroFigures employee={employee} today={today} />
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    hero: { paddingHorizontal: SPACE.page, paddingTop: 4, paddingBottom: SPACE.card },
+    figures: { paddingVertical: 9, borderRadius: RADIUS.control },
+    rule: { width: 1, height: 28 },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { Badge, Row } from '../../components/ui/index.js';
+
+const STATUS_BADGES = {
+    draft: { label: 'Draft', icon: 'pen', tone: 'waiting' },
+    active: { label: 'Active', icon: 'check', tone: 'good' },
+    exited: { label: 'Exited', icon: 'sign-out-alt', tone: 'neutral' },
+};
+const LEAVING_BADGE = { label: 'Leaving', icon: 'hourglass-half', tone: 'waiting' };
+
+export function EmployeeStatusBadge({ employee, today }) {
+    const isServingNotice = employee.status === 'exited' && employee.lastDay >= today;
+    return <Badge {...(isServingNotice ? LEAVING_BADGE : STATUS_BADGES[employee.status])} />;
+}
+
+export function EmployeeRow({ employee, today }) {
+    const navigation = useNavigation();
+    const { id, name, code, designation, departmentName, status } = employee;
+    return (
+        <Row
+            personName={name}
+            title={name}
+            subtitle={[code, designation, departmentName].filter(Boolean).join(' · ')}
+            trailing={
+                status === 'active' ? null : (
+                    <EmployeeStatusBadge employee={employee} today={today} />
+                )
+            }
+            onPress={() => navigation.navigate('Employee', { id })}
+        />
+    );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { RecordLoader, Screen } from '../../components/common/index.js';
+import { OptionSheet } from '../../components/form/index.js';
+import { Tabs } from '../../components/ui/index.js';
+import { useAreas } from '../../hooks/useAreas.js';
+import { queryEmployee } from '../../services/employees.service.js';
+import { useCurrentUser } from '../../state/session.js';
+import { EmployeeHero } from './EmployeeHero.js';
+
+const MAIN_TAB_VALUES = ['profile', 'leave', 'attendance', 'documents'];
+const MORE_TAB_VALUE = 'more';
+
+function EmployeeTabs({ tabs, selectedTab, onSelect }) {
+    const [isChoosing, setIsChoosing] = useState(false);
+    const mainTabs = tabs.filter(({ value }) => MAIN_TAB_VALUES.includes(value));
+    const otherTabs = tabs.filter((tab) => !mainTabs.includes(tab));
+    const isOtherSelected = otherTabs.includes(selectedTab);
+    const moreTab = {
+        value: MORE_TAB_VALUE,
+        label: isOtherSelected ? selectedTab.label : 'More',
+        icon: 'chevron-down',
+    };
+    return (
+        <>
+            <Tabs
+                tabs={[...mainTabs, moreTab]}
+                value={isOtherSelected ? MORE_TAB_VALUE : selectedTab.value}
+                onChange={(value) =>
+                    value === MORE_TAB_VALUE ? setIsChoosing(true) : onSelect(value)
+                }
+            />
+            {isChoosing ? (
+                <OptionSheet
+                    title="More"
+                    options={otherTabs}
+                    value={selectedTab.value}
+                    onSelect={({ value }) => onSelect(value)}
+                    onClose={() => setIsChoosing(false)}
+                />
+            ) : null}
+        </>
+    );
+}
+
+export function EmployeeScreen({ navigation, route }) {
+    const { id, tab: tabValue } = route.params;
+    const { role } = useCurrentUser();
+    const tabs = useAreas()
+        .flatMap((area) => area.employeeTabs ?? [])
+        .filter((tab) => tab.roles.includes(role));
+    const selectedTab = tabs.find(({ value }) => value === tabValue) ?? tabs[0];
+    const editAction = {
+        icon: 'pen',
+        label: 'Edit',
+        onPress: () => navigation.navigate('EmployeeForm', { id }),
+    };
+    return (
+        <RecordLoader query={queryEmployee(id)} title="Employee" variant="hero">
+            {(employee) => (
+                <Screen
+                    title="Employee"
+                    variant="hero"
+                    action={role === 'hr' ? editAction : undefined}
+                    headerContent={<EmployeeHero employee={employee} />}
+                    toolbar={
+                        <EmployeeTabs
+                            tabs={tabs}
+                            selectedTab={selectedTab}
+                            onSelect={(tab) => navigation.setParams({ tab })}
+                        />
+                    }
+                >
+                    <selectedTab.Component key={id} employee={employee} />
+                </Screen>
+            )}
+        </RecordLoader>
+    );
+}
