@@ -28,7 +28,8 @@ function grantYear(account, year) {
     return setTotal(account, year, 'granted', getEntitlement({ ...account, year }));
 }
 
-function getClosingBalance(account, year) {
+/** Returns the balance of `year` before its carry-forward and lapse. */
+export function getClosingBalance(account, year) {
     const turnover = sumEntries(account, year, 'carriedOut') + sumEntries(account, year, 'lapsed');
     return roundDays(sumEntries(account, year) - turnover);
 }

@@ -1,0 +1,89 @@
+import { formatCount, formatFullDate } from '@mohar/core/format.js';
+import { recordAudit } from '#platform/audit/record.js';
+import {
+    fetchPage,
+    insertRows,
+    onForeignKey,
+    selectFrom,
+    whereContains,
+} from '#platform/database/queries.js';
+import {
+    assertFound,
+    createId,
+    deleteRecord,
+    insertRecord,
+    lockRecord,
+    lockRecordAtVersion,
+    updateRecord,
+} from '#platform/database/records.js';
+import { emitEvent } from '#platform/events.js';
+
+const HOLIDAY = {
+    table: 'holidays',
+    name: 'holiday',
+    describe: (holiday) => `the holiday ${holiday.name} on ${formatFullDate(holiday.date)}`,
+};
+
+function selectHolidays(context) {
+    return selectFrom(context, 'holidays')
+        .leftJoin(...onForeignKey('offices', 'holidays.officeId'))
+        .select('holidays.*', 'offices.name as officeName');
+}
+
+function emitHolidaysChanged(context, holidays) {
+    return emitEvent(context, 'holidaysChanged', { dates: holidays.map(({ date }) => date) });
+}
+
+/** An office's list includes the company-wide holidays. */
+export function listHolidays(context, { q, year, officeId, ...page }) {
+    const query = selectHolidays(context).modify(whereContains, ['holidays.name'], q);
+    if (year) {
+        query.whereBetween('holidays.date', [`${year}-01-01`, `${year}-12-31`]);
+    }
+    if (officeId) {
+        query.where((scope) => scope.where({ officeId }).orWhereNull('officeId'));
+    }
+    return fetchPage(query, page, ['holidays.date', 'holidays.id']);
+}
+
+export async function getHoliday(context, id) {
+    return assertFound(await selectHolidays(context).where('holidays.id', id).first());
+}
+
+export async function createHoliday(context, values) {
+    const holiday = await insertRecord(context, HOLIDAY, values);
+    await emitHolidaysChanged(context, [holiday]);
+    return getHoliday(context, holiday.id);
+}
+
+/** Bulk-adds `holidays`, each `{ date, name, officeId? }`, under one audit entry. */
+export async function addHolidays(context, holidays) {
+    const timestamps = { createdAt: context.now, updatedAt: context.now };
+    const rows = holidays.map(({ date, name, officeId = null }) => ({
+        id: createId(),
+        date,
+        name,
+        officeId,
+        ...timestamps,
+    }));
+    await insertRows(context, 'holidays', rows);
+    recordAudit(context, {
+        action: 'create',
+        entity: HOLIDAY.name,
+        summary: `added ${formatCount(rows.length, 'holiday')}`,
+    });
+    await emitHolidaysChanged(context, holidays);
+}
+
+export async function editHoliday(context, { id, version, ...changes }) {
+    const holiday = await lockRecordAtVersion(context, HOLIDAY, { id, version });
+    const edited = await updateRecord(context, HOLIDAY, holiday, changes);
+    await emitHolidaysChanged(context, [holiday, edited]);
+    return getHoliday(context, id);
+}
+
+export async function deleteHoliday(context, id) {
+    const holiday = await lockRecord(context, HOLIDAY, id);
+    await deleteRecord(context, HOLIDAY, holiday);
+    await emitHolidaysChanged(context, [holiday]);
+}

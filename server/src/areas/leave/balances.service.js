@@ -1,0 +1,175 @@
+import { groupBy, splitIntoChunks } from '@mohar/core/collections.js';
+import { toYear } from '@mohar/core/dates.js';
+import { formatCount } from '@mohar/core/format.js';
+import { getAvailableDays, getClosingBalance, sumEntries } from '@mohar/core/leave/account.js';
+import { roundDays } from '@mohar/core/leave/entitlement.js';
+import { getAccessibleEmployee } from '#areas/employees/directory.service.js';
+import { limitToDepartment } from '#platform/access.js';
+import { recordAudit } from '#platform/audit/record.js';
+import {
+    fetchPage,
+    onForeignKey,
+    selectFrom,
+    whereContains,
+    whereDefined,
+} from '#platform/database/queries.js';
+import { FieldError } from '#platform/errors.js';
+import { EMPLOYEE_CHUNK_SIZE, loadAccounts, lockLeave, postEntries } from './ledger.service.js';
+
+const ADJUSTMENTS = {
+    add: { kind: 'adjusted', sign: 1, verb: 'added', preposition: 'to' },
+    remove: { kind: 'adjusted', sign: -1, verb: 'removed', preposition: 'from' },
+    encash: { kind: 'encashed', sign: -1, verb: 'encashed', preposition: 'of' },
+};
+
+function presentBalance(account, year) {
+    return {
+        employeeId: account.employee.id,
+        leaveTypeId: account.leaveType.id,
+        leaveTypeName: account.leaveType.name,
+        year,
+        balance: sumEntries(account, year),
+        taken: -sumEntries(account, year, 'taken'),
+        carriedIn: sumEntries(account, year, 'carriedIn'),
+        carriedOut: -sumEntries(account, year, 'carriedOut'),
+        lapsed: -sumEntries(account, year, 'lapsed'),
+    };
+}
+
+async function loadPaidAccount(context, { id, leaveTypeId, year }) {
+    await getAccessibleEmployee(context, id);
+    const { listAccounts } = await loadAccounts(context, [id]);
+    const account = listAccounts(id, [year]).find(({ leaveType }) => leaveType.id === leaveTypeId);
+    if (!account) {
+        throw new FieldError({ leaveTypeId: 'Choose a paid leave type' });
+    }
+    return account;
+}
+
+export async function listEmployeeBalances(context, { id, year = toYear(context.today) }) {
+    await getAccessibleEmployee(context, id);
+    const { listAccounts } = await loadAccounts(context, [id]);
+    return {
+        items: listAccounts(id, [year]).map((account) => presentBalance(account, year)),
+        nextCursor: null,
+    };
+}
+
+/** Returns a page of active employees, each with their `balances`. */
+export async function listTeamBalances(
+    context,
+    { q, departmentId, year = toYear(context.today), ...page },
+) {
+    const query = selectFrom(context, 'employees')
+        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .modify(limitToDepartment, context)
+        .modify(whereDefined, { departmentId, status: 'active' })
+        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .select(
+            'employees.id',
+            'employees.name',
+            'employees.code',
+            'departments.name as departmentName',
+        );
+    const { items, nextCursor } = await fetchPage(query, page, ['employees.name', 'employees.id']);
+    const { listAccounts } = await loadAccounts(
+        context,
+        items.map(({ id }) => id),
+    );
+    const addBalances = (employee) => ({
+        ...employee,
+        balances: listAccounts(employee.id, [year]).map((account) => presentBalance(account, year)),
+    });
+    return { items: items.map(addBalances), nextCursor };
+}
+
+/** Returns one year's balance with the `entries` that add up to it, oldest first. */
+export async function getLedger(context, { id, leaveTypeId, year = toYear(context.today) }) {
+    const account = await loadPaidAccount(context, { id, leaveTypeId, year });
+    const postedEntries = await selectFrom(context, 'leaveLedger')
+        .leftJoin(...onForeignKey('leaveRequests', 'leaveLedger.requestId'))
+        .where({ 'leaveLedger.employeeId': id, 'leaveLedger.leaveTypeId': leaveTypeId, year })
+        .orderBy('position')
+        .select(
+            'year',
+            'kind',
+            'leaveLedger.days',
+            'postedOn',
+            'leaveLedger.note',
+            'requestId',
+            'from',
+            'to',
+        );
+    const dueEntries = account.entries.filter((entry) => !entry.isPosted && entry.year === year);
+    return {
+        ...presentBalance(account, year),
+        employeeName: account.employee.name,
+        encashable: account.leaveType.encashable,
+        lapsedLastYear: -sumEntries(account, year - 1, 'lapsed'),
+        entries: [...postedEntries, ...dueEntries],
+    };
+}
+
+export async function adjustBalance(context, { change, days, reason, ...target }) {
+    const { id: employeeId, leaveTypeId, year } = target;
+    if (Math.abs(year - toYear(context.today)) > 1) {
+        throw new FieldError({ year: 'Choose last year, this year or next year' });
+    }
+    await lockLeave(context);
+    const account = await loadPaidAccount(context, target);
+    const balance = getAvailableDays(account, year);
+    if (change === 'encash' && !account.leaveType.encashable) {
+        throw new FieldError({ change: `${account.leaveType.name} can’t be encashed` });
+    }
+    const { kind, sign, verb, preposition } = ADJUSTMENTS[change];
+    if (sign < 0 && days > balance) {
+        throw new FieldError({ days: `The balance is only ${formatCount(balance, 'day')}` });
+    }
+    await postEntries(context, [
+        { employeeId, leaveTypeId, year, kind, days: sign * days, note: reason },
+    ]);
+    recordAudit(context, {
+        action: 'adjust',
+        entity: 'leaveBalance',
+        entityId: employeeId,
+        employeeId,
+        summary: `${verb} ${formatCount(days, 'day')} ${preposition} ${account.employee.name}’s ${account.leaveType.name} for ${year}`,
+        note: reason,
+        before: { balance },
+        after: { balance: roundDays(balance + sign * days) },
+        teamFields: ['balance'],
+    });
+    return getLedger(context, target);
+}
+
+/**
+ * Bulk-sets `balances`, each `{ employeeId, leaveTypeId, year, balance }` for a different account or
+ * year of a paid type, by posting the difference as an adjustment with `note`.
+ */
+export async function setBalances(context, balances, note) {
+    await lockLeave(context);
+    // Earlier years go first, because a closed year's balance changes what the next one opens with.
+    const sortedBalances = balances.toSorted((first, second) => first.year - second.year);
+    const chunks = [...groupBy(sortedBalances, ({ year }) => year).values()].flatMap(
+        (yearBalances) => splitIntoChunks(yearBalances, EMPLOYEE_CHUNK_SIZE),
+    );
+    for (const chunk of chunks) {
+        const { getAccount } = await loadAccounts(
+            context,
+            chunk.map(({ employeeId }) => employeeId),
+        );
+        const entries = chunk.map(({ employeeId, leaveTypeId, year, balance }) => {
+            const days = roundDays(
+                balance - getClosingBalance(getAccount(employeeId, leaveTypeId, [year]), year),
+            );
+            return { employeeId, leaveTypeId, year, kind: 'adjusted', days, note };
+        });
+        await postEntries(context, entries);
+    }
+    recordAudit(context, {
+        action: 'adjust',
+        entity: 'leaveBalance',
+        summary: `set ${formatCount(balances.length, 'leave balance')}`,
+        note,
+    });
+}

@@ -1,0 +1,154 @@
+// Keeps pending and approved requests in step with the calendar and with employment dates.
+import { groupBy } from '@mohar/core/collections.js';
+import { listDates } from '@mohar/core/dates.js';
+import { formatCount } from '@mohar/core/format.js';
+import { isEmployedOn } from '@mohar/core/leave/entitlement.js';
+import {
+    countLeaveDays,
+    countPaidDays,
+    countUnpaidDays,
+    listLeaveDays,
+} from '@mohar/core/leave/requests.js';
+import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
+import { recordChange } from '#platform/database/records.js';
+import { replaceLeaveDays, selectLeaveDays } from './leave-days.service.js';
+import { lockLeave, postDueEntries } from './ledger.service.js';
+import {
+    ACTIVE_STATUSES,
+    describeLeave,
+    LEAVE_REQUEST,
+    selectRequests,
+} from './requests.queries.js';
+
+function selectActiveRequests(context) {
+    return selectRequests(context)
+        .whereIn('leaveRequests.status', ACTIVE_STATUSES)
+        .select('employees.joinDate', 'employees.lastDay', 'employees.pastEmployments');
+}
+
+// Leave with unpaid days gives those back first, and never gains paid ones.
+function recountLeaveDays(request, workingDates, oldLeaveDays) {
+    const isFullyPaid = request.paid && request.overrideMode !== 'unpaid';
+    return listLeaveDays({ ...request, workingDates }, (year) =>
+        isFullyPaid ? Infinity : countPaidDays(oldLeaveDays, year),
+    );
+}
+
+// An approved request with no day left stays approved, so that deleting a mistaken holiday restores it.
+function recountRequest(context, request, workingDates, oldLeaveDays = []) {
+    const leaveDays =
+        request.status === 'approved' ? recountLeaveDays(request, workingDates, oldLeaveDays) : [];
+    const isVoid = request.status === 'pending' && workingDates.length === 0;
+    const recounted = {
+        ...request,
+        workingDates,
+        days: countLeaveDays({ ...request, workingDates }),
+        unpaidDays: countUnpaidDays(leaveDays),
+        ...(isVoid && {
+            status: 'cancelled',
+            cancelledAt: context.now,
+            reason: 'No working day is left in these dates',
+        }),
+    };
+    return { request, recounted, leaveDays };
+}
+
+async function saveRecounts(context, recounts, note) {
+    await context.db.raw(
+        `update leave_requests
+         set working_dates = recount."workingDates", days = recount.days,
+             unpaid_days = recount."unpaidDays", status = recount.status, reason = recount.reason,
+             cancelled_at = recount."cancelledAt", version = version + 1, updated_at = :now
+         from json_to_recordset(:rows) as recount(
+             id uuid, "workingDates" jsonb, days numeric, "unpaidDays" numeric, status text,
+             reason text, "cancelledAt" timestamptz
+         )
+         where company_id = :companyId and leave_requests.id = recount.id`,
+        {
+            rows: JSON.stringify(recounts.map(({ recounted }) => recounted)),
+            companyId: context.companyId,
+            now: context.now,
+        },
+    );
+    for (const { request, recounted } of recounts) {
+        recordChange(context, LEAVE_REQUEST, {
+            action: 'update',
+            summary: `recounted ${describeLeave(request.employeeName, request)} as ${formatCount(recounted.days, 'day')}`,
+            note,
+            before: request,
+            after: recounted,
+        });
+    }
+    await replaceLeaveDays(
+        context,
+        recounts.filter(({ request }) => request.status === 'approved'),
+        note,
+    );
+}
+
+/** Recounts the requests of `query`. The calendar is consulted only where `isAffected(date)`. */
+async function recountRequests(context, query, { isAffected, note }) {
+    await lockLeave(context);
+    const requests = await query;
+    if (requests.length === 0) {
+        return;
+    }
+    const bounds = requests.flatMap(({ from, to }) => [from, to]).sort();
+    const calendar = await loadWorkCalendar(context, { from: bounds[0], to: bounds.at(-1) });
+    const oldDaysByRequest = groupBy(
+        await selectLeaveDays(context, requests),
+        (day) => day.requestId,
+    );
+    const recounts = requests.flatMap((request) => {
+        const isWorkingDay = (date) =>
+            isAffected(date)
+                ? calendar.isWorkingDay(date, request.officeId)
+                : request.workingDates.includes(date);
+        const workingDates = listDates(request.from, request.to).filter(
+            (date) => isWorkingDay(date) && isEmployedOn(request, date),
+        );
+        return workingDates.join() === request.workingDates.join()
+            ? []
+            : [recountRequest(context, request, workingDates, oldDaysByRequest.get(request.id))];
+    });
+    await saveRecounts(context, recounts, note);
+}
+
+export function recountForHolidays(context, { dates }) {
+    const query = selectActiveRequests(context)
+        .whereRaw('"to" >= any(cast(? as date[]))', [dates])
+        .whereRaw('"from" <= any(cast(? as date[]))', [dates]);
+    return recountRequests(context, query, {
+        isAffected: (date) => dates.includes(date),
+        note: 'Holidays changed',
+    });
+}
+
+/** A new work week applies from today: leave already taken keeps its count. */
+export function recountForWorkWeek(context) {
+    const query = selectActiveRequests(context).where('to', '>=', context.today);
+    return recountRequests(context, query, {
+        isAffected: (date) => date >= context.today,
+        note: 'Work week changed',
+    });
+}
+
+/** Follows a change of department, office, status or employment dates. */
+export async function followEmployeeChanges(context, { employeeIds }) {
+    await postDueEntries(context, employeeIds);
+    await context.db.raw(
+        `update leave_requests set department_id = employees.department_id
+         from employees
+         where leave_requests.company_id = :companyId and employee_id = any(:employeeIds)
+             and employees.company_id = :companyId and employees.id = employee_id
+             and employees.department_id <> leave_requests.department_id`,
+        { companyId: context.companyId, employeeIds },
+    );
+    const query = selectActiveRequests(context).whereRaw('leave_requests.employee_id = any(?)', [
+        employeeIds,
+    ]);
+    await recountRequests(context, query, {
+        isAffected: (date) => date >= context.today,
+        note: 'Office or employment dates changed',
+    });
+}
