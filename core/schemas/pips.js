@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { PIP_PROGRESS_LABELS } from '../pips.js';
+import {
+    dateField,
+    flagField,
+    idField,
+    listQuerySchema,
+    reasonField,
+    textField,
+} from './fields.js';
+
+export const pipTermsSchema = z.object({
+    start: dateField,
+    end: dateField,
+    goals: textField('Write the goals to be met', 5_000),
+});
+
+export const pipSchema = pipTermsSchema.extend({ employeeId: idField('Choose an employee') });
+
+export const checkInSchema = z.object({
+    date: dateField,
+    progress: z.enum(Object.keys(PIP_PROGRESS_LABELS), 'Choose how it is going'),
+    note: textField('Note what you discussed', 2_000),
+});
+
+export const pipExtensionSchema = z.object({ end: dateField, reason: reasonField });
+
+export const pipOutcomeSchema = z.object({
+    outcome: z.enum(['passed', 'failed'], 'Choose the outcome'),
+    reason: reasonField,
+});
+
+export const pipListQuerySchema = listQuerySchema.extend({
+    employeeId: idField().optional(),
+    status: z.enum(['active', 'extended', 'passed', 'failed']).optional(),
+    isRunning: flagField.optional(),
+});

@@ -1,0 +1,150 @@
+// The only module that reads or writes harassment_cases. To see a case, a user must hold a seat,
+// have a row in case_members, and not be a party. Anyone else gets the 404 of an unknown id.
+import { recordAudit } from '#platform/audit/record.js';
+import { insertRows, selectFrom } from '#platform/database/queries.js';
+import { assertFound, assertVersion, createId } from '#platform/database/records.js';
+import { findActorSeat, listSeatsInTerm } from './seats.service.js';
+
+export const CASE_RECORD_TYPE = 'harassmentCase';
+const KEY_PURPOSE = 'cases';
+
+function decryptCase(context, { id, version, ciphertext }) {
+    return { ...context.keyring.decryptJson(KEY_PURPOSE, ciphertext), id, version };
+}
+
+export function isParty(seat, { complainantEmployeeId, respondentEmployeeId }) {
+    return seat.ownEmployeeIds.some(
+        (employeeId) => employeeId === complainantEmployeeId || employeeId === respondentEmployeeId,
+    );
+}
+
+/** False for a party, and for a member who was taken off the case. */
+export function isEligible(seat, harassmentCase) {
+    return !isParty(seat, harassmentCase) && !harassmentCase.recusedUserIds.includes(seat.userId);
+}
+
+/** `narrowQuery` is a Knex modifier. */
+export async function listAccessibleCases(context, narrowQuery = () => {}) {
+    const seat = await findActorSeat(context);
+    if (!seat) {
+        return [];
+    }
+    const caseIds = selectFrom(context, 'caseMembers')
+        .where({ userId: seat.userId })
+        .select('caseId');
+    const rows = await selectFrom(context, 'harassmentCases')
+        .whereIn('id', caseIds)
+        .modify(narrowQuery);
+    return rows
+        .map((row) => decryptCase(context, row))
+        .filter((harassmentCase) => isEligible(seat, harassmentCase));
+}
+
+export async function getAccessibleCase(context, id) {
+    const [harassmentCase] = await listAccessibleCases(context, (query) => query.where({ id }));
+    return assertFound(harassmentCase);
+}
+
+export async function lockAccessibleCase(context, { id, version }) {
+    const [harassmentCase] = await listAccessibleCases(context, (query) =>
+        query.where({ id }).forNoKeyUpdate(),
+    );
+    assertVersion(assertFound(harassmentCase), version);
+    return harassmentCase;
+}
+
+/** Has no access check: it serves the operator's command only. */
+export async function listAllCases(context) {
+    const rows = await selectFrom(context, 'harassmentCases').orderBy('createdAt');
+    return rows.map((row) => decryptCase(context, row));
+}
+
+/** Returns the eligible seats, each with `isAdmitted`. Suspended users are included. */
+export async function listEligibleSeats(context, harassmentCase) {
+    const admissions = await selectFrom(context, 'caseMembers')
+        .where({ caseId: harassmentCase.id })
+        .select('userId');
+    const seats = await listSeatsInTerm(context);
+    return seats
+        .filter((seat) => isEligible(seat, harassmentCase))
+        .map((seat) => ({
+            ...seat,
+            isAdmitted: admissions.some(({ userId }) => userId === seat.userId),
+        }));
+}
+
+/** Returns the members who can open the case today. */
+export async function listCaseMembers(context, harassmentCase) {
+    const seats = await listEligibleSeats(context, harassmentCase);
+    return seats.filter((seat) => seat.isAdmitted && seat.userStatus === 'active');
+}
+
+export function admitSeats(context, harassmentCase, seats) {
+    const rows = seats.map(({ userId }) => ({ caseId: harassmentCase.id, userId }));
+    return insertRows(context, 'caseMembers', rows);
+}
+
+/** `phrase` starts the log sentence, which ends with the case's number: 'added a hearing to'. */
+export function recordCaseAudit(context, harassmentCase, { action, phrase }) {
+    recordAudit(context, {
+        actor: context.actor,
+        action,
+        entity: CASE_RECORD_TYPE,
+        entityId: harassmentCase.id,
+        summary: `${phrase} case ${harassmentCase.number}`,
+        isRestricted: true,
+    });
+}
+
+/** Returns those of the decrypted log `entries` that belong to a case that the actor may see. */
+export async function filterRestrictedEntries(context, entries) {
+    const cases = await listAccessibleCases(context);
+    return entries.filter((entry) => cases.some(({ id }) => id === entry.entityId));
+}
+
+/** A complaint may give a party's name without choosing their employee record. */
+function isNamedAsParty(seat, { respondentName, respondentRef, complainantRef }) {
+    const names = [respondentName, respondentRef, complainantRef];
+    return names.some((name) => name?.toLowerCase() === seat.name.toLowerCase());
+}
+
+/** Lists the members who are parties as recused, so that relinking an account cannot undo it. */
+export async function listRecusedUserIds(context, harassmentCase) {
+    const seats = await listSeatsInTerm(context);
+    const partyUserIds = seats
+        .filter((seat) => isParty(seat, harassmentCase) || isNamedAsParty(seat, harassmentCase))
+        .map((seat) => seat.userId);
+    return [...new Set([...harassmentCase.recusedUserIds, ...partyUserIds])];
+}
+
+/** Stores a case and admits every eligible member. Suspending a member does not keep them out. */
+export async function insertCase(context, values) {
+    const id = createId();
+    const document = { ...values, recusedUserIds: await listRecusedUserIds(context, values) };
+    await context.db('harassmentCases').insert({
+        companyId: context.companyId,
+        id,
+        ciphertext: context.keyring.encryptJson(KEY_PURPOSE, document),
+        createdAt: context.now,
+        updatedAt: context.now,
+    });
+    const harassmentCase = { ...document, id, version: 1 };
+    const seats = await listEligibleSeats(context, harassmentCase);
+    await admitSeats(context, harassmentCase, seats);
+    recordCaseAudit(context, harassmentCase, { action: 'create', phrase: 'entered' });
+    return harassmentCase;
+}
+
+/** `lockedCase` comes from lockAccessibleCase. `audit` goes to recordCaseAudit. */
+export async function updateCase(context, lockedCase, changes, audit) {
+    const { id, version, ...document } = { ...lockedCase, ...changes };
+    await selectFrom(context, 'harassmentCases')
+        .where({ id })
+        .update({
+            ciphertext: context.keyring.encryptJson(KEY_PURPOSE, document),
+            version: version + 1,
+            updatedAt: context.now,
+        });
+    recordCaseAudit(context, lockedCase, audit);
+    return { ...document, id, version: version + 1 };
+}

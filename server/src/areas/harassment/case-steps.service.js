@@ -1,0 +1,149 @@
+// The steps of an inquiry. Each takes `(context, { id, version, ...values })` and returns the case.
+import { formatFullDate } from '@mohar/core/format.js';
+import {
+    CASE_STEP_CONDITIONS,
+    getInquiryDueDate,
+    listHeldHearings,
+} from '@mohar/core/harassment/cases.js';
+import { createId } from '#platform/database/records.js';
+import { FieldError, RuleError } from '#platform/errors.js';
+import { listRecusedUserIds, lockAccessibleCase, updateCase } from './case-access.js';
+import { assertValidComplaint, presentCase } from './cases.service.js';
+
+const MAX_LIST_LENGTH = 100;
+
+/**
+ * `name` is the log's action, and the key of the step's condition in CASE_STEP_CONDITIONS, if it
+ * has one. `getChanges(context, harassmentCase, values)` returns the fields to change.
+ */
+export function defineCaseStep(name, phrase, getChanges) {
+    return async function performCaseStep(context, { id, version, ...values }) {
+        const harassmentCase = await lockAccessibleCase(context, { id, version });
+        if (CASE_STEP_CONDITIONS[name]?.(harassmentCase) === false) {
+            throw new RuleError('wrong_status', 'This can’t be done at this stage of the case');
+        }
+        const changes = await getChanges(context, harassmentCase, values);
+        const audit = { action: name, phrase };
+        return presentCase(context, await updateCase(context, harassmentCase, changes, audit));
+    };
+}
+
+export function appendItem(items, item) {
+    if (items.length >= MAX_LIST_LENGTH) {
+        throw new RuleError('too_many', `A case holds at most ${MAX_LIST_LENGTH} of these`);
+    }
+    return [...items, { id: createId(), ...item }];
+}
+
+function assertDateInRange(context, values, field, earliestDate) {
+    if (values[field] < earliestDate || values[field] > context.today) {
+        throw new FieldError({
+            [field]: `Choose a date from ${formatFullDate(earliestDate)} to today`,
+        });
+    }
+}
+
+function assertHearingHeld(harassmentCase) {
+    if (listHeldHearings(harassmentCase).length === 0) {
+        throw new RuleError('no_hearing', 'Record the minutes of at least one hearing first');
+    }
+}
+
+function getLastActivityDate(harassmentCase) {
+    const { filedOn, noticeSentOn, repliedOn, inquiryEndedOn } = harassmentCase;
+    const heldDates = listHeldHearings(harassmentCase).map(({ date }) => date);
+    const dates = [filedOn, noticeSentOn, repliedOn, inquiryEndedOn, ...heldDates];
+    return dates.filter(Boolean).sort().at(-1);
+}
+
+/** Hearings that are still only scheduled are dropped. */
+function buildInquiryEnd(harassmentCase, date) {
+    return {
+        inquiryEndedOn: harassmentCase.inquiryEndedOn ?? date,
+        hearings: listHeldHearings(harassmentCase),
+    };
+}
+
+export const editCase = defineCaseStep(
+    'edit',
+    'edited',
+    async (context, harassmentCase, values) => {
+        const editedCase = { ...harassmentCase, ...values };
+        await assertValidComplaint(context, editedCase);
+        const isRewritten = ['summary', 'filedOn', 'complainantEmployeeId'].some(
+            (field) => editedCase[field] !== harassmentCase[field],
+        );
+        if (harassmentCase.isFromEmployeeApp && isRewritten) {
+            throw new RuleError(
+                'sent_by_complainant',
+                'What the complainant sent can’t be changed',
+            );
+        }
+        return {
+            ...values,
+            dueBy: getInquiryDueDate(editedCase.filedOn),
+            recusedUserIds: await listRecusedUserIds(context, editedCase),
+        };
+    },
+);
+
+export const startInquiry = defineCaseStep(
+    'startInquiry',
+    'started the inquiry in',
+    (context, harassmentCase, values) => {
+        assertDateInRange(context, values, 'noticeSentOn', harassmentCase.filedOn);
+        return { ...values, status: 'inquiry' };
+    },
+);
+
+export const recordReply = defineCaseStep(
+    'recordReply',
+    'recorded the reply in',
+    (context, harassmentCase, values) => {
+        assertDateInRange(context, values, 'repliedOn', harassmentCase.noticeSentOn);
+        return values;
+    },
+);
+
+export const addRelief = defineCaseStep(
+    'addRelief',
+    'recommended interim relief in',
+    (context, { reliefs }, values) => ({
+        reliefs: appendItem(reliefs, { ...values, date: context.today }),
+    }),
+);
+
+export const endInquiry = defineCaseStep(
+    'endInquiry',
+    'ended the inquiry in',
+    (context, harassmentCase, values) => {
+        assertHearingHeld(harassmentCase);
+        assertDateInRange(context, values, 'inquiryEndedOn', getLastActivityDate(harassmentCase));
+        return buildInquiryEnd(harassmentCase, values.inquiryEndedOn);
+    },
+);
+
+export const issueReport = defineCaseStep(
+    'issueReport',
+    'issued the report on',
+    (context, harassmentCase, values) => {
+        assertHearingHeld(harassmentCase);
+        assertDateInRange(context, values, 'reportIssuedOn', getLastActivityDate(harassmentCase));
+        const inquiryEnd = buildInquiryEnd(harassmentCase, values.reportIssuedOn);
+        return { ...values, ...inquiryEnd, status: 'reportIssued' };
+    },
+);
+
+export const closeCase = defineCaseStep('close', 'closed', (context, harassmentCase, values) => {
+    assertDateInRange(context, values, 'closedOn', harassmentCase.reportIssuedOn);
+    return { ...values, status: 'closed' };
+});
+
+export const closeCaseEarly = defineCaseStep(
+    'closeEarly',
+    'closed',
+    (context, harassmentCase, values) => {
+        assertDateInRange(context, values, 'closedOn', getLastActivityDate(harassmentCase));
+        return { ...values, ...buildInquiryEnd(harassmentCase, values.closedOn), status: 'closed' };
+    },
+);

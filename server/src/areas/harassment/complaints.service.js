@@ -1,0 +1,36 @@
+import { storeFile } from '#areas/files/files.service.js';
+import { SYSTEM_ACTOR } from '#platform/context.js';
+import { createId } from '#platform/database/records.js';
+import { insertCase, updateCase } from './case-access.js';
+import { buildNewCase, createCode } from './cases.service.js';
+import { attachEvidence } from './evidence.service.js';
+
+const REFERENCE_CODE_LENGTH = 3;
+
+/**
+ * Turns the employee app's `complaint` request into a case. It acts as the system, so that no
+ * unencrypted column names the complainant, and returns an id that belongs to no record, so that
+ * the request's result neither links to the case nor stands out by lacking an id.
+ */
+export async function receiveComplaint(employeeContext, { employee, payload, attachment }) {
+    const context = { ...employeeContext, actor: SYSTEM_ACTOR };
+    const harassmentCase = await insertCase(
+        context,
+        buildNewCase({
+            ...payload,
+            filedOn: context.today,
+            complainantEmployeeId: employee.id,
+            complainantRef: `C-${createCode(REFERENCE_CODE_LENGTH)}`,
+            respondentRef: `R-${createCode(REFERENCE_CODE_LENGTH)}`,
+            isFromEmployeeApp: true,
+        }),
+    );
+    if (attachment) {
+        const { fileKey } = await storeFile(context, attachment);
+        const title = 'Sent with the complaint';
+        const changes = await attachEvidence(context, harassmentCase, { title, fileKey });
+        const audit = { action: 'addEvidence', phrase: 'added evidence to' };
+        await updateCase(context, harassmentCase, changes, audit);
+    }
+    return createId();
+}
