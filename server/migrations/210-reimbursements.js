@@ -13,7 +13,7 @@ export function up(knex) {
             note text,
             receipt_key uuid not null,
             receipt_mime text not null,
-            -- SHA-256 of the receipt's bytes, which finds the same file uploaded twice.
+            -- The receipt's content_hash, which finds the same file uploaded twice.
             receipt_hash text not null,
             status text not null default 'pending'
                 check (status in ('pending', 'approved', 'rejected', 'paid')),

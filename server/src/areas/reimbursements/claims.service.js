@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { toPaise } from '@mohar/core/money.js';
 import { assertTeamDecider, describeDecision } from '#areas/approvals/approvals.service.js';
 import {
@@ -6,6 +5,7 @@ import {
     getReferencedEmployee,
 } from '#areas/employees/directory.service.js';
 import { attachFile, loadFileBytes, storeFile } from '#areas/files/files.service.js';
+import { hasRows, selectFrom } from '#platform/database/queries.js';
 import {
     assertVersion,
     createId,
@@ -17,6 +17,20 @@ import { FieldError, RuleError } from '#platform/errors.js';
 import { getClaim } from './claims.queries.js';
 import { CLAIM } from './payouts.service.js';
 
+/** Another claim's receipt is copied, because a file has the readers of exactly one record. */
+async function attachReceipt(context, fileKey, claimId) {
+    const isInUse = await hasRows(
+        selectFrom(context, 'files').where({ id: fileKey, recordType: CLAIM.name }),
+    );
+    const copy = isInUse ? await storeFile(context, await loadFileBytes(context, fileKey)) : null;
+    const { id, mime, contentHash } = await attachFile(context, copy?.fileKey ?? fileKey, {
+        recordType: CLAIM.name,
+        recordId: claimId,
+        fieldName: 'receiptKey',
+    });
+    return { receiptKey: id, receiptMime: mime, receiptHash: contentHash };
+}
+
 async function insertClaim(context, employee, { amount, receiptKey, ...details }) {
     if (employee.status === 'draft') {
         throw new FieldError({ employeeId: 'Make this employee active first' });
@@ -25,12 +39,6 @@ async function insertClaim(context, employee, { amount, receiptKey, ...details }
         throw new FieldError({ spentOn: 'The date can’t be in the future' });
     }
     const id = createId();
-    const receipt = await attachFile(context, receiptKey, {
-        recordType: CLAIM.name,
-        recordId: id,
-        fieldName: 'receiptKey',
-    });
-    const receiptBytes = await loadFileBytes(context, receiptKey);
     await insertRecord(
         context,
         CLAIM,
@@ -39,9 +47,7 @@ async function insertClaim(context, employee, { amount, receiptKey, ...details }
             id,
             employeeId: employee.id,
             amountPaise: toPaise(amount),
-            receiptKey,
-            receiptMime: receipt.mime,
-            receiptHash: createHash('sha256').update(receiptBytes).digest('hex'),
+            ...(await attachReceipt(context, receiptKey, id)),
         },
         { summary: `submitted a claim for ${employee.name}` },
     );
