@@ -63,7 +63,8 @@ export function up(knex) {
             where status = 'published';
 
         create view employee_app.policy_acks as
-            select company_id, employee_id, policy_id, edition as version, acknowledged_at
-            from policy_acks;
+            select acks.company_id, employee_id, policy_id, edition as version, acknowledged_at
+            from policy_acks acks
+            join employees on (employees.company_id, employees.id) = (acks.company_id, employee_id);
     `);
 }

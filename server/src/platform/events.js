@@ -5,6 +5,7 @@
  *   companyCreated
  *   workWeekChanged    the company's or an office's
  *   holidaysChanged    { dates }: holidays added, moved or deleted
+ *   officeChanged      { officeId }
  *   employeesChanged   { employeeIds }: added, edited, activated, exited or rehired
  *   leaveDaysChanged   { employeeIds, from, to }: leave approved, cancelled or recounted
  *   payrollRunLocked   { run }

@@ -32,6 +32,7 @@ export function createOffice(context, values) {
 export async function editOffice(context, { id, version, ...changes }) {
     const office = await lockRecordAtVersion(context, OFFICE, { id, version });
     const edited = await updateRecord(context, OFFICE, office, changes);
+    await emitEvent(context, 'officeChanged', { officeId: id });
     if (changes.workWeek !== undefined) {
         await emitEvent(context, 'workWeekChanged');
     }

@@ -1,0 +1,95 @@
+// An absence is unexplained only on a date on which someone in the company punched. On other dates
+// attendance was not being recorded, so a missing punch says nothing.
+import { getMonthEnd, getMonthStart } from '@mohar/core/dates.js';
+import {
+    fetchPage,
+    onForeignKey,
+    selectFrom,
+    whereContains,
+    whereDefined,
+} from '#platform/database/queries.js';
+import { loadScopeRows, resolveDepartmentId, sumCountRows } from './counts.service.js';
+import { toRecordId } from './record-ids.js';
+import { loadMonthSchedule } from './schedule.service.js';
+
+async function loadRecordedSchedule(context, month) {
+    const schedule = await loadMonthSchedule(context, month);
+    const { rows } = await context.db.raw(
+        `select day from unnest(cast(:dates as date[])) day
+         cross join lateral (
+             select from attendance_counts
+             where company_id = :companyId and date = day and present_count > 0
+             limit 1
+         ) punched
+         order by day`,
+        { companyId: context.companyId, dates: schedule.dates },
+    );
+    return { ...schedule, dates: rows.map(({ day }) => day) };
+}
+
+async function countAbsentDays(context, schedule, departmentId) {
+    if (schedule.dates.length === 0) {
+        return 0;
+    }
+    return sumCountRows(schedule, await loadScopeRows(context, schedule, departmentId)).absentCount;
+}
+
+/** Returns the number of days, over all employees. */
+export async function countUnexplainedAbsences(context, month) {
+    return countAbsentDays(
+        context,
+        await loadRecordedSchedule(context, month),
+        resolveDepartmentId(context),
+    );
+}
+
+/** Each item is an employee with their `absences`: `[{ id, date }]`, where `id` is the record's. */
+export async function listUnexplainedAbsences(context, { month, q, ...page }) {
+    const departmentId = resolveDepartmentId(context, page.departmentId);
+    const schedule = await loadRecordedSchedule(context, month);
+    const dueDatesByOfficeId = Object.fromEntries(
+        schedule.officeIds.map((officeId) => [
+            officeId ?? 'none',
+            schedule.dates.filter(
+                (date) => schedule.getUnpunchedStatus(date, officeId) === 'absent',
+            ),
+        ]),
+    );
+    const query = selectFrom(context, 'employees')
+        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .joinRaw(
+            `join lateral (
+                 select array_agg(day order by day) as dates
+                 from jsonb_array_elements_text(
+                     cast(? as jsonb) -> coalesce(cast(employees.office_id as text), 'none')) day
+                 where is_employed_on(employees, cast(day as date)) and cast(day as date) not in (
+                     select date from attendance_records
+                     where employee_id = employees.id and date between ? and ?
+                         and (is_present or leave_days > 0)
+                 )
+             ) absences on dates is not null`,
+            [JSON.stringify(dueDatesByOfficeId), getMonthStart(month), getMonthEnd(month)],
+        )
+        .modify(whereDefined, { 'employees.departmentId': departmentId })
+        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .select(
+            'employees.id as employeeId',
+            'employees.name as employeeName',
+            'employees.code as employeeCode',
+            'departments.name as departmentName',
+            'dates',
+        );
+    const dayCount = await countAbsentDays(context, schedule, departmentId);
+    if (dayCount === 0) {
+        return { dayCount, items: [], nextCursor: null };
+    }
+    const { items, nextCursor } = await fetchPage(query, page, ['employees.name', 'employees.id']);
+    return {
+        dayCount,
+        items: items.map(({ dates, ...employee }) => ({
+            ...employee,
+            absences: dates.map((date) => ({ id: toRecordId(employee.employeeId, date), date })),
+        })),
+        nextCursor,
+    };
+}
