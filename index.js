@@ -1,5 +1,5 @@
 import { AppRegistry, Linking } from 'react-native';
-import Config from 'react-native-config';
+import appSettings from './app.json';
 import { App } from './src/App.js';
 import { calendar } from './src/device/calendar.js';
 import { camera } from './src/device/camera.js';
@@ -31,7 +31,7 @@ const device = {
 };
 
 function PhoneApp() {
-    return <App device={device} serverUrl={Config.SERVER_URL} />;
+    return <App device={device} serverUrl={appSettings.serverUrl} />;
 }
 
-AppRegistry.registerComponent('Mohar', () => PhoneApp);
+AppRegistry.registerComponent(appSettings.name, () => PhoneApp);

@@ -15,6 +15,13 @@ async function createDirectory() {
     return directory;
 }
 
+// On Android, unlink rejects a path that does not exist.
+async function deleteDirectory(directory) {
+    if (await fs.exists(directory)) {
+        await fs.unlink(directory);
+    }
+}
+
 function getHeader(headers, name) {
     return Object.entries(headers).find(([key]) => key.toLowerCase() === name)?.[1];
 }
@@ -28,7 +35,7 @@ async function moveToDirectory(sourcePath, directory, { name, type }) {
         uri: `file://${encodeURI(path)}`,
         name: safeName,
         type,
-        size: Number(size),
+        size,
         directory,
     };
 }
@@ -51,7 +58,7 @@ export const files = {
             if (status !== 200) {
                 // A proxy's error page is not JSON.
                 const data = await response.json().catch(() => undefined);
-                await fs.unlink(directory);
+                await deleteDirectory(directory);
                 return { status, data };
             }
             const file = await moveToDirectory(path, directory, {
@@ -61,7 +68,7 @@ export const files = {
             });
             return { status, file };
         } catch (error) {
-            await fs.unlink(directory);
+            await deleteDirectory(directory);
             throw error;
         }
     },
@@ -89,7 +96,7 @@ export const files = {
 
     shareFile: ({ uri, type }) => Share.open({ url: uri, type, failOnCancel: false }),
 
-    deleteFile: (file) => fs.unlink(file.directory),
+    deleteFile: (file) => deleteDirectory(file.directory),
 
-    deleteAllFiles: () => fs.unlink(ROOT_DIRECTORY),
+    deleteAllFiles: () => deleteDirectory(ROOT_DIRECTORY),
 };

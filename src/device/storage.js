@@ -1,3 +1,2 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
-export const storage = createAsyncStorage('mohar');
+// The default instance is the one that the library excludes from iCloud backups.
+export { default as storage } from '@react-native-async-storage/async-storage';

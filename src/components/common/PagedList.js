@@ -75,6 +75,8 @@ export function PagedList({
         );
     }
 
+    const emptyStatus = isFiltered ? NO_MATCHES : empty;
+    const emptyMessage = emptyStatus ? <StatusMessage {...emptyStatus} /> : null;
     const moreButton = (
         <Button
             label="Show more"
@@ -92,13 +94,7 @@ export function PagedList({
             windowSize={7}
             onEndReached={list.error ? undefined : list.loadNextPage}
             ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
-            ListEmptyComponent={
-                list.data ? (
-                    <StatusMessage {...(isFiltered ? NO_MATCHES : empty)} />
-                ) : (
-                    <QueryStatus query={list} />
-                )
-            }
+            ListEmptyComponent={list.data ? emptyMessage : <QueryStatus query={list} />}
             ListFooterComponent={list.hasNextPage ? moreButton : footer}
         />
     );

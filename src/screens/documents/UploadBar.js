@@ -1,0 +1,52 @@
+import { formatFileSize, MAX_FILE_BYTES } from '@mohar/core/files.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FileSourceButtons, UploadStatus, useUpload } from '../../components/files/index.js';
+import { Stack, Text } from '../../components/ui/index.js';
+import { useDevice } from '../../hooks/useDevice.js';
+import { SPACE, useTheme } from '../../theme/index.js';
+import { NewDocumentDialog } from './DocumentDialogs.js';
+
+/** 'offer_letter.pdf' gives 'offer letter'. */
+function suggestTitle(fileName) {
+    return fileName.replace(/\.\w+$/, '').replace(/_/g, ' ');
+}
+
+/** Pinned under a folder. It uploads a file and then asks for the document's details. */
+export function UploadBar({ owner }) {
+    const { files } = useDevice();
+    const { palette } = useTheme();
+    const insets = useSafeAreaInsets();
+    const [draft, setDraft] = useState(null);
+    const upload = useUpload({
+        onUploaded({ fileKey }, file) {
+            setDraft({ ...owner, fileKey, title: suggestTitle(file.name) });
+            files.deleteFile(file);
+        },
+    });
+    const surface = {
+        backgroundColor: palette.card,
+        borderColor: palette.line,
+        paddingBottom: SPACE.gap + insets.bottom,
+    };
+    return (
+        <Stack gap={8} style={[styles.bar, surface]}>
+            {upload.file ? (
+                <UploadStatus upload={upload} />
+            ) : (
+                <Text variant="caption" color="muted" align="center">
+                    Add a PDF or image, up to {formatFileSize(MAX_FILE_BYTES)}
+                </Text>
+            )}
+            {upload.isUploading ? null : (
+                <FileSourceButtons isPrimary={!upload.error} onFile={upload.startUpload} />
+            )}
+            {draft ? <NewDocumentDialog draft={draft} onClose={() => setDraft(null)} /> : null}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { paddingHorizontal: SPACE.page, paddingTop: 8, borderTopWidth: 1 },
+});
