@@ -1,0 +1,24 @@
+import { shiftDate, toInstant } from '../dates.js';
+import { formatWeekdayDate } from '../format.js';
+import { describeReminder, REMINDER_LEAD_DAYS } from './status.js';
+
+const REMINDER_TIME = '09:00';
+// Android keeps 50 scheduled notifications for an app, and iOS 64.
+const MAX_REMINDER_COUNT = 50;
+
+/** Returns the nearest reminders after `now` for `filings`. A lock screen shows them, so they hold no amount. */
+export function planReminders(filings, now) {
+    return filings
+        .filter((filing) => filing.dueDate && !filing.filedOn)
+        .flatMap((filing) =>
+            REMINDER_LEAD_DAYS.map((leadDays) => ({
+                id: `${filing.id}:${leadDays}`,
+                title: describeReminder(filing, leadDays),
+                body: `Due ${formatWeekdayDate(filing.dueDate)} · ${filing.ownerName}`,
+                at: toInstant(shiftDate(filing.dueDate, -leadDays), REMINDER_TIME),
+            })),
+        )
+        .filter(({ at }) => at > now)
+        .sort((first, second) => first.at - second.at)
+        .slice(0, MAX_REMINDER_COUNT);
+}
