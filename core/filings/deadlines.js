@@ -9,12 +9,9 @@ import {
     shiftMonth,
     toMonth,
 } from '../dates.js';
-import { STATE_CODES } from '../states.js';
 
 const LAST_DAY = 31;
 const QUARTER_ENDS = [6, 9, 12, 3];
-const STATES_WITHOUT_PT = 'AN AR CG CH DH DL GA HP HR JK LA LD RJ UK UP'.split(' ');
-const ODISHA_LAST_PT_MONTH = '2026-03';
 
 const createNextMonthRule = (day) => ({ monthOffset: 1, day });
 
@@ -31,12 +28,6 @@ const PT_SCHEDULES = {
     KL: { closingMonths: [8, 2], dueRule: { monthOffset: 0, day: LAST_DAY } },
     TN: { closingMonths: [9, 3] },
 };
-
-export const PT_STATES = STATE_CODES.filter((state) => !STATES_WITHOUT_PT.includes(state));
-
-export function isPtLevied(state, month) {
-    return PT_STATES.includes(state) && (state !== 'OD' || month <= ODISHA_LAST_PT_MONTH);
-}
 
 function getClosingMonths(kind, state) {
     const closingMonthsByKind = {

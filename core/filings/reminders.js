@@ -3,10 +3,8 @@ import { formatWeekdayDate } from '../format.js';
 import { describeReminder, REMINDER_LEAD_DAYS } from './status.js';
 
 const REMINDER_TIME = '09:00';
-// Android keeps 50 scheduled notifications for an app, and iOS 64.
-const MAX_REMINDER_COUNT = 50;
 
-/** Returns the nearest reminders after `now` for `filings`. A lock screen shows them, so they hold no amount. */
+/** Returns the reminders after `now`, earliest first. A lock screen shows them, so they hold no amount. */
 export function planReminders(filings, now) {
     return filings
         .filter((filing) => filing.dueDate && !filing.filedOn)
@@ -19,6 +17,5 @@ export function planReminders(filings, now) {
             })),
         )
         .filter(({ at }) => at > now)
-        .sort((first, second) => first.at - second.at)
-        .slice(0, MAX_REMINDER_COUNT);
+        .sort((first, second) => first.at - second.at);
 }

@@ -18,7 +18,8 @@ import {
 
 export const INTERVAL_LABELS = { 1: 'Monthly', 3: 'Quarterly', 6: 'Half-yearly', 12: 'Yearly' };
 
-function codeField(pattern, message) {
+/** An optional code. Case, spaces and hyphens are normalized before `pattern` is tested. */
+export function codeField(pattern, message) {
     return optionalField(z.string(message).overwrite(normalizeIdentifier).regex(pattern, message));
 }
 
@@ -64,7 +65,10 @@ export const filingSettingsSchema = z.object({
         z
             .string()
             .overwrite((code) => normalizeIdentifier(code).replace(/\//g, ''))
-            .regex(/^[A-Z]{5}\d{7}[A-Z\d]{3}$/, 'The code has 5 letters, 7 digits and a 3-character extension'),
+            .regex(
+                /^[A-Z]{5}\d{7}[A-Z\d]{3}$/,
+                'The code has 5 letters, 7 digits and a 3-character extension',
+            ),
     ),
     esiEmployerCode: codeField(/^\d{17}$/, 'An employer code has 17 digits'),
     tan: optionalField(identifierField('tan')),

@@ -18,8 +18,25 @@ export const FILING = {
     jsonFields: ['parts'],
 };
 
-const DEADLINE_FIELDS = ['kind', 'state', 'recurringDeadlineId', 'title', 'period', 'firstMonth', 'month'];
-const FILED_FIELDS = ['filedOn', 'filedBy', 'reference', 'amountPaidPaise', 'bsrCode', 'challanSerial', 'fileKey', 'correctionReason'];
+const DEADLINE_FIELDS = [
+    'kind',
+    'state',
+    'recurringDeadlineId',
+    'title',
+    'period',
+    'firstMonth',
+    'month',
+];
+const FILED_FIELDS = [
+    'filedOn',
+    'filedBy',
+    'reference',
+    'amountPaidPaise',
+    'bsrCode',
+    'challanSerial',
+    'fileKey',
+    'correctionReason',
+];
 
 /** Locks the row of `deadline`, and first stores it if it has none. */
 export async function lockFilingRow(context, deadline) {
@@ -67,7 +84,10 @@ async function prepareFiledDetails(context, filing, { amountPaid, ...details }) 
         return details;
     }
     const defaultPaidPaise = filing.amountPaidPaise ?? filing.amountPaise;
-    return { ...details, amountPaidPaise: amountPaid == null ? defaultPaidPaise : toPaise(amountPaid) };
+    return {
+        ...details,
+        amountPaidPaise: amountPaid == null ? defaultPaidPaise : toPaise(amountPaid),
+    };
 }
 
 export function markFiled(context, { id, version, ...details }) {
@@ -94,7 +114,10 @@ export function correctFiling(context, { id, version, reason, ...details }) {
             action: 'correct',
             summary: `corrected the filing of ${describeFiling(filing)}`,
             note: reason,
-            changes: { ...(await prepareFiledDetails(context, filing, details)), correctionReason: reason },
+            changes: {
+                ...(await prepareFiledDetails(context, filing, details)),
+                correctionReason: reason,
+            },
         };
     });
 }

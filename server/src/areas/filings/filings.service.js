@@ -83,7 +83,8 @@ export async function getFilingsSummary(context) {
     const schedule = await loadSchedule(context);
     const overdue = presentOverdue(context, schedule.filings);
     const due = schedule.filings.filter((filing) => filing.status === 'due');
-    const countOwn = (filings) => filings.filter(({ ownerId }) => ownerId === context.actor.id).length;
+    const countOwn = (filings) =>
+        filings.filter(({ ownerId }) => ownerId === context.actor.id).length;
     return {
         filings: {
             workingMonth: getWorkingMonth(context, schedule),
@@ -96,7 +97,10 @@ export async function getFilingsSummary(context) {
             maxDaysLate: overdue[0]?.daysLate ?? 0,
             amounts: {
                 interestPaise: sumBy(overdue, ({ lateCharges }) => lateCharges?.interestPaise ?? 0),
-                maxDamagesPaise: sumBy(overdue, ({ lateCharges }) => lateCharges?.maxDamagesPaise ?? 0),
+                maxDamagesPaise: sumBy(
+                    overdue,
+                    ({ lateCharges }) => lateCharges?.maxDamagesPaise ?? 0,
+                ),
             },
         },
     };

@@ -1,5 +1,11 @@
 import { shiftDate } from '@mohar/core/dates.js';
-import { countRows, fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
+import {
+    countRows,
+    fetchPage,
+    onForeignKey,
+    selectFrom,
+    whereContains,
+} from '#platform/database/queries.js';
 import {
     deleteRecord,
     getRecord,
@@ -59,5 +65,9 @@ export async function editRecurringDeadline(context, { id, version, ...changes }
 }
 
 export async function deleteRecurringDeadline(context, id) {
-    await deleteRecord(context, RECURRING_DEADLINE, await lockRecord(context, RECURRING_DEADLINE, id));
+    await deleteRecord(
+        context,
+        RECURRING_DEADLINE,
+        await lockRecord(context, RECURRING_DEADLINE, id),
+    );
 }

@@ -48,9 +48,15 @@ export async function mailFilingReminders(context) {
     const { filings, usersById } = await loadSchedule(context);
     const dueFilings = filings
         .filter((filing) => filing.status === 'due' && filing.ownerId)
-        .map((filing) => ({ ...filing, daysLeft: countDaysBetween(context.today, filing.dueDate) }));
+        .map((filing) => ({
+            ...filing,
+            daysLeft: countDaysBetween(context.today, filing.dueDate),
+        }));
     const claimedFilings = await claimReminders(context, dueFilings);
     for (const [ownerId, ownedFilings] of groupBy(claimedFilings, (filing) => filing.ownerId)) {
-        await enqueueMail(context, composeReminderMail(context, usersById.get(ownerId), ownedFilings));
+        await enqueueMail(
+            context,
+            composeReminderMail(context, usersById.get(ownerId), ownedFilings),
+        );
     }
 }

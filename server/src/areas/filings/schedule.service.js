@@ -5,15 +5,14 @@ import { listMonths, shiftMonth, toCompanyDate, toMonth } from '@mohar/core/date
 import {
     applyDueRule,
     getStatutoryDueRule,
-    isPtLevied,
     listCoveringDeadlines,
     listOccurrences,
-    PT_STATES,
 } from '@mohar/core/filings/deadlines.js';
 import { FILING_KINDS, getScheme } from '@mohar/core/filings/kinds.js';
 import { getFilingStatus } from '@mohar/core/filings/status.js';
 import { v5 as createNameUuid } from 'uuid';
 import { selectFrom } from '#platform/database/queries.js';
+import { listPtStates, loadStaffedStates } from './pt-states.queries.js';
 
 const HORIZON_MONTH_COUNT = 12;
 
@@ -32,34 +31,14 @@ export function getFilingId(context, { kind, state, recurringDeadlineId, month }
     return createNameUuid([kind, state, recurringDeadlineId, month].join(), context.companyId);
 }
 
-/** Returns `[{ state, firstDay, lastDay }]`; `lastDay` is null while someone still works there. */
-export async function listStaffedPtStates(context) {
-    const employeesInState = `from employees where company_id = :companyId
-        and employees.state = states.state and status <> 'draft'`;
-    const { rows } = await context.db.raw(
-        `select state,
-            (select min(join_date) ${employeesInState}) as first_day,
-            (select last_day ${employeesInState} order by last_day desc limit 1) as last_day
-         from unnest(cast(:states as text[])) as states (state)`,
-        { companyId: context.companyId, states: PT_STATES },
+// A locked run has stored its own filings, from the schemes and states that it really had.
+function listPlannedDeadlines(context, unlockedMonths, staffedStates) {
+    return unlockedMonths.flatMap((month) =>
+        listCoveringDeadlines(month, {
+            schemes: context.company.enabledSchemes,
+            ptStates: listPtStates(staffedStates, month),
+        }),
     );
-    return rows.filter(({ firstDay }) => firstDay);
-}
-
-function listPlannedDeadlines(context, { months, lockedMonths, staffedStates }) {
-    const isStaffed = ({ firstDay, lastDay }, month) =>
-        toMonth(firstDay) <= month && (!lastDay || toMonth(lastDay) >= month);
-    // A locked run has stored its own filings, from the schemes and states that it really had.
-    return months
-        .filter((month) => !lockedMonths.has(month))
-        .flatMap((month) =>
-            listCoveringDeadlines(month, {
-                schemes: context.company.enabledSchemes,
-                ptStates: staffedStates
-                    .filter((span) => isStaffed(span, month) && isPtLevied(span.state, month))
-                    .map(({ state }) => state),
-            }),
-        );
 }
 
 function getScheduledDueDate(filing, settings) {
@@ -110,18 +89,20 @@ export async function loadSchedule(context) {
     const rows = await selectFrom(context, 'filings');
     const recurringDeadlines = await selectFrom(context, 'recurringDeadlines');
     const runs = await selectFrom(context, 'payrollRuns').select('month', 'status');
-    const staffedStates = await listStaffedPtStates(context);
+    const staffedStates = await loadStaffedStates(context);
     const users = await selectFilingUsers(context);
 
     const createdMonth = toMonth(toCompanyDate(context.company.createdAt));
     const [firstMonth] = [createdMonth, ...runs.map((run) => run.month)].sort();
     const lastMonth = shiftMonth(toMonth(context.today), HORIZON_MONTH_COUNT);
-    const months = listMonths(firstMonth, lastMonth);
     const lockedMonths = new Set(
         runs.filter((run) => run.status === 'locked').map((run) => run.month),
     );
+    const unlockedMonths = listMonths(firstMonth, lastMonth).filter(
+        (month) => !lockedMonths.has(month),
+    );
     const deadlines = [
-        ...listPlannedDeadlines(context, { months, lockedMonths, staffedStates }),
+        ...listPlannedDeadlines(context, unlockedMonths, staffedStates),
         ...recurringDeadlines.flatMap((deadline) => listOccurrences(deadline, lastMonth)),
     ];
     const filingsById = indexBy(deadlines, (deadline) => getFilingId(context, deadline));
@@ -149,7 +130,8 @@ export async function loadSchedule(context) {
             id,
             dueDate,
             status: getFilingStatus({ ...fields, dueDate }, context.today),
-            needsDueDate: !dueDate && !fields.filedOn && fields.firstMonth <= toMonth(context.today),
+            needsDueDate:
+                !dueDate && !fields.filedOn && fields.firstMonth <= toMonth(context.today),
             isPeriodLocked: lockedMonths.has(fields.month),
             ownerId: owner?.id,
             ownerName: owner?.name,

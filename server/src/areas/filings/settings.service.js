@@ -1,11 +1,18 @@
+import { toMonth } from '@mohar/core/dates.js';
 import { SCHEME_LABELS, SCHEMES } from '@mohar/core/filings/kinds.js';
 import { COMPANY } from '#areas/company/company.service.js';
 import { selectFrom } from '#platform/database/queries.js';
-import { getRecord, lockRecord, lockRecordAtVersion, updateRecord } from '#platform/database/records.js';
+import {
+    getRecord,
+    lockRecord,
+    lockRecordAtVersion,
+    updateRecord,
+} from '#platform/database/records.js';
 import { FieldError } from '#platform/errors.js';
-import { canOwnFilings, listStaffedPtStates } from './schedule.service.js';
+import { listPtStates, loadStaffedStates } from './pt-states.queries.js';
+import { canOwnFilings } from './schedule.service.js';
 
-export const FILING_SETTINGS = {
+const FILING_SETTINGS = {
     table: 'filingSettings',
     name: 'filingSettings',
     describe: () => 'the statutory settings',
@@ -32,14 +39,14 @@ export async function getFilingSettings(context) {
         .where({ role: 'hr', status: 'active' })
         .orderBy(['createdAt', 'id'])
         .pluck('id');
-    const staffedStates = (await listStaffedPtStates(context)).map(({ state }) => state);
+    const ptStates = listPtStates(await loadStaffedStates(context), toMonth(context.today));
     const getOwnerId = (scheme) =>
         hrUserIds.find((id) => id === settings.defaultOwnerIds[scheme]) ?? hrUserIds[0];
     return {
         ...settings,
         enabledSchemes,
         ptRegistrations: {
-            ...Object.fromEntries(staffedStates.map((state) => [state, null])),
+            ...Object.fromEntries(ptStates.map((state) => [state, null])),
             ...settings.ptRegistrations,
         },
         defaultOwnerIds: Object.fromEntries(SCHEMES.map((scheme) => [scheme, getOwnerId(scheme)])),

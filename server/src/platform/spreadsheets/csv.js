@@ -7,16 +7,17 @@ const LINE_END = '\r\n';
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
-function formatLines(rows) {
+/** `rows` are arrays of cells. Each line ends in CRLF. */
+export function formatCsvLines(rows) {
     return Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN, newline: LINE_END }) + LINE_END;
 }
 
 async function* generateCsvText({ columns, rowBatches }) {
     // Without the mark, Excel reads UTF-8 in the system's legacy code page.
-    yield BYTE_ORDER_MARK + formatLines([columns.map(({ heading }) => heading)]);
+    yield BYTE_ORDER_MARK + formatCsvLines([columns.map(({ heading }) => heading)]);
     for await (const rows of rowBatches) {
         if (rows.length > 0) {
-            yield formatLines(rows.map((row) => columns.map(({ getValue }) => getValue(row))));
+            yield formatCsvLines(rows.map((row) => columns.map(({ getValue }) => getValue(row))));
         }
     }
 }

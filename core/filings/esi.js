@@ -1,0 +1,57 @@
+import { getMonthEnd, getMonthNumber, getMonthStart, shiftDate } from '../dates.js';
+import { toRupees } from '../money.js';
+import { formatFileDate } from './file-dates.js';
+
+export const ESI_HEADINGS = [
+    'IP Number',
+    'IP Name',
+    'No of Days for which wages paid/payable during the month',
+    'Total Monthly Wages',
+    'Reason Code for Zero workings days',
+    'Last Working Day',
+];
+
+const REASON_CODES = {
+    none: 0,
+    onLeave: 1,
+    left: 2,
+    retired: 3,
+    outOfCover: 4,
+    died: 5,
+    retrenched: 10,
+};
+
+/** Cover can end only when a contribution period starts. */
+export function isContributionPeriodStart(month) {
+    return [4, 10].includes(getMonthNumber(month));
+}
+
+function findExit(member, month) {
+    return member.lastDay && member.lastDay <= getMonthEnd(month)
+        ? member
+        : member.pastEmployments.find(({ lastDay }) => lastDay.startsWith(month));
+}
+
+function findReason(member, month) {
+    const exit = findExit(member, month);
+    if (exit) {
+        return { code: REASON_CODES[exit.exitKind] ?? REASON_CODES.left, lastDay: exit.lastDay };
+    }
+    if (!member.isEsiCovered && isContributionPeriodStart(month)) {
+        return { code: REASON_CODES.outOfCover, lastDay: shiftDate(getMonthStart(month), -1) };
+    }
+    return { code: member.paidDays > 0 ? REASON_CODES.none : REASON_CODES.onLeave };
+}
+
+/** Returns the cells of one insured person's row. The portal takes text only, and whole days. */
+export function listEsiCells(member, month) {
+    const { code, lastDay } = findReason(member, month);
+    return [
+        member.esicNo,
+        member.employeeName,
+        member.isEsiCovered ? Math.ceil(member.paidDays) : 0,
+        toRupees(member.esiWagesPaise),
+        code,
+        lastDay ? formatFileDate(lastDay) : '',
+    ].map(String);
+}

@@ -1,0 +1,56 @@
+// A problem is `{ message, field?, isBlocking }`. `field` is the employee's field that mends it.
+import { groupBy } from '../collections.js';
+import { IDENTIFIER_FORMATS } from '../identifiers.js';
+
+const IDENTIFIER_NAMES = { uan: 'UAN', esicNo: 'ESI number', pan: 'PAN' };
+const PORTAL_NAME_PATTERN = /^[A-Za-z][A-Za-z .]*$/;
+
+function findIdentifierProblem(value, field, useCount) {
+    const { pattern, message } = IDENTIFIER_FORMATS[field];
+    if (!value) {
+        return `No ${IDENTIFIER_NAMES[field]}`;
+    }
+    if (!pattern.test(value)) {
+        return message;
+    }
+    return useCount > 1 ? `Someone else has the same ${IDENTIFIER_NAMES[field]}` : null;
+}
+
+/** Returns a function that gives the problem, if any, that the PF or ESI portal has with one of `members`. */
+export function createMemberChecker(members, identifierField) {
+    const membersByIdentifier = groupBy(members, (member) => member[identifierField]);
+    return function findMemberProblem(member) {
+        const identifier = member[identifierField];
+        if (member.isNegative) {
+            const message = 'A recovery makes the contribution negative. Claim it as a refund.';
+            return { message, isBlocking: true };
+        }
+        const useCount = membersByIdentifier.get(identifier).length;
+        const message = findIdentifierProblem(identifier, identifierField, useCount);
+        if (message) {
+            return { message, field: identifierField, isBlocking: true };
+        }
+        return PORTAL_NAME_PATTERN.test(member.employeeName)
+            ? null
+            : {
+                  message: 'In the file, but the portal may want this name in English letters only',
+                  isBlocking: false,
+              };
+    };
+}
+
+export function findPanProblem({ pan }) {
+    const message = findIdentifierProblem(pan, 'pan', 1);
+    return (
+        message && {
+            message: `${message}. The file says PANNOTAVBL.`,
+            field: 'pan',
+            isBlocking: false,
+        }
+    );
+}
+
+/** PANNOTAVBL is the tax department's marker for a deductee without a PAN. */
+export function getReportedPan(deductee) {
+    return findPanProblem(deductee) ? 'PANNOTAVBL' : deductee.pan;
+}

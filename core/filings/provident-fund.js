@@ -1,0 +1,46 @@
+import { toPaise, toRupees } from '../money.js';
+import { takePercentToNearestRupee } from '../payroll/rounding.js';
+
+const ECR_SEPARATOR = '#~#';
+
+/** Returns the challan's parts. `totals` sums the members' lines, and `rate` is the run's PF table. */
+export function splitPfChallan(totals, rate) {
+    const adminPaise = Math.max(
+        takePercentToNearestRupee(totals.pfWagesPaise, rate.adminPct),
+        toPaise(rate.minAdminCharge),
+    );
+    return [
+        { label: 'EPF, employees’ share', amountPaise: totals.pfEmpPaise },
+        { label: 'EPF, employer’s share', amountPaise: totals.pfErPaise - totals.epsPaise },
+        { label: 'Pension (EPS)', amountPaise: totals.epsPaise },
+        {
+            label: 'Insurance (EDLI)',
+            amountPaise: takePercentToNearestRupee(totals.edliWagesPaise, rate.edliPct),
+        },
+        { label: 'Admin charge', amountPaise: adminPaise },
+    ];
+}
+
+function toWholeRupees(paise) {
+    return Math.round(toRupees(paise));
+}
+
+export function formatEcrLine(member) {
+    return [
+        member.uan,
+        // The format has no quoting, so a separator or a line break cannot stay in a name.
+        member.employeeName.replace(/[#~\s]+/g, ' ').trim(),
+        ...[
+            member.grossPaise,
+            member.pfWagesPaise,
+            member.epsWagesPaise,
+            member.edliWagesPaise,
+            member.pfEmpPaise,
+            member.epsPaise,
+            member.pfErPaise - member.epsPaise,
+        ].map(toWholeRupees),
+        // A half day earns wages, so it is a contributing day.
+        Math.floor(member.unpaidDays),
+        0,
+    ].join(ECR_SEPARATOR);
+}
