@@ -1,7 +1,11 @@
+import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startLocalServer } from '../../dev/server/local-server.js';
 import { prepareTestDatabase } from './databases.js';
 import { createTestCompany, TEST_START_TIME } from './test-company.js';
+
+// One key for each worker, so that a file's server can run the jobs that an earlier file queued.
+const secretKey = randomBytes(32).toString('hex');
 
 /**
  * Runs a real server for the calling test file; see startLocalServer for what it holds.
@@ -13,7 +17,7 @@ export function setUpTestServer({ hasOwnDatabase = false, ...serverOptions } = {
         const databaseUrl = await prepareTestDatabase(
             hasOwnDatabase ? undefined : process.env.VITEST_POOL_ID,
         );
-        Object.assign(server, await startLocalServer({ databaseUrl, ...serverOptions }));
+        Object.assign(server, await startLocalServer({ databaseUrl, secretKey, ...serverOptions }));
         server.clock.setTime(TEST_START_TIME);
     });
     beforeEach(() => server.clock.setTime(TEST_START_TIME));

@@ -1,26 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
-import { Stack } from './Layout.js';
+import { Inline, Stack } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 function TimelineEvent({ event, isLast }) {
     const { palette, tones } = useTheme();
-    const { title, subtitle, note, icon = 'check', tone = 'good', onPress } = event;
+    const { title, subtitle, note, icon = 'check', tone = 'good', isCurrent, onPress } = event;
+    const markerColor = isCurrent ? tones[tone].ink : tones[tone].tint;
     const Container = onPress ? Touchable : View;
     return (
         <Container onPress={onPress} style={styles.event}>
             <Stack gap={2} align="center">
-                <View style={[styles.marker, { backgroundColor: tones[tone].tint }]}>
-                    <Icon name={icon} size={11} color={tone} />
+                <View style={[styles.marker, { backgroundColor: markerColor }]}>
+                    <Icon name={icon} size={11} color={isCurrent ? 'onInk' : tone} />
                 </View>
                 {isLast ? null : (
                     <View style={[styles.connector, { backgroundColor: palette.line }]} />
                 )}
             </Stack>
             <Stack fill gap={2} style={[styles.text, !isLast && styles.spaced]}>
-                <Text variant="label">{title}</Text>
+                <Inline wrap gap={4} justify="space-between">
+                    <Text variant="label">{title}</Text>
+                    {event.trailing}
+                </Inline>
                 {subtitle ? (
                     <Text variant="caption" color="muted">
                         {subtitle}
@@ -37,7 +41,7 @@ function TimelineEvent({ event, isLast }) {
     );
 }
 
-/** `events` is `[{ title, subtitle?, note?, icon?, tone?, onPress? }]`. */
+/** `events` is `[{ title, subtitle?, note?, icon?, tone?, isCurrent?, trailing?, onPress? }]`. */
 export function Timeline({ events }) {
     return (
         <Stack gap={2}>
