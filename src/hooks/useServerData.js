@@ -9,10 +9,14 @@ import {
 import { useCallback, useMemo } from 'react';
 import { notifyFailure, notifySuccess } from '../components/ui/index.js';
 import { sendRequest } from '../services/http.js';
+import { useIsOffline } from '../state/connection.js';
+import { getVisibleData } from '../state/stored-queries.js';
 
-/** Cached data is withdrawn once the server says that the user may no longer see it. */
-function getVisibleData({ data, error }) {
-    return error?.status === 403 || error?.status === 404 ? undefined : data;
+const POLL_INTERVAL_MS = 5_000;
+
+/** Returns the `options` that reload a query every few seconds while its screen is in view. */
+export function usePollingOptions() {
+    return { refetchInterval: useIsOffline() ? false : POLL_INTERVAL_MS };
 }
 
 /** Loads and caches `query`, from defineQuery. `options` are TanStack Query's, such as `enabled`. */

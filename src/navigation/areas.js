@@ -33,7 +33,7 @@ import { settingsArea } from '../screens/settings/index.js';
  *   getSettingsLinks  ({ user }) => links, each with a `section` of SettingsScreen
  *   employeeTabs      [{ value, label, roles, Component }]; Component is given `{ employee }`
  *   SessionEffects    a component that renders nothing, mounted while someone is signed in
- *   onSessionEnd      ({ device, isExpired }) => removes the area's data from the phone
+ *   onSessionEnd      ({ device, userId, isExpired }) => removes the area's data from the phone
  */
 export const areas = [
     homeArea,

@@ -23,6 +23,8 @@ export class RequestError extends Error {
 const client = axios.create({ timeout: REQUEST_TIMEOUT_MS });
 let listeners = null;
 let tokens = null;
+// Changes at each sign-in and sign-out, so that a request is never repeated as another user.
+let sessionNumber = 0;
 let pendingRefresh = null;
 // The idempotency key of each write whose outcome is unknown, so that a retry cannot apply it twice.
 const unconfirmedWriteKeys = new Map();
@@ -35,6 +37,7 @@ export function configureHttp(serverUrl, sessionListeners) {
 
 export function setTokens(newTokens) {
     tokens = newTokens;
+    sessionNumber += 1;
     unconfirmedWriteKeys.clear();
 }
 
@@ -61,6 +64,9 @@ async function refreshTokens() {
         if (tokens === expiredTokens) {
             // Store them before their first use, which makes the server retire the old ones.
             await listeners.onTokensChange(newTokens);
+        }
+        // The session can also end while they are being stored.
+        if (tokens === expiredTokens) {
             tokens = newTokens;
         }
     } catch (error) {
@@ -84,6 +90,7 @@ export async function callWithAuthorization(send) {
             headers: { Authorization: `Bearer ${tokens?.accessToken}` },
         });
     const usedTokens = tokens;
+    const usedSessionNumber = sessionNumber;
     try {
         return await sendWithCurrentToken();
     } catch (error) {
@@ -93,6 +100,9 @@ export async function callWithAuthorization(send) {
         if (tokens === usedTokens) {
             pendingRefresh ??= refreshTokens();
             await pendingRefresh;
+        }
+        if (sessionNumber !== usedSessionNumber) {
+            throw error;
         }
         return sendWithCurrentToken();
     }

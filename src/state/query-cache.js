@@ -3,33 +3,13 @@ import { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../hooks/useDevice.js';
+import { isStorableQuery, serializeCache } from './stored-queries.js';
 
 const STORAGE_KEY = 'mohar.queries';
 const MAX_AGE_MS = 14 * 24 * 3_600_000;
 
 export function deleteStoredQueries(storage) {
     return storage.removeItem(STORAGE_KEY);
-}
-
-/** Returns a dehydrated query without its `omittedFields` and without the last fetch's error. */
-function toStoredQuery(query) {
-    const omittedFields = query.meta.offline.omittedFields ?? [];
-    const json = JSON.stringify(query.state.data, (field, value) =>
-        omittedFields.includes(field) ? undefined : value,
-    );
-    const state = {
-        ...query.state,
-        data: JSON.parse(json),
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-    };
-    return { ...query, state };
-}
-
-function serializeCache(cache) {
-    const queries = cache.clientState.queries.map(toStoredQuery);
-    return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
 function createQueryCache(storage, ownerKey) {
@@ -50,15 +30,13 @@ function createQueryCache(storage, ownerKey) {
             setItem: (key, value) => (isOpen ? storage.setItem(key, value) : undefined),
         },
     });
-    const shouldDehydrateQuery = (query) =>
-        Boolean(query.meta?.offline) && query.state.data !== undefined;
     return {
         client,
         persistOptions: {
             persister,
             buster: ownerKey,
             maxAge: MAX_AGE_MS,
-            dehydrateOptions: { shouldDehydrateQuery },
+            dehydrateOptions: { shouldDehydrateQuery: isStorableQuery },
         },
         closeCache() {
             isOpen = false;

@@ -16,6 +16,7 @@ export function useCurrentUser() {
 // The keychain holds `{ tokens, user }`. The user is there so that a cold start works offline.
 function createSessionActions({ device, areas, setUser }) {
     let pendingKeychainWrite = Promise.resolve();
+    let userId = null;
 
     async function readStoredSession() {
         return JSON.parse(await device.keychain.readSecret());
@@ -39,6 +40,7 @@ function createSessionActions({ device, areas, setUser }) {
     async function restoreSession() {
         const session = await readStoredSession();
         setTokens(session?.tokens ?? null);
+        userId = session?.user.id;
         setUser(session?.user ?? null);
     }
 
@@ -48,6 +50,7 @@ function createSessionActions({ device, areas, setUser }) {
             device.keychain.writeSecret(JSON.stringify({ tokens, user })),
         );
         setTokens(tokens);
+        userId = user.id;
         setUser(user);
     }
 
@@ -63,7 +66,7 @@ function createSessionActions({ device, areas, setUser }) {
         await enqueueKeychainWrite(() => device.keychain.deleteSecret());
         await Promise.all([
             deleteStoredQueries(device.storage),
-            ...areas.map((area) => area.onSessionEnd?.({ device, isExpired })),
+            ...areas.map((area) => area.onSessionEnd?.({ device, userId, isExpired })),
         ]);
     }
 

@@ -1,15 +1,42 @@
+import { toCompanyDate, toCompanyTime } from '@mohar/core/dates.js';
+import { formatCount, formatInstant } from '@mohar/core/format.js';
 import { StyleSheet } from 'react-native';
+import { useDataAge } from '../../hooks/useDataAge.js';
 import { useRefreshData } from '../../hooks/useServerData.js';
+import { useToday } from '../../hooks/useToday.js';
+import { isUnsent } from '../../state/approval-queue.js';
+import { useDecisions } from '../../state/approvals.js';
 import { useIsOffline } from '../../state/connection.js';
 import { MIN_TOUCH_SIZE, SPACE, useTheme } from '../../theme/index.js';
 import { Icon, Inline, Stack, Text, Touchable } from '../ui/index.js';
 
-export function OfflineBanner() {
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+function formatAge(minutes) {
+    if (minutes >= MINUTES_PER_DAY) {
+        return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
+    }
+    if (minutes >= MINUTES_PER_HOUR) {
+        return formatCount(Math.floor(minutes / MINUTES_PER_HOUR), 'hour');
+    }
+    return minutes >= 1 ? `${minutes} min` : 'under 1 min';
+}
+
+function describeLastSync({ syncedAt }, today) {
+    return `Last synced ${toCompanyDate(syncedAt) === today ? toCompanyTime(syncedAt) : formatInstant(syncedAt)}`;
+}
+
+function Banner() {
     const { palette } = useTheme();
     const refreshData = useRefreshData();
-    if (!useIsOffline()) {
-        return null;
-    }
+    const today = useToday();
+    const dataAge = useDataAge();
+    const queuedCount = useDecisions().filter(isUnsent).length;
+    const details = [
+        dataAge ? describeLastSync(dataAge, today) : 'Mohar can’t be reached',
+        queuedCount > 0 && `${formatCount(queuedCount, 'decision')} queued`,
+    ];
     return (
         <Inline
             role="status"
@@ -19,10 +46,10 @@ export function OfflineBanner() {
             <Icon name="unlink" color="onDark" />
             <Stack fill gap={0}>
                 <Text variant="label" color="onDark">
-                    Offline
+                    {dataAge ? `Offline · data is ${formatAge(dataAge.ageMinutes)} old` : 'Offline'}
                 </Text>
                 <Text variant="caption" color="onDarkMuted">
-                    Showing the last data that was loaded
+                    {details.filter(Boolean).join(' · ')}
                 </Text>
             </Stack>
             <Touchable onPress={refreshData} style={styles.retry}>
@@ -32,6 +59,10 @@ export function OfflineBanner() {
             </Touchable>
         </Inline>
     );
+}
+
+export function OfflineBanner() {
+    return useIsOffline() ? <Banner /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useAreas } from '../../hooks/useAreas.js';
-import { useServerData } from '../../hooks/useServerData.js';
+import { usePollingOptions, useServerData } from '../../hooks/useServerData.js';
 import { queryHome } from '../../services/home.service.js';
 import { useCurrentUser } from '../../state/session.js';
 
@@ -7,7 +7,7 @@ import { useCurrentUser } from '../../state/session.js';
 export function useHome() {
     const areas = useAreas();
     const user = useCurrentUser();
-    const query = useServerData(queryHome());
+    const query = useServerData(queryHome(), usePollingOptions());
 
     function collectLinks(getterName) {
         if (!query.data) {

@@ -1,0 +1,102 @@
+import { StyleSheet } from 'react-native';
+import { needsReview } from '../../state/approval-queue.js';
+import { findDecision, useDecisions } from '../../state/approvals.js';
+import { MIN_TOUCH_SIZE, useTheme } from '../../theme/index.js';
+import { Badge, Card, Icon, Identity, Touchable } from '../ui/index.js';
+import { DecisionButtons } from './DecisionButtons.js';
+import { DecisionNotice, getDecisionBadge } from './DecisionNotice.js';
+import { SwipeToDecide } from './SwipeToDecide.js';
+
+const PENDING_BADGE = { label: 'Pending', tone: 'waiting' };
+
+function CardHeader({ personName, subtitle, badge, onOpen, selection }) {
+    const identity = { title: personName, subtitle, trailing: <Badge {...badge} /> };
+    if (selection) {
+        const { isSelected, onToggle } = selection;
+        const mark = <Icon name="check-circle" size={30} color={isSelected ? 'brand' : 'line'} />;
+        return (
+            <Touchable
+                role="checkbox"
+                aria-checked={isSelected}
+                onPress={onToggle}
+                style={styles.header}
+            >
+                <Identity {...identity} leading={mark} />
+            </Touchable>
+        );
+    }
+    const person = <Identity {...identity} personName={personName} />;
+    return onOpen ? (
+        <Touchable onPress={onOpen} style={styles.header}>
+            {person}
+        </Touchable>
+    ) : (
+        person
+    );
+}
+
+/**
+ * A request that is decided by swipe or by button, and that shows the state of its queued decision.
+ * `children` are its facts. `notice` follows them until a decision is made. `changeText` says what
+ * changed, for a conflict. `selection`, `{ isSelected, onToggle }`, turns the card into a checkbox.
+ * Other props go to DecisionButtons.
+ */
+export function ApprovalCard({
+    record,
+    personName,
+    subtitle,
+    badge = PENDING_BADGE,
+    canDecide,
+    notice,
+    changeText,
+    onOpen,
+    selection,
+    children,
+    ...buttons
+}) {
+    const { tones } = useTheme();
+    const decision = findDecision(useDecisions(), record);
+    const shownBadge = decision ? getDecisionBadge(decision) : badge;
+    const hasFailed = Boolean(decision) && needsReview(decision);
+    const isDecidable = Boolean(canDecide) && !decision && !selection;
+    const decisionNotice = decision ? (
+        <DecisionNotice decision={decision} changeText={changeText} />
+    ) : null;
+    return (
+        <SwipeToDecide
+            isEnabled={isDecidable}
+            onApprove={buttons.onApprove}
+            onReject={buttons.onReject}
+        >
+            <Card
+                role="group"
+                aria-label={`${personName}’s request`}
+                gap={8}
+                style={[
+                    styles.card,
+                    hasFailed && { borderColor: tones[shownBadge.tone].bar },
+                    selection?.isSelected && { borderColor: tones.brand.ink },
+                ]}
+            >
+                <CardHeader
+                    personName={personName}
+                    subtitle={subtitle}
+                    badge={shownBadge}
+                    onOpen={onOpen}
+                    selection={selection}
+                />
+                {hasFailed ? decisionNotice : null}
+                {children}
+                {hasFailed ? null : (decisionNotice ?? notice)}
+                {isDecidable || hasFailed ? (
+                    <DecisionButtons isCompact decision={decision} {...buttons} />
+                ) : null}
+            </Card>
+        </SwipeToDecide>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { paddingVertical: 12 },
+    header: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

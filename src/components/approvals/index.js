@@ -1,0 +1,3 @@
+export { ApprovalCard } from './ApprovalCard.js';
+export { DecisionButtons } from './DecisionButtons.js';
+export { DecisionNotice, getDecisionBadge } from './DecisionNotice.js';
