@@ -29,6 +29,10 @@ export const companySchema = z.object({
     workWeek: workWeekSchema,
 });
 
+export const companyDetailsSchema = companySchema
+    .omit({ approvalThresholdInr: true, workWeek: true })
+    .partial({ ctcIncludesEmployerContributions: true });
+
 export const newCompanySchema = companySchema.pick({ name: true, state: true }).extend({
     hrName: textField('Enter the HR admin’s name'),
     hrEmail: emailField,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField } from './fields.js';
+import { emailField, idField, textField } from './fields.js';
 
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 5;
@@ -16,3 +16,34 @@ export const codeSignInSchema = codeRequestSchema.extend({
 });
 
 export const refreshSchema = z.object({ refreshToken: z.string().max(500) });
+
+const deviceNameField = textField('Name the device', 80);
+const encodedBytesField = z.string().max(20_000);
+
+// Only the fields that the server verifies. The phone's library omits `rawId` and `type` at times.
+function credentialSchema(responseShape) {
+    return z
+        .object({
+            id: z.string().max(1400),
+            response: z.object({ clientDataJSON: encodedBytesField, ...responseShape }),
+        })
+        .transform((credential) => ({ ...credential, rawId: credential.id, type: 'public-key' }));
+}
+
+export const signInSchema = codeRequestSchema
+    .extend({
+        code: codeSignInSchema.shape.code.optional(),
+        passkey: credentialSchema({
+            authenticatorData: encodedBytesField,
+            signature: encodedBytesField,
+        }).optional(),
+        deviceName: deviceNameField.optional(),
+    })
+    .refine(({ code, passkey }) => code || passkey, { path: ['code'], error: CODE_MESSAGE });
+
+export const passkeyRegistrationSchema = z.object({
+    name: deviceNameField.default('Passkey'),
+    credential: credentialSchema({ attestationObject: encodedBytesField }),
+});
+
+export const companySwitchSchema = z.object({ companyId: idField('Choose a company') });

@@ -6,7 +6,6 @@ export function up(knex) {
         create index employees_search on employees
             using gin ((' ' || name || ' ' || code || ' ' || coalesce(email, '')) gin_trgm_ops);
         create index on employees (company_id, status, name, id) where status <> 'active';
-        create index on employees (company_id, department_id) where status = 'active';
         create index on employees (company_id, join_date);
 
         create view employee_app.employees as

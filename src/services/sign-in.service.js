@@ -5,6 +5,8 @@ const SIGN_OUT_TIMEOUT_MS = 4_000;
 
 export const requestSignInCode = (data) =>
     sendPublicRequest({ method: 'post', url: '/auth/code', data });
+export const fetchPasskeyOptions = (data) =>
+    sendPublicRequest({ method: 'post', url: '/auth/passkey-options', data });
 export const createSession = (data) =>
     sendPublicRequest({ method: 'post', url: '/auth/sign-in', data });
 export const deleteSession = () =>

@@ -21,14 +21,18 @@ function urlSchema(protocol, message) {
     return z.string('is missing').pipe(z.url({ protocol, error: message }));
 }
 
+function listSchema(itemSchema) {
+    return z
+        .string()
+        .default('')
+        .transform((items) => items.split(',').filter(Boolean))
+        .pipe(z.array(itemSchema));
+}
+
 const databaseEnvironmentSchema = z.object({
     DATABASE_URL: z.string('is missing').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     SECRET_KEY: secretKeySchema,
-    PREVIOUS_SECRET_KEYS: z
-        .string()
-        .default('')
-        .transform((keys) => keys.split(',').filter(Boolean))
-        .pipe(z.array(secretKeySchema)),
+    PREVIOUS_SECRET_KEYS: listSchema(secretKeySchema),
 });
 
 const serverEnvironmentSchema = z.object({
@@ -40,6 +44,21 @@ const serverEnvironmentSchema = z.object({
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     TRUST_PROXY: z.string().optional(),
+    APP_ID: z.string().default('com.mohar.app'),
+    IOS_TEAM_ID: z
+        .string()
+        .regex(/^[A-Z\d]{10}$/, 'must be 10 capital letters or digits')
+        .optional(),
+    ANDROID_CERT_FINGERPRINTS: listSchema(
+        z
+            .string()
+            .trim()
+            .toUpperCase()
+            .regex(
+                /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+                'must be SHA-256 fingerprints, such as AB:CD:…',
+            ),
+    ),
 });
 
 function parseEnvironment(schema, environment) {
@@ -89,5 +108,8 @@ export function readServerSettings(environment) {
         tlsCertFile: values.TLS_CERT_FILE,
         tlsKeyFile: values.TLS_KEY_FILE,
         trustProxy: values.TRUST_PROXY,
+        appId: values.APP_ID,
+        iosTeamId: values.IOS_TEAM_ID,
+        androidCertFingerprints: values.ANDROID_CERT_FINGERPRINTS,
     };
 }

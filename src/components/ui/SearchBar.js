@@ -12,7 +12,7 @@ const DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 120;
 
 /** `onSearch` receives the debounced text and must be stable, such as a state setter. */
-export function SearchBar({ placeholder, onSearch, onOpenFilters, filterCount }) {
+export function SearchBar({ placeholder, onSearch, onOpenFilters, filterCount, autoFocus }) {
     const { palette } = useTheme();
     const [text, setText] = useState('');
     const debouncedSearch = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
@@ -34,6 +34,7 @@ export function SearchBar({ placeholder, onSearch, onOpenFilters, filterCount })
                 onChangeText={changeText}
                 maxLength={MAX_SEARCH_LENGTH}
                 autoCapitalize="none"
+                autoFocus={autoFocus}
                 autoCorrect={false}
                 enterKeyHint="search"
                 clearButtonMode="while-editing"

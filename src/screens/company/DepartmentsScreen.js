@@ -1,8 +1,14 @@
+import { formatCount } from '@mohar/core/format.js';
 import { PagedList, Screen } from '../../components/common/index.js';
-import { Row } from '../../components/ui/index.js';
+import { RoundButton, Row } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { queryDepartments } from '../../services/company.service.js';
 import { useCurrentUser } from '../../state/session.js';
+
+function describeDepartment({ activeCount, headName }) {
+    const head = headName ? `head: ${headName}` : 'no head yet';
+    return `${formatCount(activeCount, 'person', 'people')} · ${head}`;
+}
 
 export function DepartmentsScreen({ navigation }) {
     const canEdit = useCurrentUser().role === 'hr';
@@ -24,10 +30,19 @@ export function DepartmentsScreen({ navigation }) {
                     <Row
                         icon="sitemap"
                         title={department.name}
-                        subtitle={
-                            department.headName ? `Head: ${department.headName}` : 'No head yet'
+                        subtitle={describeDepartment(department)}
+                        onPress={() =>
+                            navigation.navigate('Employees', { departmentId: department.id })
                         }
-                        onPress={canEdit ? () => openForm(department.id) : undefined}
+                        action={
+                            canEdit ? (
+                                <RoundButton
+                                    icon="pen"
+                                    label={`Edit ${department.name}`}
+                                    onPress={() => openForm(department.id)}
+                                />
+                            ) : null
+                        }
                     />
                 )}
             />

@@ -1,14 +1,14 @@
 import { useState } from 'react';
+import { FilterSheet, useFilters } from '../../components/common/FilterSheet.js';
 import { PagedList, Screen } from '../../components/common/index.js';
 import { FieldFrame, RecordSelect } from '../../components/form/index.js';
-import { Button, ButtonRow, ChipBar, SearchBar, Sheet } from '../../components/ui/index.js';
+import { ChipBar, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryEmployees } from '../../services/employees.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { EmployeeRow } from './EmployeeRow.js';
 
-const NO_FILTERS = { status: null, departmentId: null, officeId: null };
 const STATUS_OPTIONS = [
     { value: null, label: 'Everyone' },
     { value: 'active', label: 'Active' },
@@ -16,27 +16,15 @@ const STATUS_OPTIONS = [
     { value: 'exited', label: 'Exited' },
 ];
 
-function EmployeeFilterSheet({ filters, onChange, onClose }) {
+function EmployeeFilterSheet({ filters, onClose }) {
     const isManager = useCurrentUser().role === 'manager';
-    const bindFilter = (name) => ({
-        value: filters[name],
-        onChange: (value) => onChange({ ...filters, [name]: value }),
-    });
+    const { bindFilter } = filters;
     return (
-        <Sheet
+        <FilterSheet
             title="Filter employees"
+            submitLabel="Show employees"
+            filters={filters}
             onClose={onClose}
-            footer={
-                <ButtonRow>
-                    <Button
-                        label="Clear filters"
-                        variant="outlined"
-                        tone="neutral"
-                        onPress={() => onChange(NO_FILTERS)}
-                    />
-                    <Button label="Show employees" onPress={onClose} />
-                </ButtonRow>
-            }
         >
             <FieldFrame label="Status">
                 <ChipBar options={STATUS_OPTIONS} {...bindFilter('status')} />
@@ -57,7 +45,7 @@ function EmployeeFilterSheet({ filters, onChange, onClose }) {
                 isOptional
                 {...bindFilter('officeId')}
             />
-        </Sheet>
+        </FilterSheet>
     );
 }
 
@@ -65,11 +53,10 @@ export function EmployeesScreen({ navigation, route }) {
     const isHr = useCurrentUser().role === 'hr';
     const today = useToday();
     const [searchText, setSearchText] = useState('');
-    const [filters, setFilters] = useState({ ...NO_FILTERS, ...route.params });
+    const filters = useFilters(route.params);
     const [isFiltering, setIsFiltering] = useState(false);
-    const list = usePagedList(queryEmployees({ ...filters, q: searchText }));
-    const filterCount = Object.values(filters).filter(Boolean).length;
-    const isFiltered = Boolean(searchText) || filterCount > 0;
+    const list = usePagedList(queryEmployees({ ...filters.values, q: searchText }));
+    const isFiltered = Boolean(searchText) || filters.activeCount > 0;
     const addAction = {
         label: 'Add an employee',
         onPress: () => navigation.navigate('EmployeeForm'),
@@ -93,7 +80,7 @@ export function EmployeesScreen({ navigation, route }) {
                         placeholder="Search by name, code or e-mail"
                         onSearch={setSearchText}
                         onOpenFilters={() => setIsFiltering(true)}
-                        filterCount={filterCount}
+                        filterCount={filters.activeCount}
                     />
                 }
                 empty={{
@@ -110,7 +97,7 @@ export function EmployeesScreen({ navigation, route }) {
             {isFiltering ? (
                 <EmployeeFilterSheet
                     filters={filters}
-                    onChange={setFilters}
+
                     onClose={() => setIsFiltering(false)}
                 />
             ) : null}

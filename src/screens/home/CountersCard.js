@@ -7,11 +7,14 @@ import {
     Divider,
     Heading,
     IconTile,
+    Identity,
     Inline,
     Stack,
     Text,
     Touchable,
 } from '../../components/ui/index.js';
+
+export const COUNTER_SECTIONS = ['approvals', 'today'];
 
 /** A counter shows its link's `count`, or its `valueText`, such as '92%'. */
 function Counter({ link }) {
@@ -54,9 +57,21 @@ function CounterSection({ links, ...heading }) {
     );
 }
 
-export function CountersCard({ links }) {
+export function CountersCard({ links, isEmptyCompany }) {
     const approvalLinks = links.filter((link) => link.section === 'approvals');
     const todayLinks = links.filter((link) => link.section === 'today');
+    if (isEmptyCompany && ![...approvalLinks, ...todayLinks].some((link) => link.count > 0)) {
+        return (
+            <Card>
+                <Identity
+                    icon="inbox"
+                    tone="neutral"
+                    title="Nothing to approve yet"
+                    subtitle="Requests from the employee app land here."
+                />
+            </Card>
+        );
+    }
     if (approvalLinks.length + todayLinks.length === 0) {
         return null;
     }

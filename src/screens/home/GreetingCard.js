@@ -13,16 +13,17 @@ function chooseGreeting(time) {
     return time < '17:00' ? 'Good afternoon' : 'Good evening';
 }
 
-export function GreetingCard({ user }) {
+export function GreetingCard({ user, isEmptyCompany }) {
     const navigation = useNavigation();
     const today = useToday();
     const [firstName] = user.name.split(' ');
+    const greeting = isEmptyCompany ? 'Welcome' : chooseGreeting(toCompanyTime(Date.now()));
     return (
         <Card>
             <Inline>
                 <Stack fill gap={2}>
                     <Text variant="title">
-                        {chooseGreeting(toCompanyTime(Date.now()))}, {firstName}
+                        {greeting}, {firstName}
                     </Text>
                     <Text variant="caption" color="muted">
                         {formatWeekdayFullDate(today)} · {user.companyName} ·{' '}

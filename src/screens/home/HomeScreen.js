@@ -3,8 +3,10 @@ import { LinkGroups, QueryStatus, Screen, ScrollBody } from '../../components/co
 import { Logo } from '../../components/ui/index.js';
 import { useAreas } from '../../hooks/useAreas.js';
 import { useCurrentUser } from '../../state/session.js';
+import { PasskeyOffer } from '../account/PasskeyOffer.js';
 import { CountersCard } from './CountersCard.js';
 import { GreetingCard } from './GreetingCard.js';
+import { SetupCard } from './SetupCard.js';
 import { useHome } from './useHome.js';
 
 // CountersCard shows two more sections: 'approvals' and 'today'.
@@ -21,6 +23,7 @@ export function HomeScreen({ navigation }) {
     const user = useCurrentUser();
     const { query, links, waitingLinks } = useHome();
     const home = query.data;
+    const isEmptyCompany = home?.setup?.hasEmployees === false;
     return (
         <Screen
             title="Mohar"
@@ -38,13 +41,17 @@ export function HomeScreen({ navigation }) {
             }}
         >
             <ScrollBody>
-                <GreetingCard user={user} />
+                <GreetingCard user={user} isEmptyCompany={isEmptyCompany} />
+                <PasskeyOffer />
                 {home ? (
                     <>
+                        <SetupCard home={home} />
                         {areas.map(({ HomeCard }, index) =>
-                            HomeCard ? <HomeCard key={index} home={home} user={user} /> : null,
+                            HomeCard && !isEmptyCompany ? (
+                                <HomeCard key={index} home={home} user={user} />
+                            ) : null,
                         )}
-                        <CountersCard links={links} />
+                        <CountersCard links={links} isEmptyCompany={isEmptyCompany} />
                         <LinkGroups sections={MENU_SECTIONS} links={links} />
                     </>
                 ) : (

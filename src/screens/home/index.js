@@ -1,4 +1,7 @@
 import { HomeScreen } from './HomeScreen.js';
+import { SearchScreen } from './SearchScreen.js';
 import { WaitingScreen } from './WaitingScreen.js';
 
-export const homeArea = { screens: { Home: HomeScreen, Waiting: WaitingScreen } };
+export const homeArea = {
+    screens: { Home: HomeScreen, Search: SearchScreen, Waiting: WaitingScreen },
+};

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { LinkGroups, Screen, ScrollBody } from '../../components/common/index.js';
 import { SignOutDialog } from '../../components/common/SignOutDialog.js';
 import { Button, Card, Identity } from '../../components/ui/index.js';
-import { useAreas } from '../../hooks/useAreas.js';
 import { useCurrentUser } from '../../state/session.js';
+import { CompanySwitcher } from './CompanySwitcher.js';
+import { useSettingsLinks } from './useSettingsLinks.js';
 
 const SETTINGS_SECTIONS = {
     company: { title: 'Company', icon: 'building', tone: 'brand' },
@@ -16,9 +17,7 @@ const SETTINGS_SECTIONS = {
 
 export function SettingsScreen() {
     const user = useCurrentUser();
-    const links = useAreas()
-        .flatMap((area) => area.getSettingsLinks?.({ user }))
-        .filter(Boolean);
+    const links = useSettingsLinks();
     const [isSigningOut, setIsSigningOut] = useState(false);
     return (
         <Screen title="Settings" subtitle={user.companyName}>
@@ -30,6 +29,7 @@ export function SettingsScreen() {
                         subtitle={`${ROLE_LABELS[user.role]} · ${user.email}`}
                     />
                 </Card>
+                <CompanySwitcher />
                 <LinkGroups sections={SETTINGS_SECTIONS} links={links} />
                 <Button
                     label="Sign out"

@@ -6,33 +6,18 @@ import {
 import { FormContext, TextField, useSchemaForm } from '../../components/form/index.js';
 import { Button, ButtonRow, Notice, Stack, Text } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
-import { createSession, requestSignInCode } from '../../services/sign-in.service.js';
-import { useSessionActions } from '../../state/session.js';
+import { requestSignInCode } from '../../services/sign-in.service.js';
 
-/** Returns null when the code is right but the address has no active membership. */
-async function exchangeCode(values) {
-    try {
-        return await createSession(values);
-    } catch (error) {
-        if (error.code === 'no_membership') {
-            return null;
-        }
-        throw error;
-    }
-}
-
-export function CodeStep({ email, onChangeEmail, onNoMembership }) {
-    const { startSession } = useSessionActions();
+export function CodeStep({ email, onChangeEmail, onSignIn }) {
     const form = useSchemaForm({
         schema: codeSignInSchema,
         defaultValues: { email, code: '' },
-        onSubmit: exchangeCode,
+        onSubmit: (values) => onSignIn(values),
     });
     const resend = useServerAction(() => requestSignInCode({ email }), {
         successMessage: 'A new code is on its way',
     });
-    const submitCode = () =>
-        form.submitForm((session) => (session ? startSession(session) : onNoMembership()));
+    const submitCode = () => form.submitForm(() => {});
     return (
         <FormContext value={form}>
             <Stack gap={20}>

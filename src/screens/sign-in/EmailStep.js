@@ -1,18 +1,46 @@
 import { codeRequestSchema } from '@mohar/core/schemas/sign-in.js';
+import { useRef } from 'react';
 import { EmailField, FormContext, useSchemaForm } from '../../components/form/index.js';
 import { Button, Notice, Stack, Text } from '../../components/ui/index.js';
-import { requestSignInCode } from '../../services/sign-in.service.js';
+import { useDevice } from '../../hooks/useDevice.js';
+import { fetchPasskeyOptions, requestSignInCode } from '../../services/sign-in.service.js';
 
-export function EmailStep({ email, onCodeSent }) {
+export function EmailStep({ email, onCodeSent, onSignIn }) {
+    const { passkeys } = useDevice();
+    const hasPasskeys = passkeys.isSupported();
+    // Both buttons submit the one form.
+    const methodRef = useRef(null);
+
+    async function sendCode(values) {
+        await requestSignInCode(values);
+        onCodeSent(values.email);
+    }
+
+    async function signInByPasskey(values) {
+        const passkey = await passkeys.getAssertion(await fetchPasskeyOptions(values));
+        if (!passkey) {
+            throw new Error('No passkey was used. Try again, or ask for a code.');
+        }
+        await onSignIn({ ...values, passkey });
+    }
+
     const form = useSchemaForm({
         schema: codeRequestSchema,
         defaultValues: { email },
-        async onSubmit(values) {
-            await requestSignInCode(values);
-            return values.email;
-        },
+        onSubmit: (values) =>
+            methodRef.current === 'passkey' ? signInByPasskey(values) : sendCode(values),
     });
-    const sendCode = () => form.submitForm(onCodeSent);
+
+    function submitWith(method) {
+        methodRef.current = method;
+        form.submitForm(() => {});
+    }
+
+    const bindMethod = (method) => ({
+        isBusy: form.isSubmitting && methodRef.current === method,
+        disabled: form.isSubmitting,
+        onPress: () => submitWith(method),
+    });
     return (
         <FormContext value={form}>
             <Stack gap={20}>
@@ -27,15 +55,24 @@ export function EmailStep({ email, onCodeSent }) {
                     label="Work e-mail"
                     icon="envelope"
                     autoComplete="email"
-                    onSubmitEditing={sendCode}
+                    onSubmitEditing={() => submitWith('code')}
                 />
                 {form.failure ? <Notice tone="bad" message={form.failure.message} /> : null}
-                <Button
-                    label="E-mail me a code"
-                    icon="paper-plane"
-                    isBusy={form.isSubmitting}
-                    onPress={sendCode}
-                />
+                <Stack>
+                    {hasPasskeys ? (
+                        <Button
+                            label="Use a passkey"
+                            icon="fingerprint"
+                            {...bindMethod('passkey')}
+                        />
+                    ) : null}
+                    <Button
+                        label="E-mail me a code"
+                        icon="paper-plane"
+                        variant={hasPasskeys ? 'tinted' : 'filled'}
+                        {...bindMethod('code')}
+                    />
+                </Stack>
             </Stack>
         </FormContext>
     );

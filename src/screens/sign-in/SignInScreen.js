@@ -1,14 +1,39 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSetRecoilState } from 'recoil';
 import { Logo, Stack, StatusMessage, Text } from '../../components/ui/index.js';
+import { useDevice } from '../../hooks/useDevice.js';
+import { createSession } from '../../services/sign-in.service.js';
+import { useSessionActions } from '../../state/session.js';
 import { RADIUS, useTheme } from '../../theme/index.js';
+import { getDeviceName } from '../account/device-name.js';
+import { isPasskeyOfferedState } from '../account/PasskeyOffer.js';
 import { CodeStep } from './CodeStep.js';
 import { EmailStep } from './EmailStep.js';
+import { SignInFooter } from './SignInFooter.js';
 
 function SignInSteps() {
+    const { passkeys } = useDevice();
+    const { startSession } = useSessionActions();
+    const setIsPasskeyOffered = useSetRecoilState(isPasskeyOfferedState);
     const [{ step, email }, setProgress] = useState({ step: 'email', email: '' });
     const showEmailStep = () => setProgress({ step: 'email', email });
+
+    /** `proof` is `{ email, code }` or `{ email, passkey }`. */
+    async function submitProof(proof) {
+        try {
+            const session = await createSession({ ...proof, deviceName: getDeviceName() });
+            setIsPasskeyOffered(Boolean(proof.code) && passkeys.isSupported());
+            await startSession(session);
+        } catch (error) {
+            if (error.code !== 'no_membership') {
+                throw error;
+            }
+            setProgress({ step: 'noMembership', email: proof.email });
+        }
+    }
+
     if (step === 'noMembership') {
         return (
             <StatusMessage
@@ -21,17 +46,12 @@ function SignInSteps() {
         );
     }
     if (step === 'code') {
-        return (
-            <CodeStep
-                email={email}
-                onChangeEmail={showEmailStep}
-                onNoMembership={() => setProgress({ step: 'noMembership', email })}
-            />
-        );
+        return <CodeStep email={email} onChangeEmail={showEmailStep} onSignIn={submitProof} />;
     }
     return (
         <EmailStep
             email={email}
+            onSignIn={submitProof}
             onCodeSent={(address) => setProgress({ step: 'code', email: address })}
         />
     );
@@ -64,15 +84,11 @@ export function SignInScreen() {
                     gap={24}
                     style={[
                         styles.panel,
-                        { backgroundColor: palette.card, paddingBottom: 24 + insets.bottom },
+                        { backgroundColor: palette.card, paddingBottom: 8 + insets.bottom },
                     ]}
                 >
                     <SignInSteps />
-                    <Text variant="caption" color="muted" align="center">
-                        {
-                            'Your company needs an active account.\nFor your own leave or payslip, use the employee app.'
-                        }
-                    </Text>
+                    <SignInFooter />
                 </Stack>
             </ScrollView>
         </KeyboardAvoidingView>

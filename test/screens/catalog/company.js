@@ -1,4 +1,13 @@
 export const views = [
+    { name: 'details-leader', user: 'leader', screen: 'CompanyForm' },
+    { name: 'details', screen: 'CompanyForm' },
+    { name: 'users', screen: 'Users' },
+    { name: 'invitation', screen: 'UserForm' },
+    {
+        name: 'user',
+        screen: 'UserForm',
+        getParams: (sample) => ({ id: sample.users.manager.user.id }),
+    },
     { name: 'departments', screen: 'Departments' },
     { name: 'departments-empty', user: 'emptyHr', screen: 'Departments' },
     {

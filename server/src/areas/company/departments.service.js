@@ -16,9 +16,12 @@ export const DEPARTMENT = {
 };
 
 function selectDepartments(context) {
+    const activeCount = selectFrom(context, 'headcounts')
+        .where('headcounts.departmentId', context.db.ref('departments.id'))
+        .select(context.db.raw('coalesce(sum(active_count), 0)'));
     return selectFrom(context, 'departments')
         .leftJoin(...onForeignKey('users as heads', 'departments.headUserId'))
-        .select('departments.*', 'heads.name as headName');
+        .select('departments.*', 'heads.name as headName', { activeCount });
 }
 
 export function listDepartments(context, { q, ...page }) {

@@ -45,13 +45,13 @@ export function listEmployees(context, { q, limit, cursor, ...filters }) {
 }
 
 export async function countEmployees(context) {
-    const active = selectFrom(context, 'employees')
+    const { activeCount } = await selectFrom(context, 'headcounts')
+        .modify(limitToDepartment, context, 'departmentId')
+        .sum('activeCount as activeCount')
+        .first();
+    const joiners = selectFrom(context, 'employees')
         .modify(limitToDepartment, context)
-        .where({ status: 'active' });
-    const monthToDate = [getMonthStart(toMonth(context.today)), context.today];
-    const [activeCount, joinedThisMonthCount] = await Promise.all([
-        countRows(active),
-        countRows(active.clone().whereBetween('joinDate', monthToDate)),
-    ]);
-    return { activeCount, joinedThisMonthCount };
+        .where({ status: 'active' })
+        .whereBetween('joinDate', [getMonthStart(toMonth(context.today)), context.today]);
+    return { activeCount: activeCount ?? 0, joinedThisMonthCount: await countRows(joiners) };
 }

@@ -1,5 +1,6 @@
 // The steps of an employment: activation, transfer, exit and rehire.
 import { pickFields } from '@mohar/core/collections.js';
+import { hasRows, selectFrom } from '#platform/database/queries.js';
 import { deleteRecord, lockRecord, lockRecordAtVersion } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
 import { EMPLOYEE } from './directory.service.js';
@@ -55,6 +56,16 @@ export async function withdrawExit(context, { id, version, reason }) {
             'Their last month’s payroll is locked. Rehire them instead.',
         );
     }
+    const settlements = selectFrom(context, 'settlements').where({
+        employeeId: id,
+        joinDate: employee.joinDate,
+    });
+    if (await hasRows(settlements.whereNot({ status: 'draft' }))) {
+        throw new RuleError(
+            'already_settled',
+            'Their final settlement is past draft. Send it back first, or rehire them.',
+        );
+    }
     await applyEmployeeChanges(context, employee, NO_EXIT, {
         action: 'withdrawExit',
         summary: `withdrew ${employee.name}’s exit`,
@@ -84,4 +95,22 @@ export async function deleteEmployee(context, id) {
     const employee = await lockRecord(context, EMPLOYEE, id);
     assertStatus(employee, 'draft', 'Only a draft can be deleted. Record an exit instead.');
     await deleteRecord(context, EMPLOYEE, employee);
+}
+
+/** Clears what the law does not make the company keep of the locked `employee`. The caller logs it. */
+export async function clearPersonalFields(context, employee) {
+    await selectFrom(context, 'employees')
+        .where({ id: employee.id })
+        .update({
+            email: null,
+            phone: null,
+            gender: null,
+            birthDate: null,
+            bankAccount: null,
+            ifsc: null,
+            exitReason: null,
+            hasDisability: false,
+            version: employee.version + 1,
+            updatedAt: context.now,
+        });
 }

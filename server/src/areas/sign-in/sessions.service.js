@@ -45,11 +45,10 @@ export function describeSignedInUser({ actor, company }) {
     return { ...user, status: 'active', companyId: company.id, companyName: company.name };
 }
 
-/** Starts a session for an address whose owner has just proved it. */
-export async function startSession(publicContext, { email, deviceName }) {
-    const user = await publicContext
-        .db('users')
-        .where({ email, status: 'active' })
+/** Starts a session for a proved address: in `companyId`, or else in the company it last used. */
+export async function startSession({ services, db }, { email, deviceName, ...membership }) {
+    const user = await db('users')
+        .where({ ...membership, email, status: 'active' })
         .orderByRaw('last_signed_in_at desc nulls last, created_at')
         .first();
     if (!user) {
@@ -57,10 +56,13 @@ export async function startSession(publicContext, { email, deviceName }) {
     }
     const { companyId } = user;
     const sessionId = createId();
-    const userContext = await loadContext(publicContext.services, {
-        companyId,
-        actor: toActor(user, sessionId),
-    });
+    const userContext = await loadContext(
+        { ...services, db },
+        {
+            companyId,
+            actor: toActor(user, sessionId),
+        },
+    );
     return runInTransaction(userContext, async (context) => {
         await context.db('sessions').insert({
             companyId,
@@ -76,7 +78,7 @@ export async function startSession(publicContext, { email, deviceName }) {
         recordAudit(context, {
             action: 'signIn',
             entity: 'session',
-            entityId: sessionId,
+            entityId: user.id,
             summary: 'signed in',
         });
         const tokens = await signTokens(context, { companyId, sessionId, generation: 1 });
@@ -84,9 +86,10 @@ export async function startSession(publicContext, { email, deviceName }) {
     });
 }
 
-export async function endSession(context, sessionId, summary) {
+/** Session entries carry the user's id, so that an account's history and its erasure include them. */
+export async function endSession(context, { sessionId, userId }, summary) {
     await selectFrom(context, 'sessions').where({ id: sessionId }).delete();
-    recordAudit(context, { action: 'signOut', entity: 'session', entityId: sessionId, summary });
+    recordAudit(context, { action: 'signOut', entity: 'session', entityId: userId, summary });
 }
 
 /**
@@ -112,7 +115,7 @@ export async function refreshSession({ services }, refreshToken) {
             if (generation < user.confirmedGeneration) {
                 await endSession(
                     context,
-                    sessionId,
+                    { sessionId, userId: user.id },
                     `ended ${user.name}’s sign-in after its token was reused`,
                 );
                 return null;

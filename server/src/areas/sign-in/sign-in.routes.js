@@ -1,13 +1,8 @@
-import { ALL_ROLES } from '@mohar/core/roles.js';
-import { codeRequestSchema, codeSignInSchema, refreshSchema } from '@mohar/core/schemas/sign-in.js';
+import { codeRequestSchema, refreshSchema, signInSchema } from '@mohar/core/schemas/sign-in.js';
 import { defineRoute, PUBLIC } from '#platform/http/route.js';
 import { consumeSignInCode, sendSignInCode } from './codes.service.js';
-import {
-    describeSignedInUser,
-    endSession,
-    refreshSession,
-    startSession,
-} from './sessions.service.js';
+import { createSignInOptions, verifyPasskeyAssertion } from './passkeys.service.js';
+import { refreshSession, startSession } from './sessions.service.js';
 
 // A whole office shares one address, so these limits are far above the limit for one e-mail.
 const CODES_PER_ADDRESS = { name: 'codes-per-address', maxCount: 300, windowSeconds: 15 * 60 };
@@ -29,14 +24,27 @@ export const signInRoutes = [
     }),
     defineRoute({
         method: 'post',
-        path: '/auth/sign-in',
-        summary: 'Sign in',
+        path: '/auth/passkey-options',
+        summary: 'Start signing in with a passkey',
         allow: PUBLIC,
         rateLimit: SIGN_INS_PER_ADDRESS,
-        body: codeSignInSchema,
-        async handler(context, { body, userAgent }) {
-            await consumeSignInCode(context, body.email, body.code);
-            return startSession(context, { email: body.email, deviceName: userAgent });
+        body: codeRequestSchema,
+        handler: (context, { body }) => createSignInOptions(context, body.email),
+    }),
+    defineRoute({
+        method: 'post',
+        path: '/auth/sign-in',
+        summary: 'Sign in with a code or a passkey',
+        allow: PUBLIC,
+        rateLimit: SIGN_INS_PER_ADDRESS,
+        body: signInSchema,
+        async handler(context, { body: { email, code, passkey, deviceName }, userAgent }) {
+            if (passkey) {
+                await verifyPasskeyAssertion(context, email, passkey);
+            } else {
+                await consumeSignInCode(context, email, code);
+            }
+            return startSession(context, { email, deviceName: deviceName ?? userAgent });
         },
     }),
     defineRoute({
@@ -46,20 +54,5 @@ export const signInRoutes = [
         allow: PUBLIC,
         body: refreshSchema,
         handler: (context, { body }) => refreshSession(context, body.refreshToken),
-    }),
-    defineRoute({
-        method: 'post',
-        path: '/auth/sign-out',
-        summary: 'End this sign-in',
-        allow: ALL_ROLES,
-        status: 204,
-        handler: (context) => endSession(context, context.actor.sessionId, 'signed out'),
-    }),
-    defineRoute({
-        method: 'get',
-        path: '/me',
-        summary: 'Read the signed-in user',
-        allow: ALL_ROLES,
-        handler: describeSignedInUser,
     }),
 ];

@@ -3,6 +3,9 @@ import { CHAIN_KEY_PURPOSE, hashDetails, serializeLink } from './chain.js';
 
 const BATCH_SIZE = 2_000;
 
+/** The action of an entry whose details list, as `erasedSequences`, the entries that it erased. */
+export const ERASE_ACTION = 'erase';
+
 async function* readEntries(context) {
     let lastSequence = 0;
     let batch;
@@ -29,6 +32,15 @@ function findProblem(context, entry, previous) {
     return isErased || hashDetails(entry) === entry.detailsHash ? null : 'has edited details';
 }
 
+/** Keeps in `sequences` the entries without details that no erasure has accounted for so far. */
+function trackMissingDetails(sequences, entry) {
+    if (entry.body === null) {
+        sequences.add(entry.sequence);
+    } else if (entry.action === ERASE_ACTION) {
+        JSON.parse(entry.body).erasedSequences?.forEach((sequence) => sequences.delete(sequence));
+    }
+}
+
 /**
  * Checks the company's chain. `checkpoint` ({ sequence, mac }) from an earlier check also detects
  * entries removed from the end. Returns `{ isIntact: true, checkpoint }` or
@@ -36,6 +48,7 @@ function findProblem(context, entry, previous) {
  */
 export async function verifyAuditChain(context, checkpoint) {
     const head = await selectFrom(context, 'auditHeads').first();
+    const sequencesMissingDetails = new Set();
     let previous = { sequence: 0, mac: '' };
     for await (const entry of readEntries(context)) {
         const problem = findProblem(context, entry, previous);
@@ -49,7 +62,12 @@ export async function verifyAuditChain(context, checkpoint) {
                 problem: 'differs from the checkpoint',
             };
         }
+        trackMissingDetails(sequencesMissingDetails, entry);
         previous = entry;
+    }
+    const [firstMissingDetails] = sequencesMissingDetails;
+    if (firstMissingDetails) {
+        return { isIntact: false, sequence: firstMissingDetails, problem: 'has lost its details' };
     }
     if (previous.sequence < Math.max(head?.sequence ?? 1, checkpoint?.sequence ?? 0)) {
         return { isIntact: false, sequence: previous.sequence + 1, problem: 'is missing' };

@@ -3,6 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { ApiError, NotFoundError } from '../errors.js';
 import { translateError } from '../translate-error.js';
+import { createAssociationRouter } from './association-files.js';
 import { convertMoneyFields } from './responses.js';
 import { createRouter } from './router.js';
 
@@ -58,6 +59,7 @@ export function createHttpApp(services, { authenticate }) {
         await db.raw('select 1');
         response.json({ status: 'ready' });
     });
+    app.use('/.well-known', createAssociationRouter(settings));
     const routes = areas.flatMap((area) => area.routes ?? []);
     app.use(API_PREFIX, createRouter(services, { routes, authenticate }));
     app.use(() => {

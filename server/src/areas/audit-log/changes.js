@@ -1,0 +1,126 @@
+// Turns an entry's `before` and `after` into rows of text in users' words.
+import {
+    formatFullDate,
+    formatInstant,
+    formatMonth,
+    formatNumber,
+    formatPaise,
+} from '@mohar/core/format.js';
+import { ROLE_LABELS } from '@mohar/core/roles.js';
+import { dateField, instantField, monthField } from '@mohar/core/schemas/fields.js';
+import { STATE_NAMES } from '@mohar/core/states.js';
+import { sentenceCase } from 'change-case';
+
+const MAX_TEXT_LENGTH = 400;
+const ID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const YEAR_PREFIX = /^\d{4}-/;
+const ABBREVIATIONS = /\b(bsr|ctc|edli|emi|eps|esi|hra|ifsc|nps|pan|pf|pip|pt|rca|tan|tds|uan)\b/gi;
+const ENUM_FIELD =
+    /(basis|category|direction|flag|gender|kind|outcome|regime|relation|roleInCommittee|severity|status|type)$/i;
+const UNGROUPED_NUMBER_FIELD = /^(year|lat|lng)$|(Year|Lat|Lng)$/;
+
+const FIELD_LABELS = {
+    allowanceMonthlyPaise: 'Special allowance a month',
+    basicMonthlyPaise: 'Basic a month',
+    birthDate: 'Date of birth',
+    bodyMd: 'Text',
+    ctcAnnualPaise: 'CTC a year',
+    ctcIncludesEmployerContributions: 'CTC includes employer’s PF and ESI',
+    designation: 'Job title',
+    email: 'E-mail',
+    esicNo: 'ESI number',
+    exitKind: 'Why they left',
+    hraMonthlyPaise: 'HRA a month',
+    inAt: 'In',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    managerId: 'Reports to',
+    mime: 'File type',
+    outAt: 'Out',
+    ratePct: 'Interest, %',
+    sizeBytes: 'Size in bytes',
+};
+
+const TEXT_FORMATS = [
+    [instantField, formatInstant],
+    [dateField, formatFullDate],
+    [monthField, formatMonth],
+];
+
+/** 'isPfMember' → 'Is PF member' */
+export function toWords(identifier) {
+    return sentenceCase(identifier).replace(ABBREVIATIONS, (word) => word.toUpperCase());
+}
+
+function getFieldLabel(field) {
+    const stem = field.replace(/^is(?=[A-Z])|(?<=.)(Paise|UserId|Id)$|Id(?=s$)/g, '');
+    return FIELD_LABELS[field] ?? toWords(stem).replace(/ pct$/, ', %');
+}
+
+function formatText(field, text, namesById) {
+    if (ID_PATTERN.test(text)) {
+        return namesById.get(text) ?? null;
+    }
+    if (field === 'state' || field === 'role') {
+        return STATE_NAMES[text] ?? ROLE_LABELS[text] ?? text;
+    }
+    if (ENUM_FIELD.test(field) && /^[a-z]\w*$/.test(text)) {
+        return toWords(text);
+    }
+    const format =
+        YEAR_PREFIX.test(text) &&
+        TEXT_FORMATS.find(([schema]) => schema.safeParse(text).success)?.[1];
+    return format ? format(text) : text;
+}
+
+/** Returns null for a value that is empty, or an id that has no name. */
+function formatValue(field, value, namesById) {
+    if (value == null || value === '') {
+        return null;
+    }
+    if (typeof value === 'boolean') {
+        return value ? 'Yes' : 'No';
+    }
+    if (typeof value === 'number') {
+        const formatPlain = UNGROUPED_NUMBER_FIELD.test(field) ? String : formatNumber;
+        return field.endsWith('Paise') ? formatPaise(value) : formatPlain(value);
+    }
+    if (typeof value === 'string') {
+        return formatText(field, value, namesById);
+    }
+    if (Array.isArray(value)) {
+        return (
+            value
+                .map((item) => formatValue(field, item, namesById))
+                .filter(Boolean)
+                .join('; ') || null
+        );
+    }
+    const parts = describeChanges({ after: value }, namesById);
+    return parts.map(({ label, after }) => `${label}: ${after}`).join(', ') || null;
+}
+
+function truncateText(text) {
+    return text?.length > MAX_TEXT_LENGTH
+        ? `${text.slice(0, MAX_TEXT_LENGTH).toWellFormed()}…`
+        : text;
+}
+
+/** Returns every record id in `value`, at any depth. */
+export function collectIds(value) {
+    if (typeof value === 'string') {
+        return ID_PATTERN.test(value) ? [value] : [];
+    }
+    return Object.values(value ?? {}).flatMap(collectIds);
+}
+
+/** Returns `[{ label, before, after }]`, where a side with no value is null. */
+export function describeChanges({ before, after }, namesById) {
+    return Object.keys({ ...before, ...after })
+        .map((field) => ({
+            label: getFieldLabel(field),
+            before: truncateText(formatValue(field, before?.[field], namesById)),
+            after: truncateText(formatValue(field, after?.[field], namesById)),
+        }))
+        .filter((change) => change.before !== null || change.after !== null);
+}

@@ -1,0 +1,69 @@
+import { formatDayOrdinal, formatRupees } from '@mohar/core/format.js';
+import { STATE_NAMES } from '@mohar/core/states.js';
+
+/** A step's row opens its `screen`. Its `buttons` show only while it is the next step. */
+export function listSetupSteps(setup) {
+    // Amounts are not stored offline.
+    const threshold = setup.amounts?.approvalThreshold;
+    return [
+        {
+            title: 'Company details',
+            subtitle: `${STATE_NAMES[setup.state]} · payroll locks on the ${formatDayOrdinal(setup.payrollLockDay)}`,
+            screen: 'CompanyForm',
+            isDone: true,
+        },
+        {
+            title: 'Add departments',
+            subtitle: 'Each manager sees only their own department',
+            screen: 'Departments',
+            isDone: setup.hasDepartments,
+            buttons: [{ label: 'Add a department', icon: 'plus', screen: 'DepartmentForm' }],
+        },
+        {
+            title: 'Set leave types',
+            subtitle: 'Yearly quota and carry-forward',
+            screen: 'LeaveTypes',
+            isDone: setup.hasLeaveTypes,
+            buttons: [{ label: 'Add a leave type', icon: 'plus', screen: 'LeaveTypeForm' }],
+        },
+        {
+            title: 'Add employees',
+            subtitle: 'Job, bank details and salary',
+            screen: 'Employees',
+            isDone: setup.hasEmployees,
+            buttons: [
+                { label: 'Add an employee', icon: 'plus', screen: 'EmployeeForm' },
+                {
+                    label: 'Import a spreadsheet',
+                    icon: 'file-import',
+                    variant: 'outlined',
+                    screen: 'Import',
+                    params: { kind: 'employees' },
+                },
+            ],
+        },
+        {
+            title: 'Check statutory rates',
+            subtitle: 'PF, ESI, professional tax and TDS',
+            screen: 'RateTables',
+            isDone: setup.hasDecidedRates,
+            buttons: [
+                {
+                    label: 'Review changes in the law',
+                    icon: 'balance-scale',
+                    screen: 'RateUpdates',
+                },
+            ],
+        },
+        {
+            title: 'Invite approvers',
+            subtitle:
+                threshold === undefined
+                    ? 'Managers and leadership'
+                    : `A leader approves pay above ${formatRupees(threshold)}`,
+            screen: 'Users',
+            isDone: setup.hasApprovers,
+            buttons: [{ label: 'Invite someone', icon: 'user-plus', screen: 'UserForm' }],
+        },
+    ];
+}
