@@ -40,8 +40,16 @@ export const EMPLOYER_ACTION_LABELS = {
 };
 
 /** True until the report is issued or the case is closed without one. */
-export function isUndecided({ status }) {
+function isUndecided({ status }) {
     return status === 'received' || status === 'inquiry';
+}
+
+function isInquiryRunning({ status, inquiryEndedOn }) {
+    return status === 'inquiry' && !inquiryEndedOn;
+}
+
+function isHeard(harassmentCase) {
+    return listHeldHearings(harassmentCase).length > 0;
 }
 
 /** Whether a case's state allows each step. The server enforces it and the screens follow it. */
@@ -49,11 +57,11 @@ export const CASE_STEP_CONDITIONS = {
     edit: isUndecided,
     startInquiry: ({ status }) => status === 'received',
     recordReply: ({ status, repliedOn }) => status === 'inquiry' && !repliedOn,
-    holdHearing: ({ status, inquiryEndedOn }) => status === 'inquiry' && !inquiryEndedOn,
+    holdHearing: isInquiryRunning,
     addEvidence: ({ status }) => status !== 'closed',
     addRelief: isUndecided,
-    endInquiry: ({ status, inquiryEndedOn }) => status === 'inquiry' && !inquiryEndedOn,
-    issueReport: ({ status }) => status === 'inquiry',
+    endInquiry: (harassmentCase) => isInquiryRunning(harassmentCase) && isHeard(harassmentCase),
+    issueReport: (harassmentCase) => harassmentCase.status === 'inquiry' && isHeard(harassmentCase),
     closeEarly: isUndecided,
     close: ({ status }) => status === 'reportIssued',
 };

@@ -18,6 +18,7 @@ import {
 
 const MAX_STATEMENT_LENGTH = 20_000;
 const MAX_ATTENDEE_COUNT = 50;
+export const FIRST_REPORT_YEAR = 2013;
 export const MIN_PARTY_SEARCH_LENGTH = 2;
 
 const statementField = (message) => textField(message, MAX_STATEMENT_LENGTH);
@@ -35,7 +36,7 @@ export const workshopSchema = z.object({
 });
 
 export const annualReportQuerySchema = z.object({
-    year: z.coerce.number().int().min(2013).max(2099).optional(),
+    year: z.coerce.number().int().min(FIRST_REPORT_YEAR).max(2099).optional(),
 });
 
 export const partyQuerySchema = listQuerySchema.pick({ q: true });

@@ -12,7 +12,7 @@ function decryptCase(context, { id, version, ciphertext }) {
     return { ...context.keyring.decryptJson(KEY_PURPOSE, ciphertext), id, version };
 }
 
-export function isParty(seat, { complainantEmployeeId, respondentEmployeeId }) {
+function isParty(seat, { complainantEmployeeId, respondentEmployeeId }) {
     return seat.ownEmployeeIds.some(
         (employeeId) => employeeId === complainantEmployeeId || employeeId === respondentEmployeeId,
     );

@@ -43,12 +43,6 @@ function assertDateInRange(context, values, field, earliestDate) {
     }
 }
 
-function assertHearingHeld(harassmentCase) {
-    if (listHeldHearings(harassmentCase).length === 0) {
-        throw new RuleError('no_hearing', 'Record the minutes of at least one hearing first');
-    }
-}
-
 function getLastActivityDate(harassmentCase) {
     const { filedOn, noticeSentOn, repliedOn, inquiryEndedOn } = harassmentCase;
     const heldDates = listHeldHearings(harassmentCase).map(({ date }) => date);
@@ -117,7 +111,6 @@ export const endInquiry = defineCaseStep(
     'endInquiry',
     'ended the inquiry in',
     (context, harassmentCase, values) => {
-        assertHearingHeld(harassmentCase);
         assertDateInRange(context, values, 'inquiryEndedOn', getLastActivityDate(harassmentCase));
         return buildInquiryEnd(harassmentCase, values.inquiryEndedOn);
     },
@@ -127,7 +120,6 @@ export const issueReport = defineCaseStep(
     'issueReport',
     'issued the report on',
     (context, harassmentCase, values) => {
-        assertHearingHeld(harassmentCase);
         assertDateInRange(context, values, 'reportIssuedOn', getLastActivityDate(harassmentCase));
         const inquiryEnd = buildInquiryEnd(harassmentCase, values.reportIssuedOn);
         return { ...values, ...inquiryEnd, status: 'reportIssued' };

@@ -79,7 +79,7 @@ describe('an inquiry', () => {
             'issue-report',
             REPORT,
         );
-        await expect(report).rejects.toMatchObject({ code: 'no_hearing' });
+        await expect(report).rejects.toMatchObject({ code: 'wrong_status' });
     });
 
     test('closes after the report with the employer’s action', async () => {

@@ -2,7 +2,7 @@
 import { pickFields } from '@mohar/core/collections.js';
 import { hasRows, selectFrom } from '#platform/database/queries.js';
 import { assertFound } from '#platform/database/records.js';
-import { isParty, listAccessibleCases } from './case-access.js';
+import { isEligible, listAccessibleCases } from './case-access.js';
 import {
     checkCommittee,
     findPresidingMember,
@@ -48,14 +48,14 @@ export function canConfirmChange({ actor }, seat, presidingMember) {
 }
 
 /**
- * True when the actor sits on an open case to which the presiding member is a party. A leader's
+ * True when the actor sits on an open case from which the presiding member is barred. A leader's
  * right to confirm needs such a member's referral: were it automatic, it would reveal the case.
  */
 export async function canReferChanges(context, presidingMember) {
     const cases = presidingMember ? await listAccessibleCases(context) : [];
     return cases.some(
         (harassmentCase) =>
-            harassmentCase.status !== 'closed' && isParty(presidingMember, harassmentCase),
+            harassmentCase.status !== 'closed' && !isEligible(presidingMember, harassmentCase),
     );
 }
 
@@ -76,7 +76,6 @@ export async function listRoster(context) {
     return {
         items: await presentSeats(context, seats),
         nextCursor: null,
-        isConfirmationRequired: await isConfirmationRequired(context),
         ...(await checkCommittee(context)),
     };
 }

@@ -1,0 +1,109 @@
+import { formatFullDate } from '@mohar/core/format.js';
+import { INQUIRY_DAYS } from '@mohar/core/harassment/cases.js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+    AmountRow,
+    Card,
+    Heading,
+    Icon,
+    Inline,
+    ProgressRing,
+    Stack,
+    Text,
+    Touchable,
+    Fact,
+} from '../../components/ui/index.js';
+import { useToday } from '../../hooks/useToday.js';
+import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
+import { CaseStatusBadge, describeTimer } from './CaseStatus.js';
+
+/** Shows the reference, and the name only after a tap. */
+function PartyTile({ label, reference, name }) {
+    const { palette } = useTheme();
+    const [isRevealed, setIsRevealed] = useState(false);
+    return (
+        <Touchable
+            accessibilityHint="Shows or hides the name"
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={[styles.party, { backgroundColor: palette.sunken }]}
+        >
+            <Icon name={isRevealed ? 'user' : 'user-lock'} size={14} color="muted" />
+            <Stack fill>
+                <Fact
+                    label={label}
+                    value={isRevealed ? name : `Ref ${reference}`}
+                    emptyText="Not named"
+                />
+            </Stack>
+        </Touchable>
+    );
+}
+
+export function CaseTimerCard({ harassmentCase }) {
+    const { status, filedOn, dueBy, inquiryEndedOn, complainant, respondent } = harassmentCase;
+    const timer = describeTimer(harassmentCase, useToday());
+    return (
+        <Card>
+            <Inline wrap gap={SPACE.page} justify="center">
+                <ProgressRing
+                    value={timer.elapsedDays}
+                    total={INQUIRY_DAYS}
+                    tone={timer.tone}
+                    size={96}
+                >
+                    <Text variant="figure" allowFontScaling={false}>
+                        {timer.figure}
+                    </Text>
+                    <Text
+                        variant="caption"
+                        color="muted"
+                        allowFontScaling={false}
+                        style={styles.ringCaption}
+                    >
+                        {timer.caption}
+                    </Text>
+                </ProgressRing>
+                <Stack gap={6} style={styles.dates}>
+                    <Heading
+                        title={
+                            inquiryEndedOn
+                                ? 'Inquiry ended'
+                                : `Day ${timer.elapsedDays} of ${INQUIRY_DAYS}`
+                        }
+                        aside={<CaseStatusBadge status={status} />}
+                    />
+                    <AmountRow label="Filed" value={formatFullDate(filedOn)} />
+                    <AmountRow label="Due by" value={formatFullDate(dueBy)} />
+                </Stack>
+            </Inline>
+            <Inline wrap align="stretch">
+                <PartyTile
+                    label="Complainant"
+                    reference={harassmentCase.complainantRef}
+                    name={complainant?.name}
+                />
+                <PartyTile
+                    label="Respondent"
+                    reference={harassmentCase.respondentRef}
+                    name={respondent?.name ?? harassmentCase.respondentName}
+                />
+            </Inline>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    ringCaption: { marginTop: -4 },
+    dates: { flexGrow: 1, flexBasis: 170 },
+    party: {
+        flexGrow: 1,
+        flexBasis: 130,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: 10,
+        paddingVertical: 7,
+        borderRadius: RADIUS.badge,
+    },
+});

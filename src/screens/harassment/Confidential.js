@@ -1,0 +1,68 @@
+import { StyleSheet } from 'react-native';
+import { RecordLoader, Screen } from '../../components/common/index.js';
+import { FormScreen, TextField } from '../../components/form/index.js';
+import { Icon, Inline, Text } from '../../components/ui/index.js';
+import { queryCase } from '../../services/harassment.service.js';
+import { useIsOffline } from '../../state/connection.js';
+import { SPACE, useTheme } from '../../theme/index.js';
+
+function ConfidentialStrip() {
+    const { palette } = useTheme();
+    return (
+        <Inline
+            justify="center"
+            style={[styles.strip, { backgroundColor: palette.charcoalRaised }]}
+        >
+            <Icon name="lock" size={11} color="onDark" />
+            <Text variant="tag" color="onDark" maxFontSizeMultiplier={1.4}>
+                Confidential · committee members only
+            </Text>
+        </Inline>
+    );
+}
+
+export function ConfidentialScreen(props) {
+    return <Screen variant="confidential" headerContent={<ConfidentialStrip />} {...props} />;
+}
+
+export function ConfidentialFormScreen(props) {
+    return (
+        <FormScreen
+            variant="confidential"
+            headerContent={<ConfidentialStrip />}
+            isSubmitDisabled={useIsOffline()}
+            {...props}
+        />
+    );
+}
+
+/** Autocorrection and autofill are off, because both keep typed text on the phone. */
+export function ConfidentialTextField(props) {
+    return (
+        <TextField autoCorrect={false} autoComplete="off" importantForAutofill="no" {...props} />
+    );
+}
+
+export function CaseLoader({ id, children }) {
+    return (
+        <RecordLoader query={queryCase(id)} title="Case" variant="confidential">
+            {children}
+        </RecordLoader>
+    );
+}
+
+export function PrivacyNote({ children }) {
+    return (
+        <Inline justify="center" style={styles.note}>
+            <Icon name="eye-slash" size={12} color="muted" />
+            <Text variant="caption" color="muted">
+                {children}
+            </Text>
+        </Inline>
+    );
+}
+
+const styles = StyleSheet.create({
+    strip: { paddingHorizontal: SPACE.page, paddingVertical: 7 },
+    note: { paddingHorizontal: SPACE.gap },
+});
