@@ -14,3 +14,5 @@ export const deleteDepartment = ({ id }) => sendWrite('delete', `/departments/${
 
 export const queryOffices = (filters) => defineQuery('/offices', filters, { offline: true });
 export const queryOffice = (id) => defineQuery(`/offices/${id}`);
+export const editOffice = ({ id, version }, changes) =>
+    sendWrite('patch', `/offices/${id}`, { ...changes, version });

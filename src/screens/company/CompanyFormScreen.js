@@ -25,7 +25,7 @@ const CTC_OPTIONS = [
     {
         value: true,
         label: 'Included in CTC',
-        description: 'They come out of CTC before gross is worked out.',
+        description: 'Gross is what is left after them.',
     },
     { value: false, label: 'On top of CTC', description: 'Gross is a twelfth of CTC.' },
 ];

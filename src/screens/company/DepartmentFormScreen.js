@@ -43,7 +43,7 @@ function DepartmentForm({ department }) {
                     kind="user"
                     label="Head"
                     isOptional
-                    hint="The head decides the department’s leave and claims."
+                    hint="A head from this department decides its leave and claims."
                 />
             </FormSection>
             {isDeleting ? (

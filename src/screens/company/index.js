@@ -10,7 +10,7 @@ const SETTINGS_LINKS = [
         section: 'company',
         icon: 'building',
         title: 'Company details',
-        subtitle: 'Name, address, lock day and what CTC includes',
+        subtitle: 'Name, address, lock day and CTC',
         screen: 'CompanyForm',
     },
     {

@@ -13,12 +13,12 @@ import { useHome } from './useHome.js';
 
 const PEOPLE_PAGE_SIZE = 10;
 
-/** The screens that Home and Settings offer this user, narrowed to those that match every term. */
+/** The screens that Home and Settings offer this user, in which every term starts a word. */
 function useMatchingLinks(searchText) {
     const terms = searchText.toLowerCase().split(/\s+/);
     const menuLinks = useHome().links.filter(({ section }) => !COUNTER_SECTIONS.includes(section));
     return [...menuLinks, ...useSettingsLinks()].filter(({ title, subtitle = '' }) =>
-        terms.every((term) => `${title} ${subtitle}`.toLowerCase().includes(term)),
+        terms.every((term) => ` ${title} ${subtitle}`.toLowerCase().includes(` ${term}`)),
     );
 }
 

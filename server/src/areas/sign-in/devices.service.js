@@ -9,7 +9,9 @@ function selectOwnSessions(context) {
 }
 
 export async function listOwnSessions(context) {
+    const oldestValidRefresh = new Date(context.now.getTime() - REFRESH_TOKEN.lifetimeMs);
     const sessions = await selectOwnSessions(context)
+        .where('refreshedAt', '>', oldestValidRefresh)
         .select('id', 'deviceName', 'createdAt', 'refreshedAt')
         .orderBy('refreshedAt', 'desc');
     const items = sessions.map((session) => ({
@@ -22,11 +24,6 @@ export async function listOwnSessions(context) {
 export async function endOwnSession(context, sessionId, summary = 'signed a device out') {
     assertFound(await selectOwnSessions(context).where({ id: sessionId }).first());
     await endSession(context, { sessionId, userId: context.actor.id }, summary);
-}
-
-export async function deleteExpiredSessions(context) {
-    const oldestRefresh = new Date(context.now.getTime() - REFRESH_TOKEN.lifetimeMs);
-    await selectFrom(context, 'sessions').where('refreshedAt', '<', oldestRefresh).delete();
 }
 
 export async function listMemberships({ db, actor }) {
