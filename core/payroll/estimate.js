@@ -6,7 +6,7 @@ import {
     getContributionOptions,
 } from './contributions.js';
 import { createPeriod } from './periods.js';
-import { computePt } from './professional-tax.js';
+import { estimatePt } from './professional-tax.js';
 import { roundToRupee } from './rounding.js';
 import { computeSalary, sumComponents } from './salary.js';
 
@@ -42,16 +42,10 @@ export function estimateMonthlyPay({ month, rates, employee, salary }) {
     const { pfEmpPaise, pfErPaise } = computePf(period, inputs);
     const { esiEmpPaise, esiErPaise } = computeEsi(period, inputs);
     const tax = rates.tax && computeAnnualTax(rates.tax, TAXPAYER, 12 * grossPaise);
-    const { ptPaise } = computePt(period, {
-        ...inputs,
-        employee,
-        payPaise: grossPaise,
-        halfYearPayBeforePaise: 5 * grossPaise,
-        ptBeforePaise: 0,
-        projectedPeriods: [],
-        getIncomeAboveNilLimit: () =>
-            tax ? tax.incomePaise - getNilLimitPaise(rates.tax, TAXPAYER) : 0,
-    });
+    const incomeAboveNilLimitPaise = tax
+        ? tax.incomePaise - getNilLimitPaise(rates.tax, TAXPAYER)
+        : 0;
+    const ptPaise = estimatePt(period, { ...inputs, employee }, incomeAboveNilLimitPaise);
     const tdsPaise = tax && rates.schemes.includes('TDS') ? roundToRupee(tax.taxPaise, 12) : 0;
     const netPaise = grossPaise - pfEmpPaise - esiEmpPaise - ptPaise - tdsPaise;
     return {

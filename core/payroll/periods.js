@@ -29,27 +29,35 @@ export function createPeriod(month, rates) {
 }
 
 /**
- * Returns the period of a run, with the months of its financial year that no locked run covers:
- *   openingPeriods  before the company's first run
- *   skippedPeriods  after the last locked run; a run that has any cannot be submitted
- *   futurePeriods   after `month`
+ * Returns the period of a run, with the other months of its financial year:
+ *   openingPeriods    before the company's first run
+ *   skippedPeriods    since the last locked run; a run that has any cannot be submitted
+ *   futurePeriods     after `month`
+ *   projectedPeriods  those three together
  * `lockedMonths` are ascending and earlier than `month`.
  */
 export function createRunPeriod(month, getRates, lockedMonths = []) {
     const { firstMonth, lastMonth } = getFinancialYearRange(getFinancialYear(month));
-    const periods = listMonths(firstMonth, lastMonth).map((other) =>
+    const yearPeriods = listMonths(firstMonth, lastMonth).map((other) =>
         createPeriod(other, getRates(other)),
     );
-    const firstRunMonth = lockedMonths[0] ?? month;
     const lastLockedMonth = lockedMonths[lockedMonths.length - 1] ?? null;
+    const openingPeriods = yearPeriods.filter(
+        (period) => period.month < (lockedMonths[0] ?? month),
+    );
+    const skippedPeriods = yearPeriods.filter(
+        (period) => period.month > (lastLockedMonth ?? month) && period.month < month,
+    );
+    const futurePeriods = yearPeriods.filter((period) => period.month > month);
     return {
-        ...periods.find((period) => period.month === month),
+        ...yearPeriods.find((period) => period.month === month),
         lastLockedMonth,
-        openingPeriods: periods.filter((period) => period.month < firstRunMonth),
-        skippedPeriods: periods.filter(
-            (period) => period.month > (lastLockedMonth ?? month) && period.month < month,
-        ),
-        futurePeriods: periods.filter((period) => period.month > month),
+        yearEnd: getMonthEnd(lastMonth),
+        yearPeriods,
+        openingPeriods,
+        skippedPeriods,
+        futurePeriods,
+        projectedPeriods: [...openingPeriods, ...skippedPeriods, ...futurePeriods],
     };
 }
 

@@ -99,3 +99,18 @@ export function computePt(period, inputs) {
     const ptPaise = Math.min(slab.amountPaise, Math.max(0, MAX_YEARLY_PAISE - ptBeforePaise));
     return { ptPaise, slab, basisPaise };
 }
+
+/** The tax of a month that is not being run, as if every month of its half-year paid the same. */
+export function estimatePt(period, { employee, history, salary }, incomeAboveNilLimitPaise) {
+    const payPaise = sumComponents(salary);
+    return computePt(period, {
+        employee,
+        history,
+        salary,
+        payPaise,
+        halfYearPayBeforePaise: 5 * payPaise,
+        ptBeforePaise: 0,
+        projectedPeriods: [],
+        getIncomeAboveNilLimit: () => incomeAboveNilLimitPaise,
+    }).ptPaise;
+}

@@ -3,25 +3,26 @@
 import { INCOME_TAX_TABLES } from './income-tax-tables.js';
 import { PROFESSIONAL_TAX_TABLES } from './professional-tax-tables.js';
 
-export const STARTING_PF_TABLE = {
-    kind: 'pf',
-    state: null,
-    effectiveFrom: '2014-09-01',
-    parameters: {
-        ceiling: 15_000,
-        employeePct: 12,
-        employerPct: 12,
-        epsPct: 8.33,
-        epsEndAge: 58,
-        edliPct: 0.5,
-        adminPct: 0.5,
-        minAdminCharge: 500,
-    },
-    source: 'Employees’ Provident Funds, Pension and Deposit-Linked Insurance Schemes',
-};
+/** A company's PF, ESI and gratuity tables always cover this month and later ones. */
+export const EARLIEST_RUN_MONTH = '2023-04';
 
 export const STARTING_RATE_TABLES = [
-    STARTING_PF_TABLE,
+    {
+        kind: 'pf',
+        state: null,
+        effectiveFrom: '2014-09-01',
+        parameters: {
+            ceiling: 15_000,
+            employeePct: 12,
+            employerPct: 12,
+            epsPct: 8.33,
+            epsEndAge: 58,
+            edliPct: 0.5,
+            adminPct: 0.5,
+            minAdminCharge: 500,
+        },
+        source: 'Employees’ Provident Funds, Pension and Deposit-Linked Insurance Schemes',
+    },
     {
         kind: 'esi',
         state: null,

@@ -1,6 +1,4 @@
-import { STARTING_PF_TABLE } from './starting-tables.js';
-
-/** Changes in the law since the starting tables. Applying one adds its `table` to the company's. */
+/** Changes in the law since the starting tables. A `table` has only the parameters that change. */
 export const RATE_UPDATES = [
     {
         key: 'wage-code-2025',
@@ -24,8 +22,23 @@ export const RATE_UPDATES = [
             kind: 'pf',
             state: null,
             effectiveFrom: '2026-09-17',
-            parameters: { ...STARTING_PF_TABLE.parameters, ceiling: 25_000 },
+            parameters: { ceiling: 25_000 },
             source: 'Notification S.O. 5109(E)',
         },
     },
 ];
+
+/** Returns the row that `update` adds to a company's `tables`, keeping their other parameters. */
+export function createUpdateTable({ key, table }, tables) {
+    const [replacedTable] = tables
+        .filter(
+            ({ kind, effectiveFrom }) =>
+                kind === table.kind && effectiveFrom <= table.effectiveFrom,
+        )
+        .sort((first, second) => second.effectiveFrom.localeCompare(first.effectiveFrom));
+    return {
+        ...table,
+        parameters: { ...replacedTable?.parameters, ...table.parameters },
+        updateKey: key,
+    };
+}

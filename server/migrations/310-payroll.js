@@ -42,7 +42,7 @@ export function up(knex) {
             summary jsonb,
             -- The result of resolveRates that the lines were computed on.
             rates jsonb,
-            -- By month: the rates of locked months for which a rate update has raised arrears.
+            -- By month: the rates of the locked months on which this run raised arrears.
             revised_rates jsonb,
             -- { doneCount, totalCount, reportedAt } while a background compute runs.
             progress jsonb,
@@ -165,7 +165,7 @@ export function up(knex) {
             history_checksum bigint not null,
             -- A checksum of the figures, to notice at submit that an input has changed.
             checksum bigint not null,
-            -- The year's tax computation; see computeTds. Null when TDS is off or has no table.
+            -- The year's tax computation; see projectYearTax. Null when TDS is off or has no table.
             tax json,
             -- Only the keys that apply: items [{ kind, amountPaise, reason }], arrears [{ month,
             -- basicPaise, ..., pfEmpPaise, ... }], loans, claims, and the workings of explanations.
@@ -205,6 +205,8 @@ export function up(knex) {
         );
         create index on pay_items (company_id, employee_id, first_month);
         create index on pay_items (company_id, first_month, id);
+
+        create index on leave_days (company_id, employee_id, date) where unpaid_days > 0;
 
         create function protect_frozen_lines() returns trigger language plpgsql as $$
         begin

@@ -13,12 +13,9 @@ export function up(knex) {
             last_day date not null,
             month text collate "C" not null,
             status text not null check (status in ('draft', 'submitted', 'approved', 'paid')),
-            encashed_days numeric(5, 1) not null,
+            encashed_days numeric(7, 2) not null,
             notice_shortfall_days integer not null,
-            -- The result of computeExitPay.
-            exit_pay jsonb not null,
-            -- The payslip line that the statement shows.
-            line jsonb not null,
+            -- What is payable to the employee.
             net_paise bigint not null,
             submitted_by uuid,
             approved_by uuid,
@@ -34,5 +31,15 @@ export function up(knex) {
         );
         create index on settlements (company_id, status, id);
         create index on settlements (company_id, month);
+
+        -- The payslip line that a settlement shows, and the rates that it was computed on.
+        create table settlement_statements (
+            company_id uuid not null,
+            settlement_id uuid not null,
+            line json not null,
+            rates json not null,
+            primary key (company_id, settlement_id),
+            foreign key (company_id, settlement_id) references settlements on delete cascade
+        );
     `);
 }

@@ -1,1 +1,12 @@
-export const payrollArea = {};
+import { computeRunInBackground } from './compute.service.js';
+import { getPayrollHomeSummary } from './overview.service.js';
+import { payrollRoutes } from './payroll.routes.js';
+
+export const payrollArea = {
+    routes: payrollRoutes,
+    jobs: { computePayrollRun: computeRunInBackground },
+    getHomeSummary: getPayrollHomeSummary,
+    constraintErrors: {
+        pay_items_months_ordered: { lastMonth: 'The last month can’t be before the first' },
+    },
+};

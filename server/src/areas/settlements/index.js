@@ -1,1 +1,12 @@
-export const settlementsArea = {};
+import { closeSettlementsOfRun } from './decisions.service.js';
+import { settlementRoutes } from './settlements.routes.js';
+import { getSettlementsHomeSummary, reconcileChangedExits } from './settlements.service.js';
+
+export const settlementsArea = {
+    routes: settlementRoutes,
+    listeners: { employeesChanged: reconcileChangedExits, payrollRunLocked: closeSettlementsOfRun },
+    getHomeSummary: getSettlementsHomeSummary,
+    constraintErrors: {
+        settlements_employment_unique: { employeeId: 'They already have a final settlement' },
+    },
+};

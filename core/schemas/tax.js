@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { REGIME_LABELS } from '../payroll/labels.js';
+import { RENT_CITY_LABELS } from '../rates/income-tax-tables.js';
+import { financialYearField, optionalField, rupeesField, versionField } from './fields.js';
+
+/** Yearly amounts. They count under the old regime only, each up to its legal limit. */
+export const declarationsSchema = z.object({
+    rentAnnual: optionalField(rupeesField),
+    rentCity: optionalField(z.enum(Object.keys(RENT_CITY_LABELS), 'Choose a city')),
+    investments: optionalField(rupeesField),
+    nps: optionalField(rupeesField),
+    healthInsurance: optionalField(rupeesField),
+    parentsHealthInsurance: optionalField(rupeesField),
+    areParentsSenior: z.boolean().optional(),
+    homeLoanInterest: optionalField(rupeesField),
+});
+
+export const earlierPaySchema = z
+    .object({ salary: rupeesField, tds: rupeesField })
+    .refine(({ salary, tds }) => tds <= salary, {
+        path: ['tds'],
+        error: 'The tax can’t be more than the salary',
+    });
+
+/** A part that is left out keeps its value, and null clears it. */
+export const taxYearSchema = z.object({
+    version: versionField.optional(),
+    regime: z.enum(Object.keys(REGIME_LABELS), 'Choose a regime'),
+    declarations: declarationsSchema.nullish(),
+    opening: earlierPaySchema.nullish(),
+    previousEmployer: earlierPaySchema.nullish(),
+});
+
+export const taxDeclarationSchema = taxYearSchema
+    .omit({ version: true, opening: true })
+    .extend({ financialYear: financialYearField.optional() });

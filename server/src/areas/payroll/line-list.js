@@ -1,0 +1,107 @@
+import { shiftMonth } from '@mohar/core/dates.js';
+import { LINE_STATUSES } from '@mohar/core/payroll/labels.js';
+import { NO_BANK_CODE } from '@mohar/core/payroll/summary.js';
+import {
+    fetchPage,
+    onForeignKey,
+    selectFrom,
+    whereContains,
+    whereDefined,
+} from '#platform/database/queries.js';
+import { presentLine } from './payslips.service.js';
+import { selectPendingLeave } from './review-items.js';
+
+const SORT_COLUMNS = ['sortRank', 'employeeName', 'employeeId'];
+
+function whereTagged(query, tag) {
+    query.whereNotNull('tags').whereRaw('? = any(tags)', [tag]);
+}
+
+/** Last month's leavers have no line in `run`, so their last lines stand for them. */
+function selectLeaverLines(context, run) {
+    const previousRunId = selectFrom(context, 'payrollRuns')
+        .where({ month: shiftMonth(run.month, -1), status: 'locked' })
+        .select('id');
+    const formerLines = selectFrom(context, 'payslipLines')
+        .where({ runId: previousRunId })
+        .whereNot({ netPaise: 0 })
+        .whereNotExists(
+            context
+                .db('payslipLines as later')
+                .where({ 'later.companyId': context.companyId, 'later.month': run.month })
+                .whereRaw('later.employee_id = payslip_lines.employee_id'),
+        );
+    const currentLines = selectFrom(context, 'payslipLines')
+        .where({ runId: run.id })
+        .modify(whereTagged, 'leavers');
+    return context.db.from(currentLines.unionAll(formerLines, true).as('payslipLines'));
+}
+
+function selectLinesOfCause(context, run, cause) {
+    if (cause === 'leavers') {
+        return selectLeaverLines(context, run);
+    }
+    return selectFrom(context, 'payslipLines')
+        .where({ runId: run.id })
+        .modify((query) => cause && whereTagged(query, cause));
+}
+
+function whereFlagged(query, flag) {
+    if (flag === 'changed') {
+        whereTagged(query, flag);
+    } else if (flag) {
+        query.where({ sortRank: LINE_STATUSES.indexOf(flag) });
+    }
+}
+
+function whereInReview(query, context, run, review) {
+    if (review === 'sharedAccount') {
+        query.whereIn('employeeId', run.summary?.sharedAccount.employeeIds ?? []);
+    } else if (review === 'pendingLeave') {
+        query.whereIn('employeeId', selectPendingLeave(context, run.month).select('employeeId'));
+    } else if (review) {
+        whereTagged(query, review);
+    }
+}
+
+function wherePaidThrough(query, bankCode) {
+    if (bankCode) {
+        query
+            .whereNot({ payablePaise: 0 })
+            .where((bank) =>
+                bankCode === NO_BANK_CODE
+                    ? bank.whereNull('ifsc')
+                    : bank.whereLike('ifsc', `${bankCode}%`),
+            );
+    }
+}
+
+function getCauseAmountPaise(run, line, cause) {
+    return line.runId === run.id
+        ? line.details.causes.find((entry) => entry.cause === cause).amountPaise
+        : -line.netPaise;
+}
+
+/** Returns a page of the run's lines: blocked ones first, then held ones, each by name. */
+export async function fetchLinePage(
+    context,
+    run,
+    { q, flag, cause, review, bank, departmentId, employeeId, ...page },
+) {
+    const query = selectLinesOfCause(context, run, cause)
+        .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
+        .select('payslipLines.*', 'departments.name as departmentName')
+        .modify(whereDefined, { departmentId, employeeId })
+        .modify(whereContains, ['employeeName', 'employeeCode'], q)
+        .modify(whereFlagged, flag)
+        .modify(whereInReview, context, run, review)
+        .modify(wherePaidThrough, bank);
+    const { items, nextCursor } = await fetchPage(query, page, SORT_COLUMNS);
+    return {
+        items: items.map((line) => ({
+            ...presentLine(line),
+            ...(cause && { causeAmountPaise: getCauseAmountPaise(run, line, cause) }),
+        })),
+        nextCursor,
+    };
+}

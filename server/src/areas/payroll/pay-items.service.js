@@ -1,0 +1,144 @@
+// One-off and recurring earnings and deductions.
+import { formatMonth } from '@mohar/core/format.js';
+import { toPaise } from '@mohar/core/money.js';
+import { getReferencedEmployee, selectWithEmployee } from '#areas/employees/directory.service.js';
+import { fetchPage, insertRows, whereContains, whereDefined } from '#platform/database/queries.js';
+import {
+    assertFound,
+    assertVersion,
+    createId,
+    deleteRecord,
+    insertRecord,
+    lockRecord,
+    updateRecord,
+} from '#platform/database/records.js';
+import { FieldError, RuleError } from '#platform/errors.js';
+import { isRunOpen, listRunMonths, lockPayroll } from './run-records.service.js';
+
+const PAY_ITEM = { table: 'payItems', name: 'payItem' };
+
+/** Returns the month of the latest run that is submitted, approved or locked, or '' if none is. */
+export async function getLastFrozenMonth(context) {
+    return (await listRunMonths(context)).findLast((run) => !isRunOpen(run))?.month ?? '';
+}
+
+async function assertMonthsOpen(context, items) {
+    await lockPayroll(context);
+    const frozenMonth = await getLastFrozenMonth(context);
+    if (items.some(({ firstMonth }) => firstMonth <= frozenMonth)) {
+        throw new FieldError({
+            firstMonth: `The payroll for ${formatMonth(frozenMonth)} is closed. Choose a later month.`,
+        });
+    }
+}
+
+function describeItem({ kind, reason }, employeeName) {
+    return `the ${kind} “${reason}” for ${employeeName}`;
+}
+
+function presentItem(item, frozenMonth) {
+    const isRecurring = item.firstMonth !== item.lastMonth;
+    const hasEnded = item.lastMonth !== null && item.lastMonth <= frozenMonth;
+    return {
+        ...item,
+        isRecurring,
+        hasEnded,
+        canDelete: item.firstMonth > frozenMonth,
+        canEnd: isRecurring && !hasEnded,
+    };
+}
+
+function whereDueIn(query, month) {
+    if (month) {
+        query
+            .where('firstMonth', '<=', month)
+            .whereRaw('(last_month is null or last_month >= ?)', [month]);
+    }
+}
+
+export async function listPayItems(context, { q, employeeId, month, ...page }) {
+    const query = selectWithEmployee(context, 'payItems')
+        .modify(whereDefined, { employeeId })
+        .modify(whereDueIn, month)
+        .modify(whereContains, ['employees.name', 'reason'], q);
+    const { items, nextCursor } = await fetchPage(
+        query,
+        page,
+        ['firstMonth', 'payItems.id'],
+        'desc',
+    );
+    const frozenMonth = await getLastFrozenMonth(context);
+    return { items: items.map((item) => presentItem(item, frozenMonth)), nextCursor };
+}
+
+export async function getPayItem(context, id) {
+    const item = await selectWithEmployee(context, 'payItems').where('payItems.id', id).first();
+    return presentItem(assertFound(item), await getLastFrozenMonth(context));
+}
+
+export async function createPayItem(context, { amount, isRecurring, lastMonth, ...values }) {
+    const employee = await getReferencedEmployee(context, values.employeeId);
+    await assertMonthsOpen(context, [values]);
+    const item = await insertRecord(
+        context,
+        PAY_ITEM,
+        {
+            ...values,
+            amountPaise: toPaise(amount),
+            lastMonth: isRecurring ? lastMonth : values.firstMonth,
+        },
+        { summary: `added ${describeItem(values, employee.name)}` },
+    );
+    return getPayItem(context, item.id);
+}
+
+/** Adds `[{ employeeId, kind, amountPaise, reason, month }]`. The caller records the audit entry. */
+export async function addOneOffPayItems(context, items) {
+    const rows = items.map(({ month, ...item }) => ({
+        ...item,
+        id: createId(),
+        firstMonth: month,
+        lastMonth: month,
+        createdAt: context.now,
+        updatedAt: context.now,
+    }));
+    await assertMonthsOpen(context, rows);
+    await insertRows(context, 'payItems', rows);
+}
+
+export async function endPayItem(context, { id, version, lastMonth }) {
+    await lockPayroll(context);
+    const item = await getPayItem(context, id);
+    assertVersion(item, version);
+    if (!item.canEnd) {
+        throw new RuleError(
+            'not_recurring',
+            'Only a recurring item that is still running can be ended',
+        );
+    }
+    const frozenMonth = await getLastFrozenMonth(context);
+    if (lastMonth && lastMonth < frozenMonth) {
+        throw new FieldError({
+            lastMonth: `It is already in the payroll for ${formatMonth(frozenMonth)}. Choose that month or a later one.`,
+        });
+    }
+    await updateRecord(
+        context,
+        PAY_ITEM,
+        item,
+        { lastMonth },
+        { summary: `changed the last month of ${describeItem(item, item.employeeName)}` },
+    );
+    return getPayItem(context, id);
+}
+
+export async function deletePayItem(context, id) {
+    await lockPayroll(context);
+    const item = await getPayItem(context, id);
+    if (!item.canDelete) {
+        throw new RuleError('in_use', 'This is part of a closed payroll, so it can’t be deleted');
+    }
+    await deleteRecord(context, PAY_ITEM, await lockRecord(context, PAY_ITEM, id), {
+        summary: `deleted ${describeItem(item, item.employeeName)}`,
+    });
+}
