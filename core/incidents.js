@@ -16,3 +16,7 @@ export const NEXT_INCIDENT_STATUSES = {
     resolved: ['investigating', 'closed'],
     closed: ['investigating'],
 };
+
+export function isReopening(currentStatus, nextStatus) {
+    return !UNRESOLVED_STATUSES.includes(currentStatus) && UNRESOLVED_STATUSES.includes(nextStatus);
+}

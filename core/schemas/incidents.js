@@ -14,7 +14,7 @@ import {
 } from './fields.js';
 
 export const MAX_INCIDENT_PHOTOS = 20;
-export const MAX_INCIDENT_PEOPLE = 50;
+const MAX_INCIDENT_PEOPLE = 50;
 export const MAX_CAUSES = 10;
 export const MAX_ACTIONS = 30;
 
@@ -22,7 +22,7 @@ const severityField = z.enum(Object.keys(SEVERITY_LABELS), 'Choose a severity');
 const statusField = z.enum(Object.keys(INCIDENT_STATUS_LABELS), 'Choose a status');
 const noteField = textField('Write a note', 2_000);
 
-export const incidentSchema = z.object({
+const incidentSchema = z.object({
     title: textField('Say what happened in a few words'),
     severity: severityField,
     occurredAt: instantField,

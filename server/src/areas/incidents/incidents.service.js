@@ -1,7 +1,7 @@
 import {
     INCIDENT_STATUS_LABELS,
+    isReopening,
     NEXT_INCIDENT_STATUSES,
-    UNRESOLVED_STATUSES,
 } from '@mohar/core/incidents.js';
 import { MAX_INCIDENT_PHOTOS } from '@mohar/core/schemas/incidents.js';
 import { attachFile, deleteFile } from '#areas/files/files.service.js';
@@ -121,8 +121,7 @@ async function recordStatusChange(context, before, status, note) {
             `An incident can’t go from ${before.status} to ${status}`,
         );
     }
-    const isReopened = status === 'investigating' && !UNRESOLVED_STATUSES.includes(before.status);
-    const title = isReopened ? 'Reopened' : INCIDENT_STATUS_LABELS[status];
+    const title = isReopening(before.status, status) ? 'Reopened' : INCIDENT_STATUS_LABELS[status];
     await addEvent(context, before, { kind: status, title, note });
     return { summary: `marked ${INCIDENT.describe(before)} as ${title.toLowerCase()}`, note };
 }

@@ -1,0 +1,68 @@
+import { shiftDate } from '@mohar/core/dates.js';
+import { pipSchema } from '@mohar/core/schemas/pips.js';
+import { useNavigation } from '@react-navigation/native';
+import { RecordLoader } from '../../components/common/index.js';
+import {
+    DateField,
+    FormScreen,
+    FormSection,
+    RecordField,
+    TextField,
+    useSchemaForm,
+} from '../../components/form/index.js';
+import { useToday } from '../../hooks/useToday.js';
+import { createPip, editPip, queryPip } from '../../services/pips.service.js';
+
+const DEFAULT_PLAN_DAYS = 60;
+
+function PipForm({ pip, employeeId }) {
+    const navigation = useNavigation();
+    const today = useToday();
+    const form = useSchemaForm({
+        schema: pipSchema,
+        defaultValues: {
+            employeeId,
+            start: today,
+            end: shiftDate(today, DEFAULT_PLAN_DAYS),
+            goals: '',
+        },
+        record: pip,
+        onSubmit: (values, changedValues) =>
+            pip ? editPip(pip, changedValues) : createPip(values),
+    });
+    return (
+        <FormScreen
+            form={form}
+            title={pip ? 'Edit plan' : 'New improvement plan'}
+            subtitle={pip?.employeeName}
+            submitLabel="Save plan"
+            successMessage="Plan saved"
+            onSaved={pip ? undefined : ({ id }) => navigation.replace('Pip', { id })}
+        >
+            <FormSection>
+                {pip ? null : <RecordField name="employeeId" kind="employee" label="Employee" />}
+                <TextField
+                    name="goals"
+                    label="Goals"
+                    multiline
+                    minHeight={130}
+                    hint="One goal on each line, each something that can be measured."
+                />
+                <DateField name="start" label="Starts" />
+                <DateField name="end" label="Ends" />
+            </FormSection>
+        </FormScreen>
+    );
+}
+
+export function PipFormScreen({ route }) {
+    const { id, employeeId } = route.params ?? {};
+    if (!id) {
+        return <PipForm employeeId={employeeId} />;
+    }
+    return (
+        <RecordLoader query={queryPip(id)} title="Edit plan">
+            {(pip) => <PipForm pip={pip} />}
+        </RecordLoader>
+    );
+}
