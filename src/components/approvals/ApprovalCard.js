@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { needsReview } from '../../state/approval-queue.js';
 import { findDecision, useDecisions } from '../../state/approvals.js';
 import { MIN_TOUCH_SIZE, useTheme } from '../../theme/index.js';
@@ -9,11 +9,22 @@ import { SwipeToDecide } from './SwipeToDecide.js';
 
 const PENDING_BADGE = { label: 'Pending', tone: 'waiting' };
 
+function CheckMark({ isSelected }) {
+    const { palette, tones } = useTheme();
+    const surface = isSelected
+        ? { backgroundColor: tones.brand.ink, borderColor: tones.brand.ink }
+        : { borderColor: palette.outline };
+    return (
+        <View style={[styles.checkMark, surface]}>
+            {isSelected ? <Icon name="check" size={13} color="onInk" /> : null}
+        </View>
+    );
+}
+
 function CardHeader({ personName, subtitle, badge, onOpen, selection }) {
     const identity = { title: personName, subtitle, trailing: <Badge {...badge} /> };
     if (selection) {
         const { isSelected, onToggle } = selection;
-        const mark = <Icon name="check-circle" size={30} color={isSelected ? 'brand' : 'line'} />;
         return (
             <Touchable
                 role="checkbox"
@@ -21,7 +32,7 @@ function CardHeader({ personName, subtitle, badge, onOpen, selection }) {
                 onPress={onToggle}
                 style={styles.header}
             >
-                <Identity {...identity} leading={mark} />
+                <Identity {...identity} leading={<CheckMark isSelected={isSelected} />} />
             </Touchable>
         );
     }
@@ -98,5 +109,14 @@ export function ApprovalCard({
 
 const styles = StyleSheet.create({
     card: { paddingVertical: 12 },
+    checkMark: {
+        width: 28,
+        height: 28,
+        margin: 7,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: 14,
+        borderWidth: 2,
+    },
     header: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

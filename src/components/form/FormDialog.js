@@ -16,6 +16,7 @@ export function FormDialog({
     message,
     submitLabel,
     submitIcon,
+    cancelLabel = 'Cancel',
     tone,
     isSubmitDisabled,
     successMessage,
@@ -52,7 +53,7 @@ export function FormDialog({
                         {form.formError ? <Notice tone="bad" message={form.formError} /> : null}
                         <ButtonRow>
                             <Button
-                                label="Cancel"
+                                label={cancelLabel}
                                 variant="outlined"
                                 tone="neutral"
                                 onPress={requestClose}

@@ -1,5 +1,5 @@
 import { formatCount } from '@mohar/core/format.js';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { getDecisionBadge } from '../../components/approvals/index.js';
 import { notifyFailure, notifySuccess } from '../../components/ui/index.js';
@@ -40,17 +40,11 @@ function announceResults(results) {
 /** Sends the user's queue while online. When it is empty, reports the results and reloads. */
 export function QueueSender() {
     useOpenApprovalQueue(useCurrentUser().id);
-    const nextDecision = useDecisions().find(isUnsent);
+    const decisions = useDecisions();
+    const nextDecision = decisions.find(isUnsent);
     const isOffline = useIsOffline();
     const refreshData = useRefreshData();
-    const [results, setResults] = useState([]);
-
-    const sendAndRecord = useCallback(async () => {
-        const result = await sendNextDecision();
-        if (result && !isUnsent(result)) {
-            setResults((earlierResults) => [...earlierResults, result]);
-        }
-    }, []);
+    const [unreportedKeys] = useState(() => new Set());
 
     useEffect(() => {
         if (!nextDecision || nextDecision.status === 'sending' || isOffline) {
@@ -59,25 +53,30 @@ export function QueueSender() {
         // Timers stop in the background, so leaving the app ends the undo window.
         function sendIfInBackground(appState) {
             if (appState === 'background' && nextDecision.status === 'queued') {
-                sendAndRecord();
+                sendNextDecision();
             }
         }
         sendIfInBackground(AppState.currentState);
         const subscription = AppState.addEventListener('change', sendIfInBackground);
-        const timer = setTimeout(sendAndRecord, getSendDelay(nextDecision));
+        const timer = setTimeout(sendNextDecision, getSendDelay(nextDecision));
         return () => {
             subscription.remove();
             clearTimeout(timer);
         };
-    }, [isOffline, nextDecision, sendAndRecord]);
+    }, [isOffline, nextDecision]);
 
     useEffect(() => {
-        if (!nextDecision && results.length > 0) {
+        if (nextDecision) {
+            decisions.filter(isUnsent).forEach(({ key }) => unreportedKeys.add(key));
+            return;
+        }
+        const results = decisions.filter(({ key }) => unreportedKeys.has(key));
+        unreportedKeys.clear();
+        if (results.length > 0) {
             announceResults(results);
-            setResults([]);
             refreshData();
         }
-    }, [nextDecision, refreshData, results]);
+    }, [decisions, nextDecision, refreshData, unreportedKeys]);
 
     return null;
 }

@@ -105,6 +105,7 @@ export async function getLedger(context, { id, leaveTypeId, year = toYear(contex
         ...presentBalance(account, year),
         employeeName: account.employee.name,
         encashable: account.leaveType.encashable,
+        firstYear: Math.min(toYear(context.today), ...account.entries.map((entry) => entry.year)),
         lapsedLastYear: -sumEntries(account, year - 1, 'lapsed'),
         entries: [...postedEntries, ...dueEntries],
     };
