@@ -35,6 +35,10 @@ export function isActivityOpen(cycle, activity) {
     return STATUSES_BY_ACTIVITY[activity].includes(cycle.status);
 }
 
+export function hasReviewStarted(cycle) {
+    return cycle.status === 'review' || cycle.status === 'closed';
+}
+
 export function getNextStatus(cycle) {
     return CYCLE_STATUSES[CYCLE_STATUSES.indexOf(cycle.status) + 1];
 }

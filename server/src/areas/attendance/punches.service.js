@@ -3,6 +3,7 @@ import { countMinutesBetween, evaluateDay, groupPunchesByShift } from '@mohar/co
 import { splitIntoChunks } from '@mohar/core/collections.js';
 import { shiftDate, toCompanyDate } from '@mohar/core/dates.js';
 import { formatFullDate, formatInstant } from '@mohar/core/format.js';
+import { isEmployedOn } from '@mohar/core/leave/entitlement.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
@@ -20,12 +21,6 @@ function toPunchKey({ employeeId, at, direction }) {
 
 function toPunch({ employee, payload }) {
     return { ...payload, employeeId: employee.id, at: new Date(payload.at) };
-}
-
-function isEmployedOn(employee, date) {
-    return [...employee.pastEmployments, employee].some(
-        ({ joinDate, lastDay }) => joinDate <= date && (!lastDay || date <= lastDay),
-    );
 }
 
 function findRefusal(context, { employee, payload }) {

@@ -1,0 +1,128 @@
+import {
+    COMPETENCY_LABELS,
+    isAnonymousRelation,
+    MIN_ANONYMOUS_GROUP_SIZE,
+} from '@mohar/core/performance.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+    Card,
+    Icon,
+    Identity,
+    Inline,
+    RowValue,
+    Text,
+    Touchable,
+} from '../../components/ui/index.js';
+import { MIN_TOUCH_SIZE } from '../../theme/index.js';
+import { RELATION_LABELS } from './labels.js';
+import { MeterLine } from './MeterLine.js';
+
+const MAX_RATING = 5;
+
+function RatingLine({ rating, ...line }) {
+    return (
+        <MeterLine
+            tone="leave"
+            value={rating}
+            total={MAX_RATING}
+            valueText={rating.toFixed(1)}
+            {...line}
+        />
+    );
+}
+
+function FeedbackGroup({ group: { relation, requestedCount, answeredCount, result } }) {
+    const [isOpen, setIsOpen] = useState(false);
+    const isAnonymous = isAnonymousRelation(relation);
+    const label = (
+        <>
+            {RELATION_LABELS[relation]}
+            {isAnonymous ? (
+                <Text color="muted">{` · ${answeredCount} of ${requestedCount}`}</Text>
+            ) : null}
+        </>
+    );
+    if (!result) {
+        return (
+            <Inline wrap justify="space-between" style={styles.group}>
+                <Text>{label}</Text>
+                <Text variant="caption" color="muted">
+                    {isAnonymous ? `Hidden until ${MIN_ANONYMOUS_GROUP_SIZE} reply` : 'No reply'}
+                </Text>
+            </Inline>
+        );
+    }
+    return (
+        <View>
+            <Touchable
+                aria-expanded={isOpen}
+                onPress={() => setIsOpen(!isOpen)}
+                style={styles.group}
+            >
+                <RatingLine label={label} rating={result.average} />
+                <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={11} color="outline" />
+            </Touchable>
+            {isOpen ? (
+                <Card isSunken gap={6}>
+                    {Object.entries(COMPETENCY_LABELS).map(([competency, competencyLabel]) => (
+                        <RatingLine
+                            key={competency}
+                            isCompact
+                            label={competencyLabel}
+                            rating={result.ratings[competency]}
+                        />
+                    ))}
+                    {result.comments.map((comment, index) => (
+                        <Text key={index}>{`“${comment}”`}</Text>
+                    ))}
+                </Card>
+            ) : null}
+        </View>
+    );
+}
+
+export function FeedbackCard({ feedback: { groups, requestedCount, answeredCount, average } }) {
+    return (
+        <Card gap={4}>
+            <Identity
+                icon="comments"
+                tone="leave"
+                title="360° feedback"
+                subtitle={
+                    requestedCount > 0
+                        ? `${answeredCount} of ${requestedCount} have replied`
+                        : 'Nobody has been asked'
+                }
+                trailing={
+                    average ? (
+                        <RowValue value={average.toFixed(1)} note={`out of ${MAX_RATING}`} />
+                    ) : null
+                }
+            />
+            {groups.length > 0 ? (
+                <View>
+                    {groups.map((group) => (
+                        <FeedbackGroup key={group.relation} group={group} />
+                    ))}
+                    <Inline>
+                        <Icon name="eye-slash" size={12} color="muted" />
+                        <Text variant="caption" color="muted">
+                            Peers and reports are never named.
+                        </Text>
+                    </Inline>
+                </View>
+            ) : null}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        alignContent: 'center',
+        gap: 6,
+        minHeight: MIN_TOUCH_SIZE,
+    },
+});
