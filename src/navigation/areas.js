@@ -28,6 +28,7 @@ import { settingsArea } from '../screens/settings/index.js';
  *
  *   screens           component by route name
  *   HomeCard          a component, given `{ home, user }`, shown under Home's greeting
+ *   HomeChart         a component, given `{ home }`, shown under Home's counters
  *   getHomeLinks      ({ home, user }) => links, each with a `section` of HomeScreen
  *   getWaitingLinks   ({ home, user }) => links, each with a `count`, that the bell lists
  *   getSettingsLinks  ({ user }) => links, each with a `section` of SettingsScreen

@@ -52,6 +52,9 @@ export function HomeScreen({ navigation }) {
                             ) : null,
                         )}
                         <CountersCard links={links} isEmptyCompany={isEmptyCompany} />
+                        {areas.map(({ HomeChart }, index) =>
+                            HomeChart ? <HomeChart key={index} home={home} /> : null,
+                        )}
                         <LinkGroups sections={MENU_SECTIONS} links={links} />
                     </>
                 ) : (

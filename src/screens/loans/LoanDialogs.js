@@ -70,7 +70,8 @@ export function CancelLoanDialog({ loan, onClose }) {
             title="Cancel this loan?"
             message={`${describeLoan(loan)} won’t be paid out, and no EMI will be taken.`}
             reasonLabel="Reason"
-            submitLabel="Withdraw approval"
+            cancelLabel="Keep it"
+            submitLabel="Cancel loan"
             tone="bad"
             successMessage="Loan cancelled"
             onConfirm={(values) => postLoanVerb(loan, 'cancel', values)}

@@ -5,7 +5,8 @@ import { Button, IconTile, Row, RowCard, RowValue } from '../../components/ui/in
 import { useServerAction } from '../../hooks/useServerData.js';
 import { postLoanVerb } from '../../services/loans.service.js';
 
-const ROWS_PER_PAGE = 12;
+const INITIAL_ROW_COUNT = 6;
+const ROWS_PER_PAGE = 24;
 const OUTSIDE_RUN_LABELS = { prepayment: 'Prepayment', settlement: 'Final settlement' };
 
 function describeInstallment({ kind, principal, interest }) {
@@ -55,7 +56,7 @@ function SkippedRow({ loan, month }) {
 }
 
 export function LoanSchedule({ loan }) {
-    const [rowCount, setRowCount] = useState(ROWS_PER_PAGE);
+    const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
     const { schedule, status } = loan;
     const dueCount = schedule.filter(({ kind }) => kind === 'due').length;
     return (

@@ -30,8 +30,9 @@ function LoanSummary({ loan }) {
             />
             {isPaidOut ? (
                 <ProgressBar value={principal - outstanding} total={principal} tone="cyan" />
-            ) : null}
-            <Divider />
+            ) : (
+                <Divider />
+            )}
             <FactGrid columnCount={3}>
                 {emi ? <Fact label="EMI" value={formatRupees(emi)} /> : null}
                 <Fact label="Over" value={formatCount(loan.tenureMonths, 'month')} />

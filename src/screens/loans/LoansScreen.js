@@ -22,16 +22,17 @@ const EMPTY_STATES = {
         title: 'No active loans',
         message: 'Each locked run takes one EMI off an active loan.',
     },
-    closed: { title: 'No closed loans', message: 'A loan closes when nothing is outstanding.' },
-    rejected: {
-        title: 'No rejected loans',
-        message: 'Rejected and cancelled loans are kept here.',
+    all: {
+        title: 'No loans yet',
+        message: 'Every loan is kept here, closed and rejected ones too.',
     },
 };
 
 function LoanList({ status }) {
     const [searchText, setSearchText] = useState('');
-    const list = usePagedList(queryLoans({ status, q: searchText }));
+    const list = usePagedList(
+        queryLoans({ status: status === 'all' ? null : status, q: searchText }),
+    );
     const empty = { ...LOAN_TILE, ...EMPTY_STATES[status] };
     if (status === 'requested') {
         const renderCard = (loan) => <LoanRequestCard loan={loan} />;
@@ -55,9 +56,9 @@ export function LoansScreen({ navigation, route }) {
     const canAdd = useCurrentUser().role === 'hr';
     const summary = useServerData(queryHome()).data?.loans;
     const counts = { requested: summary?.pendingCount, approved: summary?.undisbursedCount };
-    const tabs = Object.entries(LOAN_BADGES).map(([value, { label }]) => ({
+    const tabs = Object.keys(EMPTY_STATES).map((value) => ({
         value,
-        label,
+        label: LOAN_BADGES[value]?.label ?? 'All',
         count: counts[value],
     }));
     const addAction = { label: 'Add a loan', onPress: () => navigation.navigate('LoanForm') };

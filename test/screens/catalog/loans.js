@@ -19,7 +19,7 @@ export const views = [
     { name: 'active', ...activeLoan },
     { name: 'prepay', ...activeLoan, prepare: tapButton('Prepay') },
     { name: 'skip', ...activeLoan, prepare: tapButton('Skip a month') },
-    { name: 'form', screen: 'LoanForm', prepare: (app) => app.fillField('Amount', 120_000) },
+    { name: 'form', screen: 'LoanForm' },
     {
         name: 'employee-tab',
         screen: 'Employee',

@@ -1,0 +1,57 @@
+import { formatCount } from '@mohar/core/format.js';
+import { REVIEW_LABELS } from '@mohar/core/payroll/labels.js';
+import { useNavigation } from '@react-navigation/native';
+import { Badge, IconTile, Row, RowCard } from '../../../components/ui/index.js';
+import { useOpenLines } from './useOpenLines.js';
+
+const REVIEW_ICONS = {
+    bankChanged: 'university',
+    sharedAccount: 'user-friends',
+    largeSwing: 'arrows-alt-v',
+    highDeductions: 'percent',
+    pendingLeave: 'umbrella-beach',
+    backdated: 'history',
+    owed: 'forward',
+    held: 'pause-circle',
+    released: 'play-circle',
+};
+const NOTHING_UNUSUAL = {
+    icon: 'check',
+    tone: 'good',
+    title: 'Nothing unusual',
+    subtitle: 'No large swings, bank changes or held pay',
+};
+
+function ReviewRow({ icon = 'question', tone = 'waiting', ...row }) {
+    return <Row leading={<IconTile icon={icon} tone={tone} size={32} />} {...row} />;
+}
+
+export function ReviewCard({ run }) {
+    const navigation = useNavigation();
+    const openLines = useOpenLines(run);
+    const hasBlockers = run.counts.blocked + run.runBlockers.length > 0;
+    const rows = run.reviewItems.map(({ code, title, detail }) => ({
+        icon: REVIEW_ICONS[code],
+        title,
+        subtitle: detail,
+        onPress: () => openLines(REVIEW_LABELS[code], { review: code }),
+    }));
+    if (run.unexplainedAbsenceCount > 0) {
+        rows.push({
+            icon: 'user-clock',
+            title: formatCount(run.unexplainedAbsenceCount, 'unexplained absence'),
+            subtitle: 'Paid in full unless HR records unpaid leave',
+            onPress: () => navigation.navigate('Absences', { month: run.month }),
+        });
+    }
+    return (
+        <RowCard
+            title="Worth a look"
+            aside={hasBlockers ? null : <Badge label="No blockers" icon="check" tone="good" />}
+        >
+            {(rows.length > 0 ? rows : [NOTHING_UNUSUAL]).map((row) => (
+                <ReviewRow key={row.title} {...row} />
+            ))}
+        </RowCard>
+    );
+}

@@ -1,0 +1,101 @@
+import { formatNumber, formatRupees, formatSignedRupees } from '@mohar/core/format.js';
+import { ScrollBody } from '../../../components/common/index.js';
+import {
+    Card,
+    Divider,
+    Heading,
+    Notice,
+    ProgressBar,
+    RowValue,
+    Stack,
+    Text,
+} from '../../../components/ui/index.js';
+import { KeyFigure } from '../../../components/ui/KeyFigure.js';
+import { describeChange, formatPeople } from '../run-labels.js';
+import { BlockedLinesCard, RunBlockerCards } from './Blockers.js';
+import { BridgeCard } from './BridgeCard.js';
+import { ReviewCard } from './ReviewCard.js';
+import { RunStepper } from './RunStepper.js';
+import { TotalsCard } from './TotalsCard.js';
+
+function RunProgress({ doneCount, totalCount }) {
+    return (
+        <Stack
+            accessible
+            role="progressbar"
+            aria-label="Working out pay"
+            aria-valuenow={doneCount}
+            aria-valuemax={totalCount}
+        >
+            <Heading
+                title="Working out pay…"
+                aside={`${formatNumber(doneCount)} of ${formatPeople(totalCount)}`}
+            />
+            <ProgressBar value={doneCount} total={totalCount} height={8} />
+            <Text color="muted">You can leave this screen. The work carries on.</Text>
+        </Stack>
+    );
+}
+
+export function UncomputedRun({ run }) {
+    return (
+        <ScrollBody>
+            <Card>
+                <RunStepper status={run.status} />
+                <Divider />
+                {run.progress ? (
+                    <RunProgress {...run.progress} />
+                ) : (
+                    <Text color="muted">
+                        Computing works out everyone’s pay from their salary, leave, loans and
+                        claims.
+                    </Text>
+                )}
+            </Card>
+        </ScrollBody>
+    );
+}
+
+function SentBackNotice({ run }) {
+    const [event] = run.timeline.filter(({ action }) => action === 'send-back').slice(-1);
+    if (!event || run.status !== 'computed') {
+        return null;
+    }
+    return (
+        <Notice
+            tone="waiting"
+            icon="undo"
+            title={`Sent back by ${event.actorName}`}
+            message={event.note}
+        />
+    );
+}
+
+export function RunOverview({ run }) {
+    const change = run.previous ? (
+        <RowValue
+            value={formatSignedRupees(run.totalNet - run.previous.totalNet)}
+            note={describeChange(run)}
+        />
+    ) : null;
+    return (
+        <ScrollBody>
+            <SentBackNotice run={run} />
+            <Card>
+                <RunStepper status={run.status} />
+                <Divider />
+                <KeyFigure
+                    label="Total net pay"
+                    value={formatRupees(run.totalNet)}
+                    align="flex-end"
+                    aside={change}
+                />
+            </Card>
+            {run.previous ? <BridgeCard run={run} /> : null}
+            {run.counts.blocked > 0 ? <BlockedLinesCard run={run} /> : null}
+            <RunBlockerCards run={run} />
+            <ReviewCard run={run} />
+            <TotalsCard totals={run.totals} />
+        </ScrollBody>
+    );
+}

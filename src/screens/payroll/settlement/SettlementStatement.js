@@ -1,0 +1,56 @@
+import { formatFullDate, formatMonth, formatRupees } from '@mohar/core/format.js';
+import { SETTLEMENT_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
+import { Card, Divider, Fact, FactGrid, Notice } from '../../../components/ui/index.js';
+import { KeyFigure } from '../../../components/ui/KeyFigure.js';
+import { postSettlementVerb } from '../../../services/settlements.service.js';
+import { LineIssues } from '../payslip/LineIssues.js';
+import { PayslipFigures } from '../payslip/PayslipFigures.js';
+import { RunStepper } from '../run/RunStepper.js';
+
+function describeProgress({ status, actions, month, paidOn, paymentReference }) {
+    if (paidOn) {
+        return `Paid on ${formatFullDate(paidOn)}${paymentReference ? ` · ${paymentReference}` : ''}`;
+    }
+    const messages = {
+        submitted: actions.includes('approve') ? null : 'Waiting for a leader to approve it.',
+        approved: `The payroll for ${formatMonth(month)} pays it, unless it is paid ahead.`,
+        paid: `Paid with the payroll for ${formatMonth(month)}.`,
+    };
+    return messages[status];
+}
+
+export function SettlementStatement({ settlement }) {
+    const { line, status, sendBackReason, submittedByName, approvedByName } = settlement;
+    const progressMessage = describeProgress(settlement);
+    return (
+        <>
+            {sendBackReason ? (
+                <Notice tone="waiting" icon="undo" title="Sent back" message={sendBackReason} />
+            ) : null}
+            <Card>
+                <RunStepper
+                    status={status}
+                    labelsByStatus={SETTLEMENT_STATUS_LABELS}
+                    lastIcon="rupee-sign"
+                />
+                <Divider />
+                <KeyFigure label="Final payment" value={formatRupees(settlement.net)} />
+                <FactGrid>
+                    <Fact label="Joined" value={formatFullDate(settlement.joinDate)} />
+                    <Fact label="Last day" value={formatFullDate(settlement.lastDay)} />
+                    {status === 'draft' ? null : (
+                        <Fact label="Submitted by" value={submittedByName} />
+                    )}
+                    {approvedByName ? <Fact label="Approved by" value={approvedByName} /> : null}
+                </FactGrid>
+                {progressMessage ? <Notice message={progressMessage} /> : null}
+            </Card>
+            <LineIssues
+                line={line}
+                canEdit={settlement.actions.includes('compute')}
+                recompute={() => postSettlementVerb(settlement, 'compute')}
+            />
+            <PayslipFigures line={line} />
+        </>
+    );
+}

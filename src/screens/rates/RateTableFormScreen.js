@@ -1,0 +1,150 @@
+import { getMonthStart, toMonth } from '@mohar/core/dates.js';
+import { formatFullDate } from '@mohar/core/format.js';
+import { createRateTableSchema } from '@mohar/core/schemas/rates.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { RecordLoader } from '../../components/common/index.js';
+import {
+    ChipField,
+    DateField,
+    DecisionDialog,
+    FormScreen,
+    FormSection,
+    MoneyField,
+    NumberField,
+    SelectField,
+    TextField,
+    useSchemaForm,
+} from '../../components/form/index.js';
+import { useToday } from '../../hooks/useToday.js';
+import {
+    createRateTable,
+    deleteRateTable,
+    editRateTable,
+    queryRateTables,
+} from '../../services/rates.service.js';
+import { useIsOffline } from '../../state/connection.js';
+import { RATE_SECTIONS } from './rate-fields.js';
+import { getTableHeading } from './rate-tables.js';
+import { SlabsField } from './SlabsField.js';
+
+const FIELD_COMPONENTS = {
+    money: MoneyField,
+    number: NumberField,
+    percent: (props) => <NumberField icon="percent" {...props} />,
+    choice: SelectField,
+    choices: (props) => <ChipField isMultiple {...props} />,
+    slabs: SlabsField,
+};
+
+const BLANK_PARAMETERS = {
+    pt: {
+        basis: 'month',
+        slabs: [
+            { upTo: null, amount: 0, specialAmount: null },
+            { upTo: null, amount: null, specialAmount: null },
+        ],
+    },
+};
+
+function ParameterField({ type, name, ...field }) {
+    const Field = FIELD_COMPONENTS[type];
+    return <Field name={`parameters.${name}`} {...field} />;
+}
+
+// The rules read an empty list of slabs for women, or of months, as "no tax", and null as "not used".
+function clearEmptyLists({ femaleSlabs, collectionMonths, ...parameters }) {
+    return {
+        ...parameters,
+        femaleSlabs: femaleSlabs?.length ? femaleSlabs : null,
+        collectionMonths: collectionMonths?.length ? collectionMonths : null,
+    };
+}
+
+/** Corrects `table`, or adds one that starts as a copy of `latestTable`. */
+function RateTableForm({ kind, state = null, effectiveFrom, table, latestTable }) {
+    const navigation = useNavigation();
+    const isOffline = useIsOffline();
+    const monthStart = getMonthStart(toMonth(useToday()));
+    const [isDeleting, setIsDeleting] = useState(false);
+    const form = useSchemaForm({
+        schema: createRateTableSchema(kind),
+        record: table,
+        defaultValues: {
+            kind,
+            state,
+            effectiveFrom: effectiveFrom ?? monthStart,
+            source: '',
+            parameters: latestTable?.parameters ?? BLANK_PARAMETERS[kind],
+        },
+        onSubmit({ parameters, ...details }) {
+            const values = {
+                ...details,
+                parameters: kind === 'pt' ? clearEmptyLists(parameters) : parameters,
+            };
+            return table ? editRateTable(table, values) : createRateTable(values);
+        },
+    });
+    const deleteAction = {
+        icon: 'trash-alt',
+        label: 'Delete',
+        disabled: isOffline,
+        onPress: () => setIsDeleting(true),
+    };
+    return (
+        <FormScreen
+            form={form}
+            {...getTableHeading({ kind, state })}
+            action={table ? deleteAction : undefined}
+            submitLabel="Save rates"
+            isSubmitDisabled={isOffline}
+            successMessage="Rates saved"
+        >
+            <FormSection>
+                <DateField
+                    name="effectiveFrom"
+                    label="In force from"
+                    hint="Locked runs keep the rates they were paid on."
+                />
+                <TextField name="source" label="Source" placeholder="The notification or act" />
+            </FormSection>
+            {RATE_SECTIONS[kind].map(({ title, fields }, index) => (
+                <FormSection key={index} title={title}>
+                    {fields.map((field) => (
+                        <ParameterField key={field.name} {...field} />
+                    ))}
+                </FormSection>
+            ))}
+            {isDeleting ? (
+                <DecisionDialog
+                    title="Delete these rates?"
+                    message={`The table from ${formatFullDate(table.effectiveFrom)} goes, and any earlier one applies again.`}
+                    submitLabel="Delete rates"
+                    tone="bad"
+                    successMessage="Rates deleted"
+                    onConfirm={() => deleteRateTable(table)}
+                    onSaved={() => navigation.goBack()}
+                    onClose={() => setIsDeleting(false)}
+                />
+            ) : null}
+        </FormScreen>
+    );
+}
+
+export function RateTableFormScreen({ route }) {
+    const { id, ...params } = route.params;
+    return (
+        <RecordLoader
+            query={queryRateTables({ kind: params.kind, state: params.state })}
+            title="Rates"
+        >
+            {({ items }) => (
+                <RateTableForm
+                    {...params}
+                    table={items.find((table) => table.id === id)}
+                    latestTable={items[0]}
+                />
+            )}
+        </RecordLoader>
+    );
+}
