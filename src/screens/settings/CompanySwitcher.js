@@ -1,9 +1,10 @@
 import { ROLE_LABELS } from '@mohar/core/roles.js';
 import { useState } from 'react';
 import { DecisionDialog } from '../../components/form/index.js';
-import { Row, RowGroup } from '../../components/ui/index.js';
+import { Notice, Row, RowGroup } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { queryMemberships, switchCompany } from '../../services/account.service.js';
+import { useDecisions } from '../../state/approvals.js';
 import { useCurrentUser, useSessionActions } from '../../state/session.js';
 
 /** Lists the other companies in which the user's e-mail has an account, if there are any. */
@@ -11,6 +12,7 @@ export function CompanySwitcher() {
     const user = useCurrentUser();
     const { clearSession, startSession } = useSessionActions();
     const [chosenCompany, setChosenCompany] = useState(null);
+    const hasOpenDecisions = useDecisions().some(({ status }) => status !== 'applied');
     const companies = useServerData(queryMemberships()).data?.items ?? [];
     const otherCompanies = companies.filter(({ id }) => id !== user.companyId);
     if (otherCompanies.length === 0) {
@@ -43,8 +45,16 @@ export function CompanySwitcher() {
                     message={`This signs you out of ${user.companyName} and removes its data from this phone.`}
                     submitLabel="Switch company"
                     onConfirm={enterChosenCompany}
+                    isSubmitDisabled={hasOpenDecisions}
                     onClose={() => setChosenCompany(null)}
-                />
+                >
+                    {hasOpenDecisions ? (
+                        <Notice
+                            tone="waiting"
+                            message="Some of your decisions have not gone through. Send or review them first."
+                        />
+                    ) : null}
+                </DecisionDialog>
             ) : null}
         </>
     );

@@ -1,5 +1,6 @@
 // Turns an entry's `before` and `after` into rows of text in users' words.
 import {
+    formatDayOrdinal,
     formatFullDate,
     formatInstant,
     formatMonth,
@@ -17,7 +18,15 @@ const YEAR_PREFIX = /^\d{4}-/;
 const ABBREVIATIONS = /\b(bsr|ctc|edli|emi|eps|esi|hra|ifsc|nps|pan|pf|pip|pt|rca|tan|tds|uan)\b/gi;
 const ENUM_FIELD =
     /(basis|category|direction|flag|gender|kind|outcome|regime|relation|roleInCommittee|severity|status|type)$/i;
-const UNGROUPED_NUMBER_FIELD = /^(year|lat|lng)$|(Year|Lat|Lng)$/;
+const WEEKDAY_NAMES = [
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
+    'Saturday',
+    'Sunday',
+];
 
 const FIELD_LABELS = {
     allowanceMonthlyPaise: 'Special allowance a month',
@@ -40,6 +49,13 @@ const FIELD_LABELS = {
     ratePct: 'Interest, %',
     sizeBytes: 'Size in bytes',
 };
+
+const NUMBER_FORMATS = [
+    [/Paise$/, formatPaise],
+    [/^(year|lat|lng)$|(Year|Lat|Lng)$/, String],
+    [/^offWeekdays$/, (weekday) => WEEKDAY_NAMES[weekday - 1]],
+    [/^(offSaturdays|payrollLockDay)$/, formatDayOrdinal],
+];
 
 const TEXT_FORMATS = [
     [instantField, formatInstant],
@@ -82,8 +98,8 @@ function formatValue(field, value, namesById) {
         return value ? 'Yes' : 'No';
     }
     if (typeof value === 'number') {
-        const formatPlain = UNGROUPED_NUMBER_FIELD.test(field) ? String : formatNumber;
-        return field.endsWith('Paise') ? formatPaise(value) : formatPlain(value);
+        const format = NUMBER_FORMATS.find(([pattern]) => pattern.test(field))?.[1] ?? formatNumber;
+        return format(value);
     }
     if (typeof value === 'string') {
         return formatText(field, value, namesById);

@@ -1,6 +1,6 @@
 // The steps of an employment: activation, transfer, exit and rehire.
 import { pickFields } from '@mohar/core/collections.js';
-import { hasRows, selectFrom } from '#platform/database/queries.js';
+import { selectFrom } from '#platform/database/queries.js';
 import { deleteRecord, lockRecord, lockRecordAtVersion } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
 import { EMPLOYEE } from './directory.service.js';
@@ -54,16 +54,6 @@ export async function withdrawExit(context, { id, version, reason }) {
         throw new RuleError(
             'month_locked',
             'Their last month’s payroll is locked. Rehire them instead.',
-        );
-    }
-    const settlements = selectFrom(context, 'settlements').where({
-        employeeId: id,
-        joinDate: employee.joinDate,
-    });
-    if (await hasRows(settlements.whereNot({ status: 'draft' }))) {
-        throw new RuleError(
-            'already_settled',
-            'Their final settlement is past draft. Send it back first, or rehire them.',
         );
     }
     await applyEmployeeChanges(context, employee, NO_EXIT, {

@@ -58,6 +58,16 @@ async function resolveAmounts(context, employee, { effectiveFrom, ...amounts }) 
     return salary;
 }
 
+function assertWithinEmployment(employee, { effectiveFrom }) {
+    const nearestDate = clampToEmployment(employee, effectiveFrom);
+    if (nearestDate !== effectiveFrom) {
+        const bound = nearestDate > effectiveFrom ? 'from their join date' : 'up to their last day';
+        throw new FieldError({
+            effectiveFrom: `Choose a date ${bound}, ${formatFullDate(nearestDate)}`,
+        });
+    }
+}
+
 /** Returns the day after the last locked month, or null when no run is locked. */
 export async function getFirstUnlockedDate(context) {
     const { month } = await selectFrom(context, 'payrollRuns')
@@ -69,6 +79,7 @@ export async function getFirstUnlockedDate(context) {
 
 /** Adds a dated salary row, or replaces the employee's row of the same date. */
 export async function saveSalary(context, employee, salary) {
+    assertWithinEmployment(employee, salary);
     const key = { employeeId: employee.id, effectiveFrom: salary.effectiveFrom };
     const values = { ...key, ...(await resolveAmounts(context, employee, salary)) };
     const audit = { summary: `set ${describeSalary(employee, salary)}` };
@@ -93,14 +104,6 @@ export async function getCurrentSalary(context, employee) {
 
 export async function reviseSalary(context, { id, ...salary }) {
     const employee = await lockRecord(context, EMPLOYEE, id);
-    const nearestDate = clampToEmployment(employee, salary.effectiveFrom);
-    if (nearestDate !== salary.effectiveFrom) {
-        const bound =
-            nearestDate > salary.effectiveFrom ? 'from their join date' : 'up to their last day';
-        throw new FieldError({
-            effectiveFrom: `Choose a date ${bound}, ${formatFullDate(nearestDate)}`,
-        });
-    }
     return saveSalary(context, employee, salary);
 }
 

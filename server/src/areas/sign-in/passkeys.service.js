@@ -115,8 +115,8 @@ export async function verifyPasskeyAssertion(context, email, response) {
 
 export async function createRegistrationOptions(context) {
     const { email, name } = context.actor;
-    const credentialIds = await selectOwnPasskeys(context).pluck('credentialId');
-    if (credentialIds.length >= MAX_PASSKEY_COUNT) {
+    const passkeys = await selectOwnPasskeys(context).select('credentialId');
+    if (passkeys.length >= MAX_PASSKEY_COUNT) {
         throw new RuleError(
             'too_many_passkeys',
             `You have ${MAX_PASSKEY_COUNT} passkeys. Remove one first.`,
@@ -131,7 +131,7 @@ export async function createRegistrationOptions(context) {
             .digest(),
         userName: email,
         userDisplayName: name,
-        excludeCredentials: credentialIds.map((id) => ({ id })),
+        excludeCredentials: passkeys.map(({ credentialId }) => ({ id: credentialId })),
         authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
     });
     await storeChallenge(context, email, options);
