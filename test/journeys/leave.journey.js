@@ -5,8 +5,8 @@ function getCard(app, employeeName) {
     return app.page.getByRole('group', { name: `${employeeName}’s request` });
 }
 
-async function swipeCard(app, employeeName, distance) {
-    const { x, y, width, height } = await getCard(app, employeeName).boundingBox();
+async function swipeFrom(app, locator, distance) {
+    const { x, y, width, height } = await locator.boundingBox();
     const [startX, startY] = [x + width / 2, y + height / 2];
     await app.page.mouse.move(startX, startY);
     await app.page.mouse.down();
@@ -25,7 +25,7 @@ test('a swipe approves a leave, two gestures from Home', async ({ app, company }
     await requestLeave('2027-01-20', '2027-01-22');
     await openInbox(app, manager);
     await expect(getCard(app, 'Meera Nair')).toContainText('12 → 9 days');
-    await swipeCard(app, 'Meera Nair', 150);
+    await swipeFrom(app, app.getRow('Meera Nair'), 150);
     await expect(app.getButton('Undo')).toBeVisible();
     await app.page.clock.fastForward(4_000);
     await expect(app.getText('No leave is waiting for you')).toBeVisible();

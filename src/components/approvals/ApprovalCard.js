@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { needsReview } from '../../state/approval-queue.js';
 import { findDecision, useDecisions } from '../../state/approvals.js';
@@ -60,6 +61,8 @@ export function ApprovalCard({
     canDecide,
     notice,
     changeText,
+    onApprove,
+    onReject,
     onOpen,
     selection,
     children,
@@ -73,11 +76,25 @@ export function ApprovalCard({
     const decisionNotice = decision ? (
         <DecisionNotice decision={decision} changeText={changeText} />
     ) : null;
+    const isSwipingRef = useRef(false);
+
+    // A swipe that starts on a control must not also press it.
+    function ignoreWhileSwiping(onPress) {
+        return () => {
+            if (!isSwipingRef.current) {
+                onPress();
+            }
+        };
+    }
+
     return (
         <SwipeToDecide
+            onSwipingChange={(isSwiping) => {
+                isSwipingRef.current = isSwiping;
+            }}
             isEnabled={isDecidable}
-            onApprove={buttons.onApprove}
-            onReject={buttons.onReject}
+            onApprove={onApprove}
+            onReject={onReject}
         >
             <Card
                 role="group"
@@ -93,14 +110,20 @@ export function ApprovalCard({
                     personName={personName}
                     subtitle={subtitle}
                     badge={shownBadge}
-                    onOpen={onOpen}
+                    onOpen={onOpen ? ignoreWhileSwiping(onOpen) : undefined}
                     selection={selection}
                 />
                 {hasFailed ? decisionNotice : null}
                 {children}
                 {hasFailed ? null : (decisionNotice ?? notice)}
                 {isDecidable || hasFailed ? (
-                    <DecisionButtons isCompact decision={decision} {...buttons} />
+                    <DecisionButtons
+                        isCompact
+                        decision={decision}
+                        {...buttons}
+                        onApprove={ignoreWhileSwiping(onApprove)}
+                        onReject={ignoreWhileSwiping(onReject)}
+                    />
                 ) : null}
             </Card>
         </SwipeToDecide>

@@ -28,7 +28,7 @@ function renderRejectPanel() {
 }
 
 /** Dragging `children` to the right approves, and to the left rejects. They then spring back. */
-export function SwipeToDecide({ isEnabled, onApprove, onReject, children }) {
+export function SwipeToDecide({ isEnabled, onApprove, onReject, onSwipingChange, children }) {
     // The library names the panel that opens, not the direction of the drag.
     function finishSwipe(panelSide) {
         if (panelSide === 'left') {
@@ -46,6 +46,8 @@ export function SwipeToDecide({ isEnabled, onApprove, onReject, children }) {
             overshootFriction={8}
             renderLeftActions={renderApprovePanel}
             renderRightActions={renderRejectPanel}
+            onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+            onSwipeableClose={() => onSwipingChange(false)}
             onSwipeableWillOpen={finishSwipe}
             onSwipeableOpen={(_panelSide, swipeable) => swipeable.close()}
             containerStyle={styles.container}

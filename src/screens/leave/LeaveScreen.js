@@ -1,8 +1,9 @@
 import { formatCount } from '@mohar/core/format.js';
 import { useState } from 'react';
+import { FilterSheet, useFilters } from '../../components/common/FilterSheet.js';
 import { Screen } from '../../components/common/index.js';
 import { RecordSelect, SwitchRow } from '../../components/form/index.js';
-import { Button, ButtonRow, Sheet, Tabs } from '../../components/ui/index.js';
+import { Button, ButtonRow, Tabs } from '../../components/ui/index.js';
 import { usePagedList, usePollingOptions } from '../../hooks/useServerData.js';
 import { queryDepartments } from '../../services/company.service.js';
 import { queryLeaveInbox } from '../../services/leave.service.js';
@@ -13,29 +14,27 @@ import { HistoryTab } from './HistoryTab.js';
 import { InboxTab } from './InboxTab.js';
 import { useBulkApproval } from './useBulkApproval.js';
 
-function FilterSheet({ filters, onChange, onClose }) {
+function LeaveFilterSheet({ filters, onClose }) {
     const isManager = useCurrentUser().role === 'manager';
+    const department = filters.bindFilter('department');
     return (
-        <Sheet title="Filters" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+        <FilterSheet title="Filters" submitLabel="Show leave" filters={filters} onClose={onClose}>
             {isManager ? null : (
                 <RecordSelect
                     kind="department"
                     label="Department"
                     placeholder="All departments"
                     isOptional
-                    value={filters.departmentId}
-                    onChange={(departmentId, department) =>
-                        onChange({ ...filters, departmentId, departmentName: department?.name })
-                    }
+                    value={department.value?.id}
+                    onChange={(_id, record) => department.onChange(record)}
                 />
             )}
             <SwitchRow
                 label="Include requests that others decide"
                 hint="Pending normally lists only what waits for you."
-                value={filters.includesOthers}
-                onChange={(includesOthers) => onChange({ ...filters, includesOthers })}
+                {...filters.bindFilter('includesOthers')}
             />
-        </Sheet>
+        </FilterSheet>
     );
 }
 
@@ -53,7 +52,7 @@ function BulkApprovalButtons({ bulk }) {
     );
 }
 
-function useScopeName({ departmentName = 'All departments' }) {
+function useScopeName(departmentName = 'All departments') {
     const isManager = useCurrentUser().role === 'manager';
     // A manager's list holds only their own department.
     const departments = usePagedList(queryDepartments(), { enabled: isManager });
@@ -63,12 +62,16 @@ function useScopeName({ departmentName = 'All departments' }) {
 export function LeaveScreen({ navigation, route }) {
     const user = useCurrentUser();
     const tab = route.params?.tab ?? 'pending';
-    const [filters, setFilters] = useState({});
+    const filters = useFilters();
+    const { department, includesOthers } = filters.values;
+    const departmentId = department?.id;
     const [isFiltering, setIsFiltering] = useState(false);
-    const inbox = usePagedList(queryLeaveInbox(filters), usePollingOptions());
+    const inbox = usePagedList(
+        queryLeaveInbox({ departmentId, includesOthers }),
+        usePollingOptions(),
+    );
     const bulk = useBulkApproval(inbox.items);
-    const { departmentId } = filters;
-    const scopeName = useScopeName(filters);
+    const scopeName = useScopeName(department?.name);
     const isSelecting = tab === 'pending' && bulk.isSelecting;
     const tabs = [
         { value: 'pending', label: 'Pending', count: inbox.data?.totalCount },
@@ -79,7 +82,7 @@ export function LeaveScreen({ navigation, route }) {
     const showAllAction = {
         label: 'Show requests that others decide',
         variant: 'tinted',
-        onPress: () => setFilters({ ...filters, includesOthers: true }),
+        onPress: () => filters.bindFilter('includesOthers').onChange(true),
     };
     const addAction = {
         label: 'Enter leave',
@@ -104,20 +107,14 @@ export function LeaveScreen({ navigation, route }) {
                 <InboxTab
                     inbox={inbox}
                     bulk={bulk}
-                    emptyAction={
-                        user.role === 'hr' || filters.includesOthers ? undefined : showAllAction
-                    }
+                    emptyAction={user.role === 'hr' || includesOthers ? undefined : showAllAction}
                 />
             ) : null}
             {tab === 'calendar' ? <CalendarTab departmentId={departmentId} /> : null}
             {tab === 'history' ? <HistoryTab departmentId={departmentId} /> : null}
             {tab === 'balances' ? <BalancesTab departmentId={departmentId} /> : null}
             {isFiltering ? (
-                <FilterSheet
-                    filters={filters}
-                    onChange={setFilters}
-                    onClose={() => setIsFiltering(false)}
-                />
+                <LeaveFilterSheet filters={filters} onClose={() => setIsFiltering(false)} />
             ) : null}
         </Screen>
     );

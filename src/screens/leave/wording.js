@@ -6,6 +6,8 @@ import {
     formatWeekdayDate,
 } from '@mohar/core/format.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const STATUS_BADGES = {
     pending: { label: 'Pending', tone: 'waiting' },
     approved: { label: 'Approved', tone: 'good' },
@@ -38,7 +40,7 @@ export function formatLeavePeriod({ from, to }) {
     const start = formatWeekdayDate(from);
     const shownStart =
         toMonth(from) === toMonth(to) ? start.slice(0, start.lastIndexOf(' ')) : start;
-    return `${shownStart} – ${formatWeekdayDate(to)}`;
+    return `${shownStart} – ${formatWeekdayDate(to).replace(/ /g, NO_BREAK_SPACE)}`;
 }
 
 /** Returns ' 2026' for leave that lies within another year than today's, and '' otherwise. */
