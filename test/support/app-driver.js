@@ -1,12 +1,9 @@
 import { KEYCHAIN_KEY } from '../../dev/browser/stand-ins/storage.js';
 import { createSession } from '../../dev/server/api-client.js';
 import { waitUntil } from '../../dev/server/company-driver.js';
+import { matchPrefix } from './match-prefix.js';
 
 const IDLE_TIMEOUT_MS = 30_000;
-
-function matchPrefix(text) {
-    return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`);
-}
 
 /** Drives the app in `page` as a user does: by visible text and accessible names. */
 export function createAppDriver(page, server) {

@@ -2,15 +2,42 @@ import { useState } from 'react';
 import { Button, ButtonRow, Sheet } from '../ui/index.js';
 import { useFileExport } from './useFileExport.js';
 
-/** Offers to save or share the download at the API's `path`. Other props go to Sheet. */
-export function ExportSheet({ path, params, fileName, onExported, onClose, ...sheet }) {
+/** The buttons that save or share the download at the API's `path`. */
+export function ExportActions({ path, params, fileName, onExported }) {
     const { saveFile, shareFile, busyAction } = useFileExport();
 
     async function runExport(exportFile) {
         if (await exportFile({ path, params, fileName })) {
-            onClose();
             onExported?.();
         }
+    }
+
+    return (
+        <ButtonRow>
+            <Button
+                label="Save to phone"
+                icon="download"
+                isBusy={busyAction === 'save'}
+                disabled={Boolean(busyAction)}
+                onPress={() => runExport(saveFile)}
+            />
+            <Button
+                label="Share"
+                icon="share-alt"
+                variant="tinted"
+                isBusy={busyAction === 'share'}
+                disabled={Boolean(busyAction)}
+                onPress={() => runExport(shareFile)}
+            />
+        </ButtonRow>
+    );
+}
+
+/** ExportActions in a sheet. Other props go to Sheet. */
+export function ExportSheet({ path, params, fileName, onExported, onClose, ...sheet }) {
+    function finishExport() {
+        onClose();
+        onExported?.();
     }
 
     return (
@@ -19,23 +46,12 @@ export function ExportSheet({ path, params, fileName, onExported, onClose, ...sh
             {...sheet}
             onClose={onClose}
             footer={
-                <ButtonRow>
-                    <Button
-                        label="Save to phone"
-                        icon="download"
-                        isBusy={busyAction === 'save'}
-                        disabled={Boolean(busyAction)}
-                        onPress={() => runExport(saveFile)}
-                    />
-                    <Button
-                        label="Share"
-                        icon="share-alt"
-                        variant="tinted"
-                        isBusy={busyAction === 'share'}
-                        disabled={Boolean(busyAction)}
-                        onPress={() => runExport(shareFile)}
-                    />
-                </ButtonRow>
+                <ExportActions
+                    path={path}
+                    params={params}
+                    fileName={fileName}
+                    onExported={finishExport}
+                />
             }
         />
     );

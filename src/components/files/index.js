@@ -1,4 +1,4 @@
-export { ExportButton, ExportSheet } from './ExportSheet.js';
+export { ExportActions, ExportButton, ExportSheet } from './ExportSheet.js';
 export { FileField } from './FileField.js';
 export { FileSourceButtons } from './FileSourceButtons.js';
 export { FileThumbnail } from './FileThumbnail.js';

@@ -1,0 +1,3 @@
+export function matchPrefix(text) {
+    return new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`);
+}
