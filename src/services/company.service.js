@@ -14,5 +14,7 @@ export const deleteDepartment = ({ id }) => sendWrite('delete', `/departments/${
 
 export const queryOffices = (filters) => defineQuery('/offices', filters, { offline: true });
 export const queryOffice = (id) => defineQuery(`/offices/${id}`);
+export const createOffice = (values) => sendWrite('post', '/offices', values);
 export const editOffice = ({ id, version }, changes) =>
     sendWrite('patch', `/offices/${id}`, { ...changes, version });
+export const deleteOffice = ({ id }) => sendWrite('delete', `/offices/${id}`);

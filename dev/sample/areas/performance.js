@@ -24,9 +24,9 @@ const GOALS_BY_DEPARTMENT = {
     Design: [['Finish the festive range', 100, 'Sign off 24 patterns']],
 };
 const APPRAISAL_COMMENTS = {
-    2: 'Fell short of the goal. We have agreed on weekly check-ins.',
-    3: 'Dependable all quarter, and close to the goal.',
-    4: 'Met the goal early, and helped others meet theirs.',
+    2: 'An uneven quarter. We have agreed on weekly check-ins.',
+    3: 'Dependable all quarter, and easy to work with.',
+    4: 'Kept going through a hard season, and helped others do the same.',
     5: 'Set the standard for the team. Ready for more responsibility.',
 };
 const FEEDBACK_COMMENTS = [
@@ -142,12 +142,33 @@ export function planEvents(sample) {
             (employee) => employee !== pooja && random.nextBoolean(0.85),
         );
         await Promise.all(appraisedStaff.map(appraiseEmployee));
-        await hr.post('/performance-cycles', { ...thisQuarter, status: 'goalSetting' });
+    }
+
+    async function openNextCycles() {
+        const { id: cycleId } = await hr.post('/performance-cycles', {
+            ...thisQuarter,
+            status: 'goalSetting',
+        });
+        const participants = await users.manager.listAll(
+            `/performance-cycles/${cycleId}/participants`,
+        );
+        const goal = {
+            cycleId,
+            objective: 'Win back lapsed dealers',
+            weight: 100,
+            keyResults: [{ text: 'Reorders from 5 dealers' }],
+        };
+        await Promise.all(
+            participants
+                .slice(0, 9)
+                .map(({ employeeId }) => hr.post('/goals', { ...goal, employeeId })),
+        );
         await hr.post('/performance-cycles', nextQuarter);
     }
 
     return [
         { date: shiftDate(lastQuarter.start, 3), run: openCycle },
         { date: lastQuarter.end, run: startReview },
+        { date: thisQuarter.start, run: openNextCycles },
     ];
 }

@@ -1,9 +1,10 @@
 import { toMonth } from '@mohar/core/dates.js';
 import { formatNumber } from '@mohar/core/format.js';
 import { useState } from 'react';
+import { FilterSheet } from '../../components/common/FilterSheet.js';
 import { PagedList, Screen } from '../../components/common/index.js';
 import { DateSelect, RecordSelect } from '../../components/form/index.js';
-import { Button, SearchBar, Sheet } from '../../components/ui/index.js';
+import { Button, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryAttendanceDay } from '../../services/punches.service.js';
@@ -42,6 +43,11 @@ export function AttendanceDayScreen({ navigation, route }) {
     // The counts come from the default list, so they stay on screen while another filter loads.
     const flaggedList = usePagedList(queryAttendanceDay({ ...scope, filter: 'flagged' }));
     const list = usePagedList(queryAttendanceDay({ ...scope, filter, q: searchText }));
+
+    function resetScope() {
+        setDate(today);
+        setDepartment(null);
+    }
 
     function changeFilter(newFilter) {
         if (newFilter) {
@@ -99,12 +105,11 @@ export function AttendanceDayScreen({ navigation, route }) {
                 }
             />
             {isFiltering ? (
-                <Sheet
+                <FilterSheet
                     title="Filters"
+                    filters={{ resetValues: resetScope }}
+                    submitLabel="Show attendance"
                     onClose={() => setIsFiltering(false)}
-                    footer={
-                        <Button label="Show attendance" onPress={() => setIsFiltering(false)} />
-                    }
                 >
                     <DateSelect label="Date" value={date} maxDate={today} onChange={setDate} />
                     {isManager ? null : (
@@ -117,7 +122,7 @@ export function AttendanceDayScreen({ navigation, route }) {
                             onChange={(_, record) => setDepartment(record)}
                         />
                     )}
-                </Sheet>
+                </FilterSheet>
             ) : null}
         </Screen>
     );

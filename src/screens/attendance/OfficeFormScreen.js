@@ -14,8 +14,12 @@ import {
     useSchemaForm,
 } from '../../components/form/index.js';
 import { Inline, Row, RowCard, Stack, Text } from '../../components/ui/index.js';
-import { queryOffice } from '../../services/company.service.js';
-import { createOffice, deleteOffice, editOffice } from '../../services/offices.service.js';
+import {
+    createOffice,
+    deleteOffice,
+    editOffice,
+    queryOffice,
+} from '../../services/company.service.js';
 import { RADIUS, useTheme } from '../../theme/index.js';
 import { GeofenceMap } from './GeofenceMap.js';
 

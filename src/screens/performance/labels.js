@@ -15,7 +15,7 @@ export const RELATION_LABELS = {
     report: 'Reports',
 };
 
-export const RATING_TONES = { 1: 'bad', 2: 'waiting', 3: 'info', 4: 'brand', 5: 'good' };
+export const RATING_TONES = { 1: 'bad', 2: 'waiting', 3: 'neutral', 4: 'brand', 5: 'good' };
 
 export function formatCycleDates({ start, end }) {
     const range = formatDateRange(start, end);

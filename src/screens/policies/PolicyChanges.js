@@ -1,5 +1,5 @@
 import { formatCount } from '@mohar/core/format.js';
-import { useMemo } from 'react';
+import { Fragment, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Inline, Text } from '../../components/ui/index.js';
 import { useTheme } from '../../theme/index.js';
@@ -44,7 +44,10 @@ export function PolicyChanges({ before, after }) {
                 <Card key={passageIndex} isSunken>
                     <Text>
                         {parts.map((part, partIndex) => (
-                            <TextPart key={partIndex} {...part} />
+                            <Fragment key={partIndex}>
+                                {part.added && parts[partIndex - 1]?.removed ? ' ' : null}
+                                <TextPart {...part} />
+                            </Fragment>
                         ))}
                     </Text>
                 </Card>

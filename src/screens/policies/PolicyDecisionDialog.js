@@ -10,7 +10,7 @@ export function PolicyDecisionDialog({ policy, decision, onClose }) {
         publish: {
             title: `Publish version ${policy.edition + 1}?`,
             message: `${formatCount(policy.staffCount, 'employee')} will be asked to acknowledge it${policy.edition > 0 ? ' afresh' : ''}. A published version never changes.`,
-            submitLabel: 'Publish',
+            submitLabel: 'Publish policy',
             successMessage: 'Policy published',
         },
         'discard-draft': {

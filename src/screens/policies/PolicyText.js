@@ -27,6 +27,7 @@ function createMarkdownStyles({ palette, tones }) {
         heading5: toHeading('label'),
         heading6: toHeading('label'),
         paragraph: { marginTop: 4, marginBottom: 4 },
+        textgroup: { flexShrink: 1 },
         list_item: { marginVertical: 2 },
         strong: { fontFamily: FONT.bold, fontWeight: undefined },
         link: { color: tones.brand.ink },

@@ -6,7 +6,8 @@ function selectPending(db) {
 
 /**
  * Locks and returns the next request to answer for the queue that `limitToQueue` selects. It is the
- * oldest pending request, of any kind, of the employee who is first in that queue.
+ * oldest pending request, of any kind, of the employee who is first in that queue. There is none
+ * while another worker holds that request.
  */
 export async function claimNextRequest(db, limitToQueue) {
     const firstInQueue = await selectPending(db)
@@ -14,8 +15,11 @@ export async function claimNextRequest(db, limitToQueue) {
         .forUpdate()
         .skipLocked()
         .first('employeeId');
-    // This waits only for a lower position than the one held, so two workers cannot deadlock.
-    return firstInQueue && selectPending(db).where(firstInQueue).forUpdate().first();
+    if (!firstInQueue) {
+        return undefined;
+    }
+    const oldestKey = selectPending(db).where(firstInQueue).select('key').limit(1);
+    return selectPending(db).where({ key: oldestKey }).forUpdate().skipLocked().first();
 }
 
 /**
