@@ -13,7 +13,7 @@ import { importsArea } from '../screens/imports/index.js';
 import { incidentsArea } from '../screens/incidents/index.js';
 import { leaveArea } from '../screens/leave/index.js';
 import { loansArea } from '../screens/loans/index.js';
-import { payrollArea } from '../screens/payroll/index.js';
+import { batchesArea, payrollArea } from '../screens/payroll/index.js';
 import { payrollFilesArea } from '../screens/payroll-files/index.js';
 import { performanceArea } from '../screens/performance/index.js';
 import { pipsArea } from '../screens/pips/index.js';
@@ -50,6 +50,7 @@ export const areas = [
     payrollArea,
     reimbursementsArea,
     loansArea,
+    batchesArea,
     ratesArea,
     filingsArea,
     payrollFilesArea,

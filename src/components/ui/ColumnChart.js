@@ -19,7 +19,7 @@ export function ColumnChart({ label, columns, selectedKey, onSelect, tone = 'bra
             {columns.map((column) => {
                 const isSelected = column.key === selectedKey;
                 const text = {
-                    variant: isSelected ? 'tag' : 'caption',
+                    variant: 'tag',
                     color: isSelected ? tone : 'muted',
                     maxFontSizeMultiplier: 1.2,
                 };

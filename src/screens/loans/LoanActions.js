@@ -1,3 +1,4 @@
+import { LeaderWaitNotice } from '../../components/approvals/LeaderWaitNotice.js';
 import { DialogButtons } from '../../components/common/OnlineButtons.js';
 import { Notice } from '../../components/ui/index.js';
 import { useCurrentUser } from '../../state/session.js';
@@ -38,10 +39,15 @@ export function hasLoanActions({ status, canManage }) {
 export function LoanActions({ loan }) {
     const isOwnLoan = useCurrentUser().employeeId === loan.employeeId;
     if (loan.status === 'requested' && !loan.canDecide) {
-        const message = isOwnLoan
-            ? 'Someone else decides your own loan.'
-            : 'A leader decides this loan: it is above the approval threshold.';
-        return <Notice tone="neutral" icon="user-clock" message={message} />;
+        return isOwnLoan ? (
+            <Notice
+                tone="neutral"
+                icon="user-clock"
+                message="Someone else decides your own loan."
+            />
+        ) : (
+            <LeaderWaitNotice />
+        );
     }
     return <DialogButtons actions={ACTIONS_BY_STATUS[loan.status]} loan={loan} />;
 }

@@ -1,6 +1,6 @@
 import { HR_AND_LEADERS } from '@mohar/core/roles.js';
 import { ApprovalThresholdScreen } from './ApprovalThresholdScreen.js';
-import { getHomeLinks, getSettingsLinks, getWaitingLinks } from './home/links.js';
+import { getBatchLinks, getRunsLinks, getSettingsLinks, getWaitingLinks } from './home/links.js';
 import { PayrollCard } from './home/PayrollCard.js';
 import { TrendCard } from './home/TrendCard.js';
 import { PayItemFormScreen } from './pay-items/PayItemFormScreen.js';
@@ -8,6 +8,7 @@ import { PayItemsScreen } from './pay-items/PayItemsScreen.js';
 import { EmployeePayslipsTab } from './payslip/EmployeePayslipsTab.js';
 import { LineScreen } from './payslip/LineScreen.js';
 import { BatchScreen } from './run/BatchScreen.js';
+import { ChangesScreen } from './run/ChangesScreen.js';
 import { FilteredLinesScreen } from './run/RunLines.js';
 import { RunScreen } from './run/RunScreen.js';
 import { RunsScreen } from './RunsScreen.js';
@@ -21,6 +22,7 @@ export const payrollArea = {
         PayrollRuns: RunsScreen,
         PayrollRun: RunScreen,
         PayrollLines: FilteredLinesScreen,
+        PayrollChanges: ChangesScreen,
         PayrollBatch: BatchScreen,
         Payslip: LineScreen,
         PayItems: PayItemsScreen,
@@ -33,7 +35,7 @@ export const payrollArea = {
     },
     HomeCard: PayrollCard,
     HomeChart: TrendCard,
-    getHomeLinks,
+    getHomeLinks: getRunsLinks,
     getWaitingLinks,
     getSettingsLinks,
     employeeTabs: [
@@ -45,3 +47,6 @@ export const payrollArea = {
         },
     ],
 };
+
+/** Declared apart from payrollArea, because Home lists these links after claims and loans. */
+export const batchesArea = { getHomeLinks: getBatchLinks };

@@ -1,7 +1,7 @@
 import { formatNumber, formatRupees } from '@mohar/core/format.js';
 import { get as getByPath } from 'react-hook-form';
 import { AmountRow, Card, Text } from '../../components/ui/index.js';
-import { RATE_SECTIONS } from './rate-fields.js';
+import { MONTH_OPTIONS, RATE_SECTIONS } from './rate-fields.js';
 
 function formatChoices(values, { options }) {
     const chosenOptions = options.filter((option) => values.includes(option.value));
@@ -24,15 +24,18 @@ function describeSlabRange({ upTo, above }, previousSlab) {
     return lowerBound == null ? 'Any amount' : `Above ${formatRupees(lowerBound)}`;
 }
 
-function describeSlabTax({ ratePct, amount, specialAmount }) {
+function describeSlabTax({ ratePct, amount, specialAmount }, specialMonth) {
     if (ratePct != null) {
         return FORMATTERS.percent(ratePct);
     }
-    const specialText = specialAmount == null ? '' : ` (special ${formatRupees(specialAmount)})`;
-    return formatRupees(amount) + specialText;
+    const monthLabel = formatChoices([specialMonth], { options: MONTH_OPTIONS });
+    return monthLabel && specialAmount != null
+        ? `${formatRupees(amount)} (${formatRupees(specialAmount)} in ${monthLabel})`
+        : formatRupees(amount);
 }
 
-function Parameter({ field, value }) {
+function Parameter({ field, parameters }) {
+    const value = getByPath(parameters, field.name);
     if (value == null || value.length === 0) {
         return null;
     }
@@ -48,7 +51,7 @@ function Parameter({ field, value }) {
                 <AmountRow
                     key={index}
                     label={describeSlabRange(slab, value[index - 1])}
-                    value={describeSlabTax(slab)}
+                    value={describeSlabTax(slab, parameters.specialMonth)}
                 />
             ))}
         </Card>
@@ -59,11 +62,7 @@ export function RateParameters({ table }) {
     return RATE_SECTIONS[table.kind].map(({ title, fields }, index) => (
         <Card key={index} title={title}>
             {fields.map((field) => (
-                <Parameter
-                    key={field.name}
-                    field={field}
-                    value={getByPath(table.parameters, field.name)}
-                />
+                <Parameter key={field.name} field={field} parameters={table.parameters} />
             ))}
         </Card>
     ));

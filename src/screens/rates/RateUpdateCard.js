@@ -119,7 +119,7 @@ export function RateUpdateCard({ update, onDecided }) {
             {update.decidedAt ? (
                 <Text variant="caption" color="muted">
                     Decided by {update.decidedByName}, {formatInstant(update.decidedAt)}
-                    {update.reason ? `: ${update.reason}` : ''}
+                    {update.reason ? `. ${update.reason}` : ''}
                 </Text>
             ) : null}
             {isHr ? <RateUpdateDecision update={update} onDecided={onDecided} /> : null}

@@ -6,7 +6,7 @@ import { COMPONENT_LABELS, PT_BASIS_LABELS, REGIME_LABELS } from '@mohar/core/pa
 import { RENT_CITY_LABELS } from '@mohar/core/rates/income-tax-tables.js';
 import { toOptions } from '../../components/form/index.js';
 
-const MONTH_OPTIONS = listMonths('2000-04', '2001-03').map((month) => ({
+export const MONTH_OPTIONS = listMonths('2000-04', '2001-03').map((month) => ({
     value: getMonthNumber(month),
     label: formatShortMonth(month),
 }));

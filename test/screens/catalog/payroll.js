@@ -1,6 +1,18 @@
+import { getFinancialYear, toMonth } from '@mohar/core/dates.js';
+
 async function findRun({ hr }, status) {
     const { items } = await hr.get('/payroll-runs', { status });
     return { id: items[0].id };
+}
+
+async function getBlockedLinesParams(sample) {
+    const { id: runId } = await findRun(sample, 'computed');
+    return {
+        runId,
+        month: toMonth(sample.today),
+        title: 'Blocked lines',
+        filters: { flag: 'blocked' },
+    };
 }
 
 function viewRun(status, tab) {
@@ -19,7 +31,13 @@ function viewPayslip(name, status = 'computed') {
 }
 
 function viewForEmployee(screen, name) {
-    return { screen, getParams: (sample) => ({ employeeId: sample.findEmployee(name).id }) };
+    return {
+        screen,
+        getParams: (sample) => ({
+            employeeId: sample.findEmployee(name).id,
+            financialYear: getFinancialYear(sample.today),
+        }),
+    };
 }
 
 function tapInTurn(...labels) {
@@ -42,7 +60,12 @@ export const views = [
     { name: 'history', ...viewRun('locked', 'history') },
     { name: 'menu', ...openRun, prepare: tapInTurn('More') },
     { name: 'submit', ...openRun, prepare: tapInTurn('More', 'Submit for approval') },
-    { name: 'cause', ...openRun, prepare: tapInTurn('Raises') },
+    {
+        name: 'changes',
+        screen: 'PayrollChanges',
+        getParams: async (sample) => ({ ...(await findRun(sample, 'computed')), cause: 'raises' }),
+    },
+    { name: 'blocked-lines', screen: 'PayrollLines', getParams: getBlockedLinesParams },
     { name: 'payslip-blocked', ...viewPayslip('Manjunath Gowda') },
     { name: 'way-out', ...viewPayslip('Manjunath Gowda'), prepare: tapInTurn('Choose what to do') },
     { name: 'adjust', ...viewPayslip('Sneha Patil'), prepare: tapInTurn('Adjust pay') },
@@ -50,11 +73,19 @@ export const views = [
     { name: 'runs', screen: 'PayrollRuns' },
     { name: 'new-run', screen: 'PayrollRuns', prepare: tapInTurn('Start a run') },
     { name: 'tax-year', ...taxYear },
-    { name: 'tax-declarations', ...taxYear, prepare: tapInTurn('Old regime') },
+    { name: 'tax-opening', ...taxYear, prepare: tapInTurn('Pay before') },
+    { name: 'tax-declarations', ...viewForEmployee('TaxDeclarations', 'Nitin Kamath') },
     { name: 'pay-items', ...payItems },
-    { name: 'pay-item-form', ...payItems, prepare: tapInTurn('Add an item') },
+    { name: 'pay-item-end', ...payItems, prepare: tapInTurn('Night shift') },
+    { name: 'pay-item-form', screen: 'PayItemForm' },
     { name: 'settlements', screen: 'Settlements' },
-    { name: 'settlement', screen: 'Settlements', prepare: tapInTurn('Girish Kulkarni') },
+    {
+        name: 'settlement',
+        screen: 'Settlement',
+        getParams: async ({ hr }) => ({
+            employeeId: (await hr.get('/settlements')).items[0].employeeId,
+        }),
+    },
     {
         name: 'employee-payslips',
         screen: 'Employee',
@@ -73,6 +104,7 @@ export const views = [
         screen: 'Home',
         prepare: (app) => app.tapRadio('Headcount'),
     },
+    { name: 'leader-threshold', user: 'leader', screen: 'ApprovalThreshold' },
     { name: 'runs-empty', user: 'emptyHr', screen: 'PayrollRuns' },
     { name: 'settlements-empty', user: 'emptyHr', screen: 'Settlements' },
     { name: 'not-permitted', user: 'manager', screen: 'PayrollRuns' },

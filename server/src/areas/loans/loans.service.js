@@ -220,3 +220,10 @@ export function addRunningLoans(context, loans) {
     }));
     return insertRows(context, LOAN.table, rows);
 }
+
+/** The amounts stay, because they are payroll records. */
+export function eraseLoanNotes(context, { employeeId }) {
+    return selectFrom(context, LOAN.table)
+        .where({ employeeId })
+        .update({ purpose: null, reason: null });
+}

@@ -99,3 +99,10 @@ export async function authorizeReceiptView(context, id) {
     const { employeeId, employeeName } = await getClaim(context, id);
     return { employeeId, summary: `viewed the receipt of ${employeeName}’s claim` };
 }
+
+/** The amounts and receipts stay, because they are payroll records. */
+export function eraseClaimNotes(context, { employeeId }) {
+    return selectFrom(context, CLAIM.table)
+        .where({ employeeId })
+        .update({ note: null, reason: null });
+}

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { drawPhoto } from '../../../../dev/sample/drawings.js';
+import { approveMonth, getLine, lockMonth, sendRunVerb } from '../../../../test/support/payroll.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 
 const server = setUpTestServer();
@@ -111,4 +112,19 @@ test('a claim from the employee app without a receipt is refused', async () => {
         status: 'refused',
         message: 'Attach the receipt',
     });
+});
+
+test('an approved claim is paid by exactly one run', async () => {
+    const claim = await approveClaim(company.hr, await addClaim());
+    const runs = [await lockMonth(company.hr, '2027-01'), await lockMonth(company.hr, '2027-02')];
+    const lines = await Promise.all(runs.map((run) => getLine(company.hr, run, employee)));
+    expect(lines.map((line) => line.reimbursement)).toEqual([1_250.5, 0]);
+    expect(await reloadClaim(claim)).toMatchObject({ status: 'paid', runId: runs[0].id });
+});
+
+test('a claim approved after a run was frozen waits for the next run', async () => {
+    const run = await approveMonth(company.hr, '2027-01');
+    const claim = await approveClaim(company.hr, await addClaim());
+    await sendRunVerb(company.hr, run, 'lock');
+    expect((await reloadClaim(claim)).status).toBe('approved');
 });

@@ -1,10 +1,11 @@
 import { claimRequestSchema } from '@mohar/core/schemas/reimbursements.js';
 import { getClaimsSummary } from './claims.queries.js';
 import { claimRoutes } from './claims.routes.js';
-import { authorizeReceiptView, receiveClaim } from './claims.service.js';
+import { authorizeReceiptView, eraseClaimNotes, receiveClaim } from './claims.service.js';
 
 export const reimbursementsArea = {
     routes: claimRoutes,
+    listeners: { employeeErased: eraseClaimNotes },
     getHomeSummary: getClaimsSummary,
     fileReaders: { reimbursement: authorizeReceiptView },
     employeeRequests: { reimbursement: { payload: claimRequestSchema, handle: receiveClaim } },

@@ -23,7 +23,12 @@ function getBatchesTarget({ payroll, settlements }, user) {
     return settlements.pendingCount > 0 ? SETTLEMENTS_LINK : RUNS_LINK;
 }
 
-export function getHomeLinks({ home, user }) {
+export function getRunsLinks({ home }) {
+    const subtitle = 'Every month, with its payslips and files';
+    return home.payroll && [{ ...RUNS_LINK, section: 'pay', subtitle }];
+}
+
+export function getBatchLinks({ home, user }) {
     const { payroll, settlements } = home;
     if (!payroll) {
         return [];
@@ -37,7 +42,6 @@ export function getHomeLinks({ home, user }) {
             title: 'Batches',
             count: payroll.pendingCount + settlements.pendingCount,
         },
-        { ...RUNS_LINK, section: 'pay', subtitle: 'Every month, with its payslips and files' },
         {
             ...SETTLEMENTS_LINK,
             section: 'pay',

@@ -1,16 +1,19 @@
-import { formatMonthName, formatNumber } from '@mohar/core/format.js';
+import { formatMonthName, formatNumber, formatRupees } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { LinkRow, RecordLoader, Screen, ScrollBody } from '../../../components/common/index.js';
 import { ExportSheet } from '../../../components/files/index.js';
-import { Notice, RowCard } from '../../../components/ui/index.js';
+import { Badge, Card, Notice, RowCard, Text } from '../../../components/ui/index.js';
+import { KeyFigure } from '../../../components/ui/KeyFigure.js';
 import { computeRun, getPayslipPath, queryLine } from '../../../services/payroll.service.js';
+import { getRunBadge } from '../run-labels.js';
 import { useRun } from '../run/useRun.js';
 import { LineAdjustments, LineFooter, LineNotices } from './LineDecisions.js';
 import { LineIssues } from './LineIssues.js';
 import { PayslipFigures } from './PayslipFigures.js';
 
 const FROZEN_MESSAGE = 'These figures are frozen. They change only if the run is sent back.';
-const READ_ONLY_MESSAGES = {
+const STATUS_MESSAGES = {
+    computed: 'Tap any figure to see how it was worked out.',
     submitted: FROZEN_MESSAGE,
     approved: FROZEN_MESSAGE,
     locked: 'This run is locked, so it can’t be changed.',
@@ -27,17 +30,41 @@ function RunLineIssues({ line }) {
     );
 }
 
-function PayslipDetails({ line }) {
-    const [isSharing, setIsSharing] = useState(false);
-    const { employeeName, canEdit, runStatus } = line;
-    const payslipName = `${formatMonthName(line.month)} payslip`;
-    const employeeLink = {
-        personName: employeeName,
+function LineSummary({ line: { net, runStatus } }) {
+    return (
+        <Card gap={2}>
+            <KeyFigure
+                label="Net pay"
+                value={formatRupees(net)}
+                color={net > 0 ? 'text' : 'bad'}
+                aside={<Badge {...getRunBadge(runStatus)} />}
+            />
+            <Text variant="caption" color="muted">
+                {STATUS_MESSAGES[runStatus]}
+            </Text>
+        </Card>
+    );
+}
+
+function EmployeeLink({ line }) {
+    const link = {
+        personName: line.employeeName,
         title: `${line.employeeCode} · ${line.departmentName}`,
         subtitle: [line.bankAccount, line.ifsc].filter(Boolean).join(' · '),
         screen: 'Employee',
         params: { id: line.employeeId },
     };
+    return (
+        <RowCard>
+            <LinkRow link={link} />
+        </RowCard>
+    );
+}
+
+function PayslipDetails({ line }) {
+    const [isSharing, setIsSharing] = useState(false);
+    const { employeeName, canEdit } = line;
+    const payslipName = `${formatMonthName(line.month)} payslip`;
     return (
         <Screen
             title={employeeName}
@@ -50,16 +77,12 @@ function PayslipDetails({ line }) {
             footer={canEdit ? <LineFooter line={line} /> : null}
         >
             <ScrollBody>
-                {READ_ONLY_MESSAGES[runStatus] ? (
-                    <Notice tone="neutral" icon="lock" message={READ_ONLY_MESSAGES[runStatus]} />
-                ) : null}
+                <LineSummary line={line} />
                 {line.issues.length > 0 ? <RunLineIssues line={line} /> : null}
                 <LineNotices line={line} />
                 <PayslipFigures line={line} />
                 {canEdit && line.adjustments.length > 0 ? <LineAdjustments line={line} /> : null}
-                <RowCard>
-                    <LinkRow link={employeeLink} />
-                </RowCard>
+                <EmployeeLink line={line} />
             </ScrollBody>
             {isSharing ? (
                 <ExportSheet

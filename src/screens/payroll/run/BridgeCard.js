@@ -4,14 +4,14 @@ import {
     formatRupees,
     formatSignedRupees,
 } from '@mohar/core/format.js';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../../components/ui/index.js';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../theme/index.js';
-import { useOpenLines } from './useOpenLines.js';
 
-const BAR_HEIGHT = 16;
+const BAR_HEIGHT = 14;
 const DOT_SIZE = 10;
-const END_ROW_HEIGHT = 28;
+const ROW_HEIGHT = 26;
 const CHARACTER_WIDTH = 8.5;
 // Above this text scale the figures need the chart's width.
 const MAX_FONT_SCALE_WITH_CHART = 1.2;
@@ -53,14 +53,19 @@ function WaterfallStep({ from, to }) {
     );
 }
 
+// A row is too low to be a button. "By person" reaches the same lists through full-size controls.
+function CauseShortcut(props) {
+    return <Touchable role="none" tabIndex={-1} {...props} />;
+}
+
 function BridgeRow({ label, count, value, valueLength, color, onPress, ...levels }) {
     const { fontScale } = useWindowDimensions();
     const hasChart = fontScale <= MAX_FONT_SCALE_WITH_CHART;
-    const Container = onPress ? Touchable : View;
+    const Container = onPress ? CauseShortcut : View;
     // Equal columns in every row keep the steps of the waterfall aligned.
     const valueColumn = { width: valueLength * CHARACTER_WIDTH * fontScale };
     return (
-        <Container onPress={onPress} style={[styles.row, onPress && styles.causeRow]}>
+        <Container onPress={onPress} style={styles.row}>
             <Text variant={onPress ? 'body' : 'label'} style={hasChart ? styles.label : null}>
                 {label}
                 {count ? (
@@ -82,7 +87,8 @@ function BridgeRow({ label, count, value, valueLength, color, onPress, ...levels
 }
 
 export function BridgeCard({ run }) {
-    const openLines = useOpenLines(run);
+    const navigation = useNavigation();
+    const openChanges = (cause) => navigation.navigate('PayrollChanges', { id: run.id, cause });
     const { bridge, previous } = run;
     const previousName = formatMonthName(previous.month);
     if (bridge.length === 0) {
@@ -102,7 +108,7 @@ export function BridgeCard({ run }) {
             color: amount < 0 ? 'bad' : 'good',
             from: levels[index],
             to: levels[index + 1],
-            onPress: () => openLines(label, { cause }),
+            onPress: () => openChanges(cause),
         })),
         {
             label: `${formatMonthName(run.month)} net`,
@@ -112,10 +118,7 @@ export function BridgeCard({ run }) {
     ];
     const valueLength = Math.max(...rows.map(({ value }) => value.length));
     const byPersonLink = (
-        <Touchable
-            onPress={() => openLines(`Changed since ${previousName}`, { flag: 'changed' })}
-            style={styles.link}
-        >
+        <Touchable onPress={openChanges} style={styles.link}>
             <Text variant="tag" color="muted">
                 By person
             </Text>
@@ -139,10 +142,9 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
         gap: 8,
-        minHeight: END_ROW_HEIGHT,
+        minHeight: ROW_HEIGHT,
     },
-    causeRow: { minHeight: MIN_TOUCH_SIZE },
-    label: { width: '35%', flexShrink: 0 },
+    label: { width: 140, flexShrink: 0 },
     value: { flexShrink: 0 },
     plot: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
     bar: { height: BAR_HEIGHT, minWidth: 2, borderRadius: 3 },

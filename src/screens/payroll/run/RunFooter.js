@@ -1,5 +1,6 @@
-import { formatCount, formatRupees } from '@mohar/core/format.js';
+import { formatCount } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
+import { LeaderWaitNotice } from '../../../components/approvals/LeaderWaitNotice.js';
 import { DialogButtons } from '../../../components/common/OnlineButtons.js';
 import { Notice } from '../../../components/ui/index.js';
 import { useServerAction } from '../../../hooks/useServerData.js';
@@ -27,10 +28,7 @@ function getSubmitAction(run, openLines) {
     return firstBlocker?.action ?? { label: 'Submit', Dialog: SubmitRunDialog };
 }
 
-function describeWait({ status, actions, approvalThreshold }) {
-    if (status === 'submitted' && !actions.includes('approve')) {
-        return `Waiting for a leader, as it is above ${formatRupees(approvalThreshold)}.`;
-    }
+function describeWait({ status, actions }) {
     if (status === 'approved' && !actions.includes('lock')) {
         return 'Approved. HR locks it next.';
     }
@@ -64,6 +62,7 @@ export function RunFooter({ run }) {
     ];
     return (
         <>
+            {run.status === 'submitted' && !isAllowed('approve') ? <LeaderWaitNotice /> : null}
             {waitMessage ? <Notice tone="neutral" icon="user-clock" message={waitMessage} /> : null}
             {actions.some(Boolean) ? <DialogButtons actions={actions} run={run} /> : null}
         </>

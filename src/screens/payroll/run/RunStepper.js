@@ -50,6 +50,7 @@ export function RunStepper({ status, labelsByStatus = RUN_STATUS_LABELS, lastIco
             role="img"
             aria-label={`${labels[currentIndex]}, step ${currentIndex + 1} of ${labels.length}`}
             gap={0}
+            align="flex-start"
         >
             {labels.map((label, index) => (
                 <Step

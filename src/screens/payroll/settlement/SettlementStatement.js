@@ -1,5 +1,6 @@
 import { formatFullDate, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { SETTLEMENT_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
+import { LeaderWaitNotice } from '../../../components/approvals/LeaderWaitNotice.js';
 import { Card, Divider, Fact, FactGrid, Notice } from '../../../components/ui/index.js';
 import { KeyFigure } from '../../../components/ui/KeyFigure.js';
 import { postSettlementVerb } from '../../../services/settlements.service.js';
@@ -7,12 +8,11 @@ import { LineIssues } from '../payslip/LineIssues.js';
 import { PayslipFigures } from '../payslip/PayslipFigures.js';
 import { RunStepper } from '../run/RunStepper.js';
 
-function describeProgress({ status, actions, month, paidOn, paymentReference }) {
+function describeProgress({ status, month, paidOn, paymentReference }) {
     if (paidOn) {
         return `Paid on ${formatFullDate(paidOn)}${paymentReference ? ` · ${paymentReference}` : ''}`;
     }
     const messages = {
-        submitted: actions.includes('approve') ? null : 'Waiting for a leader to approve it.',
         approved: `The payroll for ${formatMonth(month)} pays it, unless it is paid ahead.`,
         paid: `Paid with the payroll for ${formatMonth(month)}.`,
     };
@@ -43,6 +43,9 @@ export function SettlementStatement({ settlement }) {
                     )}
                     {approvedByName ? <Fact label="Approved by" value={approvedByName} /> : null}
                 </FactGrid>
+                {status === 'submitted' && !settlement.actions.includes('approve') ? (
+                    <LeaderWaitNotice />
+                ) : null}
                 {progressMessage ? <Notice message={progressMessage} /> : null}
             </Card>
             <LineIssues

@@ -25,7 +25,7 @@ const REGIME_OPTIONS = [
     {
         value: 'old',
         label: REGIME_LABELS.old,
-        description: 'Higher rates, less rent, investments, insurance and home-loan interest.',
+        description: 'Higher rates, with relief for rent, investments and insurance.',
     },
 ];
 const NO_DECLARATIONS = {
