@@ -26,6 +26,21 @@ export function EntrySentence({ entry }) {
     );
 }
 
+function Change({ label, before, after }) {
+    if (before === after) {
+        return <Fact label={label} value={after} />;
+    }
+    return (
+        <Stack gap={4}>
+            <Text variant="label">{label}</Text>
+            <FactGrid>
+                <Fact label="Before" value={before} color="muted" emptyText="None" />
+                <Fact label="After" value={after} color="brand" emptyText="None" />
+            </FactGrid>
+        </Stack>
+    );
+}
+
 function ChangesCard({ entry }) {
     if (!entry.before || !entry.after) {
         return (
@@ -40,16 +55,10 @@ function ChangesCard({ entry }) {
     }
     return (
         <Card isSunken gap={10}>
-            {entry.changes.map(({ label, before, after }, index) => (
+            {entry.changes.map((change, index) => (
                 <Fragment key={index}>
                     {index > 0 ? <Divider /> : null}
-                    <Stack gap={4}>
-                        <Text variant="label">{label}</Text>
-                        <FactGrid>
-                            <Fact label="Before" value={before} color="muted" emptyText="None" />
-                            <Fact label="After" value={after} color="brand" emptyText="None" />
-                        </FactGrid>
-                    </Stack>
+                    <Change {...change} />
                 </Fragment>
             ))}
         </Card>

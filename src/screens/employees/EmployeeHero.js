@@ -1,17 +1,41 @@
+import { sumBy } from '@mohar/core/collections.js';
+import { toMonth } from '@mohar/core/dates.js';
 import { describeTenure } from '@mohar/core/employees.js';
+import { formatCount } from '@mohar/core/format.js';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Inline, Stack, Text } from '../../components/ui/index.js';
+import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
+import { queryEmployeeBalances } from '../../services/leave.service.js';
+import { queryAttendanceMonth } from '../../services/punches.service.js';
 import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { EmployeeStatusBadge } from './EmployeeRow.js';
 
 // The hero does not scroll, so its text must leave room for the tab below it.
 const MAX_FONT_SCALE = 1.3;
 
-function HeroFigures({ employee, today }) {
+/** Loads the hero's leave and attendance figures. It takes an id, so they load beside the record. */
+export function useActivityFigures(employeeId) {
+    const balances = useServerData(queryEmployeeBalances(employeeId)).data?.items;
+    const month = useServerData(queryAttendanceMonth(employeeId, toMonth(useToday()))).data;
+    const ratePct = month?.counts.ratePct;
+    return [
+        {
+            label: 'Leave left',
+            value:
+                balances &&
+                formatCount(
+                    sumBy(balances, ({ balance }) => balance),
+                    'day',
+                ),
+        },
+        { label: 'Attendance', value: ratePct == null ? null : `${ratePct}%` },
+    ];
+}
+
+function HeroFigures({ figures }) {
     const { palette, tones } = useTheme();
-    const figures = [{ label: 'With us', value: describeTenure(employee, today) }];
     return (
         <Inline gap={0} style={[styles.figures, { backgroundColor: palette.heroRaised }]}>
             {figures.map(({ label, value }, index) => (
@@ -43,8 +67,9 @@ function HeroFigures({ employee, today }) {
     );
 }
 
-export function EmployeeHero({ employee }) {
+export function EmployeeHero({ employee, activityFigures }) {
     const today = useToday();
+    const tenure = { label: 'With us', value: describeTenure(employee, today) };
     return (
         <Stack style={styles.hero}>
             <Inline gap={SPACE.gap}>
@@ -68,7 +93,7 @@ export function EmployeeHero({ employee }) {
                 </Stack>
                 <EmployeeStatusBadge employee={employee} today={today} />
             </Inline>
-            <HeroFigures employee={employee} today={today} />
+            <HeroFigures figures={[tenure, ...activityFigures]} />
         </Stack>
     );
 }

@@ -5,7 +5,7 @@ import { Tabs } from '../../components/ui/index.js';
 import { useAreas } from '../../hooks/useAreas.js';
 import { queryEmployee } from '../../services/employees.service.js';
 import { useCurrentUser } from '../../state/session.js';
-import { EmployeeHero } from './EmployeeHero.js';
+import { EmployeeHero, useActivityFigures } from './EmployeeHero.js';
 
 const MAIN_TAB_VALUES = ['profile', 'leave', 'attendance', 'documents'];
 const MORE_TAB_VALUE = 'more';
@@ -45,6 +45,7 @@ function EmployeeTabs({ tabs, selectedTab, onSelect }) {
 export function EmployeeScreen({ navigation, route }) {
     const { id, tab: tabValue } = route.params;
     const { role } = useCurrentUser();
+    const activityFigures = useActivityFigures(id);
     const tabs = useAreas()
         .flatMap((area) => area.employeeTabs ?? [])
         .filter((tab) => tab.roles.includes(role));
@@ -61,7 +62,9 @@ export function EmployeeScreen({ navigation, route }) {
                     title="Employee"
                     variant="hero"
                     action={role === 'hr' ? editAction : undefined}
-                    headerContent={<EmployeeHero employee={employee} />}
+                    headerContent={
+                        <EmployeeHero employee={employee} activityFigures={activityFigures} />
+                    }
                     toolbar={
                         <EmployeeTabs
                             tabs={tabs}

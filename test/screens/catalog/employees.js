@@ -1,12 +1,17 @@
-const forEmployee = (params) => (sample) => {
+const createParamsGetter = (params) => (sample) => {
     const { id } = sample.findEmployee('Revathi Prabhu');
     return { id, employeeId: id, ...params };
 };
 
+async function getLeaverParams({ hr }) {
+    const [{ id }] = await hr.listAll('/employees', { status: 'exited' });
+    return { id, employeeId: id };
+}
+
 export const views = [
     { name: 'list', screen: 'Employees' },
     { name: 'filters', screen: 'Employees', prepare: (app) => app.tapButton('Filters') },
-    { name: 'profile', screen: 'Employee', getParams: forEmployee() },
+    { name: 'profile', screen: 'Employee', getParams: createParamsGetter() },
     {
         name: 'long-name',
         screen: 'Employee',
@@ -15,11 +20,11 @@ export const views = [
         }),
         prepare: (app) => app.tapTab('More'),
     },
-    { name: 'salary', screen: 'Employee', getParams: forEmployee({ tab: 'salary' }) },
+    { name: 'salary', screen: 'Employee', getParams: createParamsGetter({ tab: 'salary' }) },
     {
         name: 'exit',
         screen: 'Employee',
-        getParams: forEmployee(),
+        getParams: createParamsGetter(),
         prepare: (app) => app.tapRow('Record an exit'),
     },
     {
@@ -27,16 +32,22 @@ export const views = [
         screen: 'EmployeeForm',
         prepare: (app) => app.tapButton('Save employee'),
     },
-    { name: 'form-focus', screen: 'EmployeeForm', getParams: forEmployee({ focusField: 'ifsc' }) },
-    { name: 'salary-form', screen: 'SalaryForm', getParams: forEmployee() },
-    { name: 'transfer-form', screen: 'TransferForm', getParams: forEmployee() },
+    {
+        name: 'form-focus',
+        screen: 'EmployeeForm',
+        getParams: createParamsGetter({ focusField: 'ifsc' }),
+    },
+    { name: 'salary-form', screen: 'SalaryForm', getParams: createParamsGetter() },
+    { name: 'profile-exited', screen: 'Employee', getParams: getLeaverParams },
+    { name: 'rehire-form', screen: 'RehireForm', getParams: getLeaverParams },
+    { name: 'transfer-form', screen: 'TransferForm', getParams: createParamsGetter() },
     {
         name: 'profile-manager',
         user: 'qualityManager',
         screen: 'Employee',
-        getParams: forEmployee(),
+        getParams: createParamsGetter(),
     },
-    { name: 'not-permitted', user: 'manager', screen: 'Employee', getParams: forEmployee() },
+    { name: 'not-permitted', user: 'manager', screen: 'Employee', getParams: createParamsGetter() },
     { name: 'list-empty', user: 'emptyHr', screen: 'Employees' },
     {
         name: 'form-first-salary',

@@ -4,6 +4,21 @@ import { selectFrom, whereContains, whereDefined } from '#platform/database/quer
 
 export const RESTRICTED = 'restricted';
 
+/** A manager does not manage themselves, so their own reviews and plans stay out of their view. */
+function limitToTeam(query, context) {
+    const teamIds = selectFrom(context, 'employees')
+        .modify(limitToDepartment, context)
+        .select('id');
+    query
+        .where({ isTeamVisible: true })
+        .whereIn('employeeId', teamIds)
+        .where((visible) =>
+            visible
+                .whereNot({ employeeId: context.actor.employeeId })
+                .orWhere({ entity: 'employee' }),
+        );
+}
+
 export function selectEntries(context, { q, from, to, includePunches, ...columnFilters }) {
     const query = selectFrom(context, 'auditEntries')
         .joinRaw('left join audit_details using (company_id, sequence)')
@@ -33,13 +48,7 @@ export function selectEntries(context, { q, from, to, includePunches, ...columnF
     if (!includePunches) {
         query.where('action', '<>', 'punch');
     }
-    if (isManager(context)) {
-        const teamIds = selectFrom(context, 'employees')
-            .modify(limitToDepartment, context)
-            .select('id');
-        query.where({ isTeamVisible: true }).whereIn('employeeId', teamIds);
-    }
-    return query;
+    return isManager(context) ? query.modify(limitToTeam, context) : query;
 }
 
 /** Returns each kind of record in the log, with one index lookup for each instead of a scan. */

@@ -17,7 +17,8 @@ const ID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const YEAR_PREFIX = /^\d{4}-/;
 const ABBREVIATIONS = /\b(bsr|ctc|edli|emi|eps|esi|hra|ifsc|nps|pan|pf|pip|pt|rca|tan|tds|uan)\b/gi;
 const ENUM_FIELD =
-    /(basis|category|direction|flag|gender|kind|outcome|regime|relation|roleInCommittee|severity|status|type)$/i;
+    /(accrual|basis|category|city|direction|flag|gender|kind|outcome|progress|regime|relation|roleInCommittee|severity|status|type)$/i;
+const INTERNAL_FIELD = /(hash|key|mime)$/i;
 const WEEKDAY_NAMES = [
     'Monday',
     'Tuesday',
@@ -36,6 +37,7 @@ const FIELD_LABELS = {
     ctcAnnualPaise: 'CTC a year',
     ctcIncludesEmployerContributions: 'CTC includes employer’s PF and ESI',
     designation: 'Job title',
+    draftBodyMd: 'Draft text',
     email: 'E-mail',
     esicNo: 'ESI number',
     exitKind: 'Why they left',
@@ -44,7 +46,6 @@ const FIELD_LABELS = {
     lat: 'Latitude',
     lng: 'Longitude',
     managerId: 'Reports to',
-    mime: 'File type',
     outAt: 'Out',
     ratePct: 'Interest, %',
     sizeBytes: 'Size in bytes',
@@ -133,6 +134,7 @@ export function collectIds(value) {
 /** Returns `[{ label, before, after }]`, where a side with no value is null. */
 export function describeChanges({ before, after }, namesById) {
     return Object.keys({ ...before, ...after })
+        .filter((field) => !INTERNAL_FIELD.test(field))
         .map((field) => ({
             label: getFieldLabel(field),
             before: truncateText(formatValue(field, before?.[field], namesById)),
