@@ -26,6 +26,15 @@ const ARREARS_FIELDS = [
 // A line's PF and ESI columns include its arrears, but its salary columns do not.
 const SALARY_FIELDS = ['basicPaise', 'hraPaise', 'allowancePaise'];
 
+/** The fields of a locked line that computeArrears reads. */
+export const LOCKED_LINE_FIELDS = [
+    ...ARREARS_FIELDS,
+    'month',
+    'earningsPaise',
+    'isEsiCovered',
+    'details',
+];
+
 export function sumArrears(arrears, field) {
     return arrears ? sumBy(arrears, (entry) => entry[field]) : 0;
 }

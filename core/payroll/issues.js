@@ -16,7 +16,7 @@ function describeNet(line) {
         label: 'Net ≤ 0',
         message: `Net pay is ${formatPaise(line.netPaise)}${hasEmi ? ' after the loan EMI' : ''}`,
         hint: hasEmi
-            ? `EMI of ${formatPaise(line.loanEmiPaise)} takes all of the pay`
+            ? `EMI of ${formatPaise(line.loanEmiPaise)} takes all the pay that is left`
             : causeWithoutEmi,
         fix: { kind: 'wayOut', waysOut },
     };

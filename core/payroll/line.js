@@ -6,6 +6,7 @@ import { DEFAULT_CONTRIBUTION_OPTIONS } from './contributions.js';
 import { LINE_STATUSES } from './labels.js';
 import { computeEarnings, computeStatutoryDeductions } from './month-pay.js';
 import { sumItems } from './pay-items.js';
+import { computeUnpaidLeaveLoss } from './salary.js';
 
 const OPTION_NAMES = Object.keys(DEFAULT_CONTRIBUTION_OPTIONS);
 
@@ -128,7 +129,7 @@ export function computeLine(period, input) {
         basicPaise: salary.basicPaise,
         hraPaise: salary.hraPaise,
         allowancePaise: salary.allowancePaise,
-        unpaidLeavePaise: salary.unpaidLeavePaise,
+        unpaidLeavePaise: computeUnpaidLeaveLoss(period, salary),
         arrearsPaise: earnings.arrearsPaise,
         earningsPaise: earnings.earningsPaise,
         leaveEncashmentPaise: exitPay.leaveEncashmentPaise,

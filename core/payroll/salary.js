@@ -2,6 +2,7 @@
 //   employments  [{ joinDate, lastDay }]; lastDay is null while employed
 //   salaries     [{ effectiveFrom, basicPaise, hraPaise, allowancePaise }], monthly amounts
 //   unpaidLeave  [{ date, days }]
+import { sumBy } from '../collections.js';
 import { roundToRupee } from './rounding.js';
 
 export function sumComponents({ basicPaise, hraPaise, allowancePaise }) {
@@ -61,27 +62,51 @@ export function listSegments(period, { employments, salaries, unpaidLeave }, day
     return segments;
 }
 
-/** Each component is its monthly amount × paid days ÷ days in the month, to the nearest rupee. */
-export function computeSalary(period, history) {
-    const segments = listSegments(period, history);
-    let [paidDays, unpaidDays, basic, hra, allowance, unpaidLeave] = [0, 0, 0, 0, 0, 0];
+function prorateComponents(period, segments, getDays) {
+    let basic = 0;
+    let hra = 0;
+    let allowance = 0;
     for (const segment of segments) {
-        paidDays += segment.paidDays;
-        unpaidDays += segment.unpaidDays;
-        basic += segment.salary.basicPaise * segment.paidDays;
-        hra += segment.salary.hraPaise * segment.paidDays;
-        allowance += segment.salary.allowancePaise * segment.paidDays;
-        unpaidLeave += sumComponents(segment.salary) * segment.unpaidDays;
+        const days = getDays(segment);
+        basic += segment.salary.basicPaise * days;
+        hra += segment.salary.hraPaise * days;
+        allowance += segment.salary.allowancePaise * days;
     }
     return {
-        segments,
-        paidDays,
-        unpaidDays,
         basicPaise: roundToRupee(basic, period.dayCount),
         hraPaise: roundToRupee(hra, period.dayCount),
         allowancePaise: roundToRupee(allowance, period.dayCount),
-        unpaidLeavePaise: roundToRupee(unpaidLeave, period.dayCount),
     };
+}
+
+const getPaidDays = (segment) => segment.paidDays;
+const getUnpaidDays = (segment) => segment.unpaidDays;
+
+/** Each component is its monthly amount × paid days ÷ days in the month, to the nearest rupee. */
+export function computeSalary(period, history) {
+    const segments = listSegments(period, history);
+    const { basicPaise, hraPaise, allowancePaise } = prorateComponents(
+        period,
+        segments,
+        getPaidDays,
+    );
+    return {
+        segments,
+        paidDays: sumBy(segments, getPaidDays),
+        unpaidDays: sumBy(segments, getUnpaidDays),
+        basicPaise,
+        hraPaise,
+        allowancePaise,
+    };
+}
+
+/** Returns how much more `salary`, a result of computeSalary, would be with no unpaid leave. */
+export function computeUnpaidLeaveLoss(period, salary) {
+    const getEmployedDays = (segment) => segment.paidDays + segment.unpaidDays;
+    return (
+        sumComponents(prorateComponents(period, salary.segments, getEmployedDays)) -
+        sumComponents(salary)
+    );
 }
 
 /** Sums the salary of `periods`. `monthCount` counts those with a day of employment. */

@@ -8,7 +8,7 @@ import { assertVersion, lockRecord } from '#platform/database/records.js';
 import { enqueueJob } from '#platform/jobs.js';
 import { prepareCalculation } from './calculation.service.js';
 import { selectPayableEmployees } from './inputs.queries.js';
-import { writeLines } from './line-writer.js';
+import { createLineWriter } from './line-writer.js';
 import { findOrderBlocker, throwIfBlocked } from './run-blockers.js';
 import { calculateRun } from './run-calculation.js';
 import {
@@ -28,10 +28,10 @@ const MAX_EMPLOYEES_IN_REQUEST = 2_000;
 async function replaceLines(context, run, onProgress) {
     const calculation = await prepareCalculation(context, run.month);
     await selectFrom(context, 'payslipLines').where({ runId: run.id }).delete();
-    let doneCount = 0;
-    const summary = await calculateRun(context, calculation, async (batch) => {
-        doneCount += batch.employeeCount;
-        await Promise.all([writeLines(context, run, batch), onProgress?.(doneCount)]);
+    const writer = createLineWriter(context, run);
+    const summary = await calculateRun(context, calculation, {
+        onLine: writer.addLine,
+        saveBatch: (doneCount) => Promise.all([writer.flushLines(), onProgress?.(doneCount)]),
     });
     const { period, revisedRates } = calculation;
     await saveRun(
@@ -71,7 +71,9 @@ export async function computeRunInBackground(context, { id, totalCount }) {
                 .where({ id })
                 .whereNotNull('progress')
                 .first();
-            await (run && replaceLines(transactionContext, run, reportProgress));
+            if (run) {
+                await replaceLines(transactionContext, run, reportProgress);
+            }
         });
     } catch (error) {
         await saveProgress(context, id, { doneCount: 0, totalCount, reportedAt: 0 });
@@ -119,33 +121,27 @@ async function settleTaxOpenings(context, { id, version }, { action, verb }, cha
     return computeRun(context, { id, version });
 }
 
+async function assumeMissingOpenings(context, run, financialYear) {
+    const openings = [];
+    // The stored lines may be older than a salary or an opening that was entered since.
+    await calculateRun(context, await prepareCalculation(context, run.month), {
+        onLine({ employeeId, tax, details }) {
+            if (details.issues?.includes('missing_tax_opening')) {
+                openings.push({ employeeId, ...tax.opening });
+            }
+        },
+    });
+    await saveTaxOpenings(context, { financialYear, openings, isAssumed: true });
+    return openings.length;
+}
+
 /** For each line that lacks them: the same salary was paid, and its tax was deducted evenly. */
 export function assumeTaxOpenings(context, request) {
     return settleTaxOpenings(
         context,
         request,
         { action: 'assume', verb: 'assumed' },
-        async (run, financialYear) => {
-            const openings = [];
-            // The stored lines may be older than a salary or an opening that was entered since.
-            await calculateRun(
-                context,
-                await prepareCalculation(context, run.month),
-                ({ lines }) => {
-                    const blockedLines = lines.filter(({ details }) =>
-                        details.issues?.includes('missing_tax_opening'),
-                    );
-                    openings.push(
-                        ...blockedLines.map(({ employeeId, tax }) => ({
-                            employeeId,
-                            ...tax.opening,
-                        })),
-                    );
-                },
-            );
-            await saveTaxOpenings(context, { financialYear, openings, isAssumed: true });
-            return openings.length;
-        },
+        (run, financialYear) => assumeMissingOpenings(context, run, financialYear),
     );
 }
 

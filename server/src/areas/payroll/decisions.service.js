@@ -102,12 +102,16 @@ export async function sendRunBack(context, { reason, ...request }) {
 }
 
 async function settleLoansAndClaims(context, { id: runId, month }) {
-    const details = await selectFrom(context, 'payslipLines')
+    const lines = await selectFrom(context, 'payslipLines')
         .where({ runId })
         .whereRaw('(loan_emi_paise > 0 or reimbursement_paise > 0)')
-        .pluck('details');
-    await collectEmis(context, { runId, month, emis: details.flatMap(({ loans }) => loans ?? []) });
-    const claimIds = details.flatMap(({ claims }) => claims ?? []).map((claim) => claim.id);
+        .select('details');
+    await collectEmis(context, {
+        runId,
+        month,
+        emis: lines.flatMap(({ details }) => details.loans ?? []),
+    });
+    const claimIds = lines.flatMap(({ details }) => details.claims ?? []).map((claim) => claim.id);
     await markClaimsPaid(context, { runId, month, claimIds });
 }
 

@@ -1,5 +1,6 @@
 // Loads computeLine's inputs in a fixed number of queries for each batch of employees.
 import { groupBy, indexBy } from '@mohar/core/collections.js';
+import { LOCKED_LINE_FIELDS } from '@mohar/core/payroll/arrears.js';
 import { listDueEmis } from '#areas/loans/repayments.service.js';
 import { listUnpaidClaims } from '#areas/reimbursements/payouts.service.js';
 import { toTaxYear } from '#areas/tax/tax-years.service.js';
@@ -176,6 +177,7 @@ export async function loadInputs(context, { period, lockedPeriods }, employees, 
 export async function loadLockedLines(context, employeeIds, lastLockedMonth) {
     const lines = await selectFrom(context, 'payslipLines')
         .whereRaw('employee_id = any(?)', [employeeIds])
-        .where('month', '<=', lastLockedMonth);
+        .where('month', '<=', lastLockedMonth)
+        .select('employeeId', ...LOCKED_LINE_FIELDS);
     return groupBy(lines, getEmployeeId);
 }

@@ -1,17 +1,19 @@
 import { shiftMonth } from '@mohar/core/dates.js';
 import { LINE_STATUSES } from '@mohar/core/payroll/labels.js';
 import { NO_BANK_CODE } from '@mohar/core/payroll/summary.js';
-import {
-    fetchPage,
-    onForeignKey,
-    selectFrom,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { fetchPage, selectFrom, whereContains, whereDefined } from '#platform/database/queries.js';
 import { presentLine } from './payslips.service.js';
 import { selectPendingLeave } from './review-items.js';
 
 const SORT_COLUMNS = ['sortRank', 'employeeName', 'employeeId'];
+
+/** A subquery, because with a join the planner sorts the whole run instead of reading its index. */
+export function selectWithDepartmentName(query, context) {
+    const departmentName = selectFrom(context, 'departments')
+        .whereRaw('departments.id = payslip_lines.department_id')
+        .select('name');
+    query.select('payslipLines.*', departmentName.as('departmentName'));
+}
 
 function whereTagged(query, tag) {
     query.whereNotNull('tags').whereRaw('? = any(tags)', [tag]);
@@ -89,8 +91,7 @@ export async function fetchLinePage(
     { q, flag, cause, review, bank, departmentId, employeeId, ...page },
 ) {
     const query = selectLinesOfCause(context, run, cause)
-        .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
-        .select('payslipLines.*', 'departments.name as departmentName')
+        .modify(selectWithDepartmentName, context)
         .modify(whereDefined, { departmentId, employeeId })
         .modify(whereContains, ['employeeName', 'employeeCode'], q)
         .modify(whereFlagged, flag)

@@ -22,24 +22,33 @@ function toCopyValue(value) {
     return text.replace(SPECIAL_CHARACTERS, (character) => ESCAPES[character]);
 }
 
-/** Adds `checksum` as the last field of a computed line, and returns the line as a COPY row. */
+/** Returns a computed line's fields as COPY text, and adds their `checksum` as its last field. */
 export function encodeLine(line) {
-    const row = Object.values(line).map(toCopyValue).join('\t');
-    line.checksum = crc32(row);
-    return `${row}\t${line.checksum}`;
+    const bytes = Buffer.from(Object.values(line).map(toCopyValue).join('\t'));
+    line.checksum = crc32(bytes);
+    return bytes;
 }
 
-/** Inserts `rows`, the results of encodeLine for `lines`, at the run's next version. */
-export async function writeLines(context, run, { lines, rows }) {
-    if (rows.length === 0) {
-        return;
-    }
-    const columns = [...Object.keys(lines[0]), 'companyId', 'runId', 'version'].map(toColumnName);
-    const rowEnd = `\t${context.companyId}\t${run.id}\t${run.version + 1}\n`;
-    // In a transaction this is the transaction's own connection.
-    const connection = await context.db.client.acquireConnection();
-    await pipeline(
-        [rows.join(rowEnd) + rowEnd],
-        connection.query(copyFrom(`copy payslip_lines (${columns}) from stdin`)),
-    );
+/** Buffers lines, each with the result of encodeLine, and inserts them at the run's next version. */
+export function createLineWriter(context, run) {
+    const runValues = [context.companyId, run.id, run.version + 1].join('\t');
+    const chunks = [];
+    let columns;
+    return {
+        addLine(line, bytes) {
+            columns ??= [...Object.keys(line), 'companyId', 'runId', 'version'].map(toColumnName);
+            chunks.push(bytes, Buffer.from(`\t${line.checksum}\t${runValues}\n`));
+        },
+        async flushLines() {
+            const content = Buffer.concat(chunks.splice(0));
+            if (content.length > 0) {
+                // In a transaction this is the transaction's own connection.
+                const connection = await context.db.client.acquireConnection();
+                await pipeline(
+                    [content],
+                    connection.query(copyFrom(`copy payslip_lines (${columns}) from stdin`)),
+                );
+            }
+        },
+    };
 }

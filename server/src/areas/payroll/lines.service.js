@@ -4,12 +4,12 @@ import { toPaise } from '@mohar/core/money.js';
 import { describeIssues } from '@mohar/core/payroll/issues.js';
 import { addLineToSummary } from '@mohar/core/payroll/summary.js';
 import { skipEmployeeEmis } from '#areas/loans/repayments.service.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { selectFrom } from '#platform/database/queries.js';
 import { assertFound, getRecord } from '#platform/database/records.js';
 import { FieldError, StaleVersionError } from '#platform/errors.js';
 import { computeEmployeeLine } from './calculation.service.js';
-import { fetchLinePage } from './line-list.js';
-import { encodeLine, writeLines } from './line-writer.js';
+import { fetchLinePage, selectWithDepartmentName } from './line-list.js';
+import { createLineWriter, encodeLine } from './line-writer.js';
 import { presentPayslip } from './payslips.service.js';
 import { findRatesBlocker, INPUT_CHANGED_BLOCKER, throwIfBlocked } from './run-blockers.js';
 import {
@@ -40,8 +40,8 @@ export async function listLines(context, runId, query) {
 export async function getLine(context, { id, lineId }) {
     const run = await getRecord(context, RUN, id);
     const line = await selectLine(context, run, lineId)
-        .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
-        .first('payslipLines.*', 'departments.name as departmentName');
+        .modify(selectWithDepartmentName, context)
+        .first();
     return {
         ...presentPayslip(assertFound(line), run.rates),
         runStatus: run.status,
@@ -116,7 +116,9 @@ async function replaceLine(context, run, oldLine) {
     const line = await computeEmployeeLine(context, oldLine);
     throwIfBlocked(line ? await findRatesBlocker(context, run) : INPUT_CHANGED_BLOCKER);
     await selectLine(context, run, line.employeeId).delete();
-    await writeLines(context, run, { lines: [line], rows: [encodeLine(line)] });
+    const writer = createLineWriter(context, run);
+    writer.addLine(line, encodeLine(line));
+    await writer.flushLines();
     addLineToSummary(run.summary, oldLine, -1);
     addLineToSummary(run.summary, line);
     return line;

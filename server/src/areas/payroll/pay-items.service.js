@@ -1,4 +1,5 @@
 // One-off and recurring earnings and deductions.
+import { shiftMonth } from '@mohar/core/dates.js';
 import { formatMonth } from '@mohar/core/format.js';
 import { toPaise } from '@mohar/core/money.js';
 import { getReferencedEmployee, selectWithEmployee } from '#areas/employees/directory.service.js';
@@ -13,7 +14,12 @@ import {
     updateRecord,
 } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
-import { isRunOpen, listRunMonths, lockPayroll } from './run-records.service.js';
+import {
+    findFirstOpenMonth,
+    isRunOpen,
+    listRunMonths,
+    lockPayroll,
+} from './run-records.service.js';
 
 const PAY_ITEM = { table: 'payItems', name: 'payItem' };
 
@@ -25,9 +31,10 @@ export async function getLastFrozenMonth(context) {
 async function assertMonthsOpen(context, items) {
     await lockPayroll(context);
     const frozenMonth = await getLastFrozenMonth(context);
-    if (items.some(({ firstMonth }) => firstMonth <= frozenMonth)) {
+    const openMonth = frozenMonth ? shiftMonth(frozenMonth, 1) : await findFirstOpenMonth(context);
+    if (items.some(({ firstMonth }) => firstMonth < openMonth)) {
         throw new FieldError({
-            firstMonth: `The payroll for ${formatMonth(frozenMonth)} is closed. Choose a later month.`,
+            firstMonth: `The first payroll that is still open is ${formatMonth(openMonth)}. Choose that month or a later one.`,
         });
     }
 }
@@ -78,6 +85,11 @@ export async function getPayItem(context, id) {
 
 export async function createPayItem(context, { amount, isRecurring, lastMonth, ...values }) {
     const employee = await getReferencedEmployee(context, values.employeeId);
+    if (employee.status === 'draft') {
+        throw new FieldError({
+            employeeId: `Make ${employee.name} active first: a draft isn’t paid`,
+        });
+    }
     await assertMonthsOpen(context, [values]);
     const item = await insertRecord(
         context,

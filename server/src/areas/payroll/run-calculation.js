@@ -60,45 +60,45 @@ function createSummaryCollector({ period, openUpdates }) {
     };
 }
 
-async function computeBatch(period, inputs, collector) {
-    const batch = { employeeCount: inputs.length, lines: [], rows: [] };
+async function computeBatch(period, inputs, collector, onLine) {
     for (const chunk of splitIntoChunks(inputs, LINES_BETWEEN_YIELDS)) {
         await yieldToEventLoop();
         for (const input of chunk) {
             const line = computeLine(period, input);
             if (line) {
-                batch.lines.push(line);
-                batch.rows.push(encodeLine(line));
+                const bytes = encodeLine(line);
                 collector.addLine(line, input);
+                onLine?.(line, bytes);
             } else {
                 collector.addEmployeeWithoutLine(input);
             }
         }
     }
-    return batch;
 }
 
 /**
- * Computes every line of a run, passes them to `saveBatch` a batch at a time, and returns their
- * summary. While one batch is computed, the database saves the one before and loads the one after.
+ * Computes every line of a run and returns their summary. The database works while a batch is
+ * computed: `saveBatch(doneCount)` stores the lines so far, and then the next batch loads.
  */
-export async function calculateRun(context, calculation, saveBatch) {
+export async function calculateRun(context, calculation, { onLine, saveBatch } = {}) {
     const collector = createSummaryCollector(calculation);
     const readNextInputs = await createInputReader(context, calculation);
+    let doneCount = 0;
 
-    async function saveThenRead(batch) {
-        await (batch && saveBatch?.(batch));
+    async function saveThenRead() {
+        await saveBatch?.(doneCount);
         return readNextInputs();
     }
 
     let inputs = await readNextInputs();
-    let batch;
     while (inputs.length > 0) {
-        [inputs, batch] = await Promise.all([
-            saveThenRead(batch),
-            computeBatch(calculation.period, inputs, collector),
+        const [nextInputs] = await Promise.all([
+            saveThenRead(),
+            computeBatch(calculation.period, inputs, collector, onLine),
         ]);
+        doneCount += inputs.length;
+        inputs = nextInputs;
     }
-    await (batch && saveBatch?.(batch));
+    await saveBatch?.(doneCount);
     return collector.getSummary();
 }

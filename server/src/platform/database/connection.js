@@ -23,22 +23,28 @@ function memoizeByName(convert) {
 export const toColumnName = memoizeByName((name) => (name === '*' ? name : snakeCase(name)));
 const toFieldName = memoizeByName(camelCase);
 
-function convertRow(row) {
-    if (row?.constructor !== Object) {
-        return row;
+function convertRows(rows) {
+    if (rows[0]?.constructor !== Object) {
+        return rows;
     }
-    const converted = {};
-    for (const column in row) {
-        converted[toFieldName(column)] = row[column];
-    }
-    return converted;
+    const columns = Object.keys(rows[0]);
+    const fields = columns.map(toFieldName);
+    // V8 turns a wide object that is built key by key into a hash table; a copy stays compact.
+    const emptyRow = { ...Object.fromEntries(fields.map((field) => [field, null])) };
+    return rows.map((row) => {
+        const converted = { ...emptyRow };
+        for (let index = 0; index < columns.length; index += 1) {
+            converted[fields[index]] = row[columns[index]];
+        }
+        return converted;
+    });
 }
 
 function convertResult(result) {
     if (result instanceof pg.Result) {
-        return { rows: result.rows.map(convertRow), rowCount: result.rowCount };
+        return { rows: convertRows(result.rows), rowCount: result.rowCount };
     }
-    return Array.isArray(result) ? result.map(convertRow) : convertRow(result);
+    return Array.isArray(result) ? convertRows(result) : convertRows([result])[0];
 }
 
 /** Identifiers are camelCase in JavaScript and snake_case in SQL, including the rows of `raw`. */
