@@ -2,7 +2,7 @@ export { refuseRollback as down } from './shared/helpers.js';
 
 export function up(knex) {
     return knex.raw(`
-        -- The expression must equal SEARCH_TEXT in employees.queries.js.
+        -- The expression must equal SEARCH_TEXT in directory.service.js.
         create index employees_search on employees
             using gin ((' ' || name || ' ' || code || ' ' || coalesce(email, '')) gin_trgm_ops);
         create index on employees (company_id, status, name, id) where status <> 'active';

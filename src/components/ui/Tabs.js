@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 6,
         minHeight: 46,
-        paddingHorizontal: 8,
+        paddingHorizontal: 6,
         borderBottomWidth: 2,
     },
 });

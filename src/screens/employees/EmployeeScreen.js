@@ -8,32 +8,28 @@ import { useCurrentUser } from '../../state/session.js';
 import { EmployeeHero, useActivityFigures } from './EmployeeHero.js';
 
 const MAIN_TAB_VALUES = ['profile', 'leave', 'attendance', 'documents'];
-const MORE_TAB_VALUE = 'more';
+const MORE_TAB = { value: 'more', label: 'More', icon: 'chevron-down' };
 
 function EmployeeTabs({ tabs, selectedTab, onSelect }) {
     const [isChoosing, setIsChoosing] = useState(false);
     const mainTabs = tabs.filter(({ value }) => MAIN_TAB_VALUES.includes(value));
-    const otherTabs = tabs.filter((tab) => !mainTabs.includes(tab));
-    const isOtherSelected = otherTabs.includes(selectedTab);
-    const moreTab = {
-        value: MORE_TAB_VALUE,
-        label: isOtherSelected ? selectedTab.label : 'More',
-        icon: 'chevron-down',
-    };
+    // A tab chosen under More takes the last main tab's position, so that the bar still fits.
+    const shownTabs = mainTabs.includes(selectedTab)
+        ? mainTabs
+        : [...mainTabs.slice(0, -1), selectedTab];
     return (
         <>
             <Tabs
-                tabs={[...mainTabs, moreTab]}
-                value={isOtherSelected ? MORE_TAB_VALUE : selectedTab.value}
+                tabs={[...shownTabs, MORE_TAB]}
+                value={selectedTab.value}
                 onChange={(value) =>
-                    value === MORE_TAB_VALUE ? setIsChoosing(true) : onSelect(value)
+                    value === MORE_TAB.value ? setIsChoosing(true) : onSelect(value)
                 }
             />
             {isChoosing ? (
                 <OptionSheet
                     title="More"
-                    options={otherTabs}
-                    value={selectedTab.value}
+                    options={tabs.filter((tab) => !shownTabs.includes(tab))}
                     onSelect={({ value }) => onSelect(value)}
                     onClose={() => setIsChoosing(false)}
                 />

@@ -65,6 +65,21 @@ test('a manager gets only the fields that they may read', async () => {
     expect(entry.after).toEqual({ designation: 'Sales lead' });
 });
 
+test('a manager does not get entries about their own appraisal', async () => {
+    const company = await server.createCompany();
+    const { id: employeeId } = await company.addEmployee();
+    const appraisedManager = await company.addUser('manager', { employeeId });
+    const entry = {
+        action: 'create',
+        entity: 'appraisal',
+        entityId: employeeId,
+        employeeId,
+        teamFields: [],
+    };
+    await company.runAsSystem((context) => recordAudit(context, entry));
+    expect(await appraisedManager.listAll('/audit-log')).toMatchObject([{ entity: 'employee' }]);
+});
+
 test('an export holds the filtered range, oldest first', async () => {
     const rows = parseCsv(await hr.get('/audit-log/export', { from: '2027-01-20' }), {
         bom: true,

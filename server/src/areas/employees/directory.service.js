@@ -4,6 +4,10 @@ import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { FieldError } from '#platform/errors.js';
 
+const SEARCH_TEXT =
+    "(' ' || employees.name || ' ' || employees.code || ' ' || coalesce(employees.email, ''))";
+const TRIGRAM_LENGTH = 3;
+
 export const EMPLOYEE = {
     table: 'employees',
     name: 'employee',
@@ -60,4 +64,16 @@ export function selectWithEmployee(context, table) {
             'employees.departmentId',
             'departments.name as departmentName',
         );
+}
+
+/**
+ * Knex modifier that searches the name, code and e-mail of `employees`. A term too short for a trigram
+ * must start a word, which the index can still look up.
+ */
+export function whereMatchesEveryTerm(query, searchText = '') {
+    for (const term of searchText.split(/\s+/).filter(Boolean)) {
+        const wordBoundary = term.length < TRIGRAM_LENGTH ? ' ' : '';
+        const escapedTerm = term.replace(/[\\%_]/g, '\\$&');
+        query.whereRaw(`${SEARCH_TEXT} ilike ?`, [`%${wordBoundary}${escapedTerm}%`]);
+    }
 }

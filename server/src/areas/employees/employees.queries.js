@@ -1,13 +1,10 @@
 import { getMonthStart, toMonth } from '@mohar/core/dates.js';
 import { limitToDepartment } from '#platform/access.js';
 import { countRows, fetchPage, selectFrom, whereDefined } from '#platform/database/queries.js';
-import { EMPLOYEE } from './directory.service.js';
+import { EMPLOYEE, whereMatchesEveryTerm } from './directory.service.js';
 
 /** What a manager may read, and all that a list carries. */
 export const DIRECTORY_COLUMNS = ['id', 'version', ...EMPLOYEE.teamFields];
-
-const SEARCH_TEXT = "(' ' || name || ' ' || code || ' ' || coalesce(email, ''))";
-const TRIGRAM_LENGTH = 3;
 
 // Unlike a join, a subquery in the select list runs only for the rows of the page.
 function selectRelatedName({ db }, table, foreignKey) {
@@ -25,15 +22,6 @@ export function selectEmployees(context, columns) {
             managerName: selectRelatedName(context, 'employees', 'managerId'),
             officeName: selectRelatedName(context, 'offices', 'officeId'),
         });
-}
-
-/** A term too short for a trigram must start a word, which the index can still look up. */
-function whereMatchesEveryTerm(query, searchText = '') {
-    for (const term of searchText.split(/\s+/).filter(Boolean)) {
-        const wordBoundary = term.length < TRIGRAM_LENGTH ? ' ' : '';
-        const escapedTerm = term.replace(/[\\%_]/g, '\\$&');
-        query.whereRaw(`${SEARCH_TEXT} ilike ?`, [`%${wordBoundary}${escapedTerm}%`]);
-    }
 }
 
 export function listEmployees(context, { q, limit, cursor, ...filters }) {
