@@ -59,7 +59,7 @@ export function StatusButtons({ incident }) {
     );
 }
 
-function NoteDialog({ incident, onClose }) {
+export function NoteDialog({ incident, onClose }) {
     const form = useSchemaForm({
         schema: incidentNoteSchema,
         defaultValues: { note: '' },
@@ -75,21 +75,5 @@ function NoteDialog({ incident, onClose }) {
         >
             <TextField name="note" label="Note" multiline />
         </FormDialog>
-    );
-}
-
-export function AddNoteButton({ incident }) {
-    const [isOpen, setIsOpen] = useState(false);
-    return (
-        <>
-            <Button
-                label="Add a note"
-                icon="comment"
-                variant="tinted"
-                isCompact
-                onPress={() => setIsOpen(true)}
-            />
-            {isOpen ? <NoteDialog incident={incident} onClose={() => setIsOpen(false)} /> : null}
-        </>
     );
 }

@@ -2,6 +2,7 @@ import { formatInstant } from '@mohar/core/format.js';
 import { SEVERITY_LABELS } from '@mohar/core/incidents.js';
 import { HR_AND_MANAGERS } from '@mohar/core/roles.js';
 import { LinkRow, QueryView, Screen, ScrollBody } from '../../components/common/index.js';
+import { DialogButtons } from '../../components/common/OnlineButtons.js';
 import {
     Badge,
     Card,
@@ -17,7 +18,7 @@ import { useServerData } from '../../hooks/useServerData.js';
 import { queryIncident, queryRcas } from '../../services/incidents.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { IncidentStatusBadge, SEVERITY_APPEARANCES, STATUS_APPEARANCES } from './IncidentBadges.js';
-import { AddNoteButton, StatusButtons } from './IncidentDialogs.js';
+import { NoteDialog, StatusButtons } from './IncidentDialogs.js';
 import { PhotosCard } from './PhotosCard.js';
 import { RcaCards } from './RcaCards.js';
 
@@ -27,6 +28,14 @@ const EVENT_APPEARANCES = {
     severity: { icon: 'exclamation', tone: 'bad' },
     note: { icon: 'comment', tone: 'neutral' },
     photo: { icon: 'camera', tone: 'neutral' },
+};
+
+const NOTE_ACTION = {
+    label: 'Add a note',
+    icon: 'comment',
+    variant: 'tinted',
+    isCompact: true,
+    Dialog: NoteDialog,
 };
 
 function SummaryCard({ incident }) {
@@ -121,7 +130,9 @@ export function IncidentScreen({ navigation, route }) {
                         <RcaCards query={rcas} incidentId={id} canEdit={canEdit} />
                         <Card title="Timeline">
                             <Timeline events={incident.events.map(toTimelineEvent)} />
-                            {canEdit ? <AddNoteButton incident={incident} /> : null}
+                            {canEdit ? (
+                                <DialogButtons actions={[NOTE_ACTION]} incident={incident} />
+                            ) : null}
                         </Card>
                     </ScrollBody>
                 )}

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '@mohar/core/dates.js';
-import { formatCount, formatDateRange } from '@mohar/core/format.js';
+import { formatCount, formatFullDate, formatShortDate } from '@mohar/core/format.js';
 import { isPipRunning, PIP_PROGRESS_LABELS } from '@mohar/core/pips.js';
 import { Badge, Inline, ProgressBar, Stack, Text } from '../../components/ui/index.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -31,7 +31,7 @@ export function PipPeriod({ pip }) {
     const { label = 'No check-in', tone = 'brand' } = PIP_BADGES[pip.progress] ?? {};
     const period = (
         <Text variant="caption" color="muted">
-            {formatDateRange(pip.start, pip.end)}
+            {formatShortDate(pip.start)} – {formatFullDate(pip.end)}
         </Text>
     );
     if (!isPipRunning(pip)) {

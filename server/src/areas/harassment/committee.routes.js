@@ -1,4 +1,4 @@
-import { ALL_ROLES, HR_ONLY, STAFF_ROLES } from '@mohar/core/roles.js';
+import { ALL_ROLES, HR_ONLY } from '@mohar/core/roles.js';
 import {
     annualReportQuerySchema,
     committeeMemberSchema,
@@ -27,12 +27,12 @@ export const committeeRoutes = [
             confirm: {
                 summary:
                     'Confirm a roster change, as the presiding member or a leader in her place',
-                allow: STAFF_ROLES,
+                allow: ALL_ROLES,
                 call: changes.confirmChange,
             },
             decline: {
                 summary: 'Decline or withdraw a roster change',
-                allow: STAFF_ROLES,
+                allow: ALL_ROLES,
                 call: changes.declineChange,
             },
             refer: {

@@ -97,7 +97,7 @@ export async function createPip(context, values) {
     return getPip(context, id);
 }
 
-/** Returns the locked plan, with a `description` for log sentences. */
+/** `description` is the object of a log sentence. */
 async function lockRunningPip(context, { id, version }) {
     const pip = await lockRecord(context, PIP, id);
     const employee = await getAccessibleEmployee(context, pip.employeeId);
