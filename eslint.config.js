@@ -36,6 +36,20 @@ const PHONE_GLOBALS = Object.fromEntries(
     ].map((name) => [name, 'readonly']),
 );
 
+// Built-ins that browsers have and that Hermes cannot be relied on for.
+const NOT_IN_HERMES = [
+    ...['toSorted', 'toReversed', 'toSpliced', 'formatToParts'].map((property) => ({ property })),
+    ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+    ...[
+        'DisplayNames',
+        'ListFormat',
+        'Locale',
+        'PluralRules',
+        'RelativeTimeFormat',
+        'Segmenter',
+    ].map((property) => ({ object: 'Intl', property })),
+];
+
 export default [
     { ignores: ['android/', 'ios/', 'out/', '**/*.generated.js'] },
     js.configs.recommended,
@@ -91,6 +105,11 @@ export default [
             'react-native/no-color-literals': 'error',
             'react-native/no-unused-styles': 'error',
         },
+    },
+    {
+        files: ['src/**', 'core/**'],
+        ignores: TEST_FILES,
+        rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
     },
     restrictImports(['index.js', 'src/**', 'core/**'], [NO_SERVER]),
     restrictImports(

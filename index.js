@@ -11,6 +11,7 @@ import { keychain } from './src/device/keychain.js';
 import { MapView } from './src/device/MapView.js';
 import { passkeys } from './src/device/passkeys.js';
 import { PdfView } from './src/device/PdfView.js';
+import { position } from './src/device/position.js';
 import { reminders } from './src/device/reminders.js';
 import { storage } from './src/device/storage.js';
 
@@ -26,6 +27,7 @@ const device = {
     openAppSettings: () => Linking.openSettings(),
     passkeys,
     PdfView,
+    position,
     reminders,
     storage,
 };

@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
     '@react-native[^/]*',
     'react-native[^/]*',
     '@react-navigation',
+    '@notifee',
     '@openspacelabs',
     'nanoid',
     'recoil',
@@ -15,7 +16,10 @@ function getPlatformConfig(platform) {
         preset: '@react-native/jest-preset',
         haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
         roots: ['<rootDir>/test/native'],
-        setupFiles: ['react-native-gesture-handler/jestSetup'],
+        setupFiles: [
+            'react-native-gesture-handler/jestSetup',
+            './test/native/support/library-mocks.js',
+        ],
         transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
         clearMocks: true,
     };

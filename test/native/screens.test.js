@@ -5,11 +5,6 @@ import { areas } from '../../src/navigation/areas.js';
 import { createNativeDriver } from './support/native-driver.js';
 import { listRenderFaults } from './support/render-faults.js';
 
-jest.mock(
-    'react-native-safe-area-context',
-    () => require('react-native-safe-area-context/jest/mock').default,
-);
-
 const { serverUrl, now, views } = JSON.parse(readFileSync(process.env.NATIVE_VIEWS_FILE, 'utf8'));
 const userKeys = [...new Set(views.map((view) => view.user))];
 const app = createNativeDriver(serverUrl);
