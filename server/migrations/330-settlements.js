@@ -30,7 +30,7 @@ export function up(knex) {
             foreign key (company_id, run_id) references payroll_runs
         );
         create index on settlements (company_id, status, id);
-        create index on settlements (company_id, month);
+        create unique index settlements_month_unique on settlements (company_id, month, employee_id);
 
         -- The payslip line that a settlement shows, and the rates that it was computed on.
         create table settlement_statements (

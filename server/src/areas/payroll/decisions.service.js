@@ -32,7 +32,8 @@ async function lockRunInStatus(context, { id, version }, statuses, participle) {
 }
 
 async function assertNoBlockedLines(context, run) {
-    if (run.lineCount === 0) {
+    // A later month may be empty, because no month can be skipped.
+    if (run.lineCount === 0 && !run.summary.previousMonth) {
         throw new RuleError(
             'run_empty',
             'Nobody is paid in this run. Add or activate employees, then compute it again.',

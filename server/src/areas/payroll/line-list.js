@@ -1,6 +1,7 @@
 import { shiftMonth } from '@mohar/core/dates.js';
 import { LINE_STATUSES } from '@mohar/core/payroll/labels.js';
 import { NO_BANK_CODE } from '@mohar/core/payroll/summary.js';
+import { findMatchingEmployeeIds } from '#areas/employees/matching.service.js';
 import { fetchPage, selectFrom, whereContains, whereDefined } from '#platform/database/queries.js';
 import { presentLine } from './payslips.service.js';
 import { selectPendingLeave } from './review-items.js';
@@ -39,13 +40,15 @@ function selectLeaverLines(context, run) {
     return context.db.from(currentLines.unionAll(formerLines, true).as('payslipLines'));
 }
 
-function selectLinesOfCause(context, run, cause) {
-    if (cause === 'leavers') {
-        return selectLeaverLines(context, run);
-    }
-    return selectFrom(context, 'payslipLines')
-        .where({ runId: run.id })
-        .modify((query) => cause && whereTagged(query, cause));
+// Few people are found fastest by the primary key, and many by reading the run in order.
+function selectLines(context, run, { cause, employeeIds }) {
+    const query =
+        cause === 'leavers'
+            ? selectLeaverLines(context, run)
+            : selectFrom(context, 'payslipLines')
+                  .where(employeeIds ? { month: run.month } : { runId: run.id })
+                  .modify((lines) => cause && whereTagged(lines, cause));
+    return employeeIds ? query.whereRaw('employee_id = any(?)', [employeeIds]) : query;
 }
 
 function whereFlagged(query, flag) {
@@ -90,10 +93,11 @@ export async function fetchLinePage(
     run,
     { q, flag, cause, review, bank, departmentId, employeeId, ...page },
 ) {
-    const query = selectLinesOfCause(context, run, cause)
+    const employeeIds = q ? await findMatchingEmployeeIds(context, q) : null;
+    const query = selectLines(context, run, { cause, employeeIds })
         .modify(selectWithDepartmentName, context)
         .modify(whereDefined, { departmentId, employeeId })
-        .modify(whereContains, ['employeeName', 'employeeCode'], q)
+        .modify(whereContains, ['employeeName', 'employeeCode'], employeeIds ? '' : q)
         .modify(whereFlagged, flag)
         .modify(whereInReview, context, run, review)
         .modify(wherePaidThrough, bank);

@@ -166,6 +166,15 @@ describe('review', () => {
         ]);
     });
 
+    test('a search finds a line of this run only', async () => {
+        await company.addEmployee({ name: 'Yusuf Khan' });
+        await lockMonth(hr, '2026-05');
+        const run = await computeMonth(hr, '2026-06');
+        expect(await listLines(run, { q: 'khan' })).toMatchObject([
+            { employeeName: 'Yusuf Khan', runId: run.id },
+        ]);
+    });
+
     test('the bridge’s leavers include someone who has no line any more', async () => {
         await company.addEmployee();
         await hr.postVerb('/employees', employee, 'exit', { lastDay: '2026-06-30' });

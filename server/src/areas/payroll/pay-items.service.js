@@ -1,5 +1,4 @@
 // One-off and recurring earnings and deductions.
-import { shiftMonth } from '@mohar/core/dates.js';
 import { formatMonth } from '@mohar/core/format.js';
 import { toPaise } from '@mohar/core/money.js';
 import { getReferencedEmployee, selectWithEmployee } from '#areas/employees/directory.service.js';
@@ -15,7 +14,7 @@ import {
 } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
 import {
-    findFirstOpenMonth,
+    findFirstEditableMonth,
     isRunOpen,
     listRunMonths,
     lockPayroll,
@@ -30,8 +29,7 @@ export async function getLastFrozenMonth(context) {
 
 async function assertMonthsOpen(context, items) {
     await lockPayroll(context);
-    const frozenMonth = await getLastFrozenMonth(context);
-    const openMonth = frozenMonth ? shiftMonth(frozenMonth, 1) : await findFirstOpenMonth(context);
+    const openMonth = await findFirstEditableMonth(context);
     if (items.some(({ firstMonth }) => firstMonth < openMonth)) {
         throw new FieldError({
             firstMonth: `The first payroll that is still open is ${formatMonth(openMonth)}. Choose that month or a later one.`,

@@ -53,6 +53,12 @@ export async function findFirstOpenMonth(context) {
     return [runs[0]?.month, ...settlementMonths].sort()[0];
 }
 
+/** As findFirstOpenMonth, but past a run that is submitted or approved. */
+export async function findFirstEditableMonth(context) {
+    const frozenRun = (await listRunMonths(context)).findLast((run) => !isRunOpen(run));
+    return frozenRun ? shiftMonth(frozenRun.month, 1) : findFirstOpenMonth(context);
+}
+
 /** Serializes the company's payroll writes, because each run depends on the one before it. */
 export function lockPayroll(context) {
     return acquireLock(context, 'payroll');

@@ -1,7 +1,8 @@
 import { shiftMonth, toMonth } from '@mohar/core/dates.js';
 import { createUpdateTable } from '@mohar/core/rates/updates.js';
 import {
-    findFirstOpenMonth,
+    findFirstEditableMonth,
+    isRunOpen,
     listRunMonths,
     lockPayroll,
 } from '#areas/payroll/run-records.service.js';
@@ -19,40 +20,41 @@ import { measureUpdateEffects } from './update-effects.js';
 
 const DECISION = { table: 'rateUpdateDecisions', name: 'rateUpdate' };
 
-async function presentUpdates(context, updates) {
-    const tables = await loadRateTables(context);
-    const lockedMonths = (await listRunMonths(context))
-        .filter(({ status }) => status === 'locked')
-        .map(({ month }) => month);
-    const firstOpenMonth = (await findFirstOpenMonth(context)) ?? toMonth(context.today);
-    const firstWholeMonths = updates.map(({ table }) =>
-        shiftMonth(toMonth(table.effectiveFrom), 1),
-    );
-    const effects = await measureUpdateEffects(
-        context,
-        updates,
-        [firstOpenMonth, ...firstWholeMonths].sort().at(-1),
-    );
-    const deciders = await selectFrom(context, 'users')
-        .whereIn(
-            'id',
-            updates.flatMap(({ decision }) => decision?.decidedBy ?? []),
-        )
-        .select('id', 'name');
-    return updates.map(({ table, decision, ...update }, index) => ({
+async function presentUpdate(context, { table, decision, ...update }) {
+    const addedTable = await findAddedTable(context, update.key);
+    const frozenRuns = (await listRunMonths(context)).filter((run) => !isRunOpen(run));
+    const decider =
+        decision &&
+        (await selectFrom(context, 'users').where({ id: decision.decidedBy }).first('name'));
+    return {
         ...update,
         ...table,
         id: update.key,
-        parameters:
-            tables.find(({ updateKey }) => updateKey === update.key)?.parameters ??
-            table.parameters,
+        parameters: (addedTable ?? table).parameters,
         reason: decision?.reason ?? null,
         decidedAt: decision?.updatedAt ?? null,
-        decidedByName: deciders.find(({ id }) => id === decision?.decidedBy)?.name ?? null,
-        firstOpenMonth,
-        arrearsMonths: lockedMonths.filter((month) => month >= toMonth(table.effectiveFrom)),
-        effect: effects[index],
-    }));
+        decidedByName: decider?.name ?? null,
+        firstOpenMonth: (await findFirstEditableMonth(context)) ?? toMonth(context.today),
+        arrearsMonths: frozenRuns
+            .map(({ month }) => month)
+            .filter((month) => month >= toMonth(table.effectiveFrom)),
+    };
+}
+
+/** Effects are measured on the first open month in which every update is in force throughout. */
+async function presentWithEffects(context, updates) {
+    const items = await Promise.all(updates.map((update) => presentUpdate(context, update)));
+    const months = items.flatMap((item) => [
+        item.firstOpenMonth,
+        shiftMonth(toMonth(item.effectiveFrom), 1),
+    ]);
+    const effects =
+        items.length > 0 ? await measureUpdateEffects(context, updates, months.sort().at(-1)) : [];
+    return items.map((item, index) => ({ ...item, effect: effects[index] }));
+}
+
+function findAddedTable(context, updateKey) {
+    return selectFrom(context, 'rateTables').where({ updateKey }).first();
 }
 
 async function findUpdate(context, key) {
@@ -63,11 +65,11 @@ export async function listRateUpdates(context, { status }) {
     const updates = (await loadRateUpdates(context)).filter(
         (update) => !status || update.status === status,
     );
-    return { items: await presentUpdates(context, updates), nextCursor: null };
+    return { items: await presentWithEffects(context, updates), nextCursor: null };
 }
 
 export async function getRateUpdate(context, key) {
-    const [update] = await presentUpdates(context, [await findUpdate(context, key)]);
+    const [update] = await presentWithEffects(context, [await findUpdate(context, key)]);
     return update;
 }
 
@@ -91,7 +93,7 @@ async function replaceDecision(context, { id: key, version }, values, action) {
     await (update.decision
         ? updateRecord(context, DECISION, update.decision, decision, audit)
         : insertRecord(context, DECISION, { ...decision, version: version + 1 }, audit));
-    const addedTable = await selectFrom(context, 'rateTables').where({ updateKey: key }).first();
+    const addedTable = await findAddedTable(context, key);
     if (addedTable) {
         await deleteRecord(context, RATE_TABLE, addedTable);
     }
@@ -111,10 +113,10 @@ export async function applyRateUpdate(context, { raisesArrears, components, ...r
         table.parameters.components = components;
     }
     await insertRecord(context, RATE_TABLE, table);
-    return getRateUpdate(context, update.key);
+    return presentUpdate(context, await findUpdate(context, update.key));
 }
 
 export async function declineRateUpdate(context, { reason = null, ...request }) {
     await replaceDecision(context, request, { status: 'declined', reason }, 'decline');
-    return getRateUpdate(context, request.id);
+    return presentUpdate(context, await findUpdate(context, request.id));
 }

@@ -7,6 +7,10 @@ export const settlementsArea = {
     listeners: { employeesChanged: reconcileChangedExits, payrollRunLocked: closeSettlementsOfRun },
     getHomeSummary: getSettlementsHomeSummary,
     constraintErrors: {
+        settlements_month_unique: {
+            employeeId:
+                'This month’s payroll already settles an earlier exit of theirs. Lock it first.',
+        },
         settlements_employment_unique: { employeeId: 'They already have a final settlement' },
     },
 };
