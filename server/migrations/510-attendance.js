@@ -16,7 +16,6 @@ export function up(knex) {
             )
         $$;
         -- A date's headcount is today's, adjusted by those who joined or left since.
-        create index employees_by_join_date on employees (company_id, join_date);
         create index employees_by_last_day on employees (company_id, last_day)
             where last_day is not null;
 

@@ -1,13 +1,8 @@
 // An absence is unexplained only on a date on which someone in the company punched. On other dates
 // attendance was not being recorded, so a missing punch says nothing.
 import { getMonthEnd, getMonthStart } from '@mohar/core/dates.js';
-import {
-    fetchPage,
-    onForeignKey,
-    selectFrom,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
+import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { loadScopeRows, resolveDepartmentId, sumCountRows } from './counts.service.js';
 import { toRecordId } from './record-ids.js';
 import { loadMonthSchedule } from './schedule.service.js';
@@ -19,6 +14,7 @@ async function loadRecordedSchedule(context, month) {
          cross join lateral (
              select from attendance_counts
              where company_id = :companyId and date = day and present_count > 0
+             order by department_id
              limit 1
          ) punched
          order by day`,
@@ -71,7 +67,7 @@ export async function listUnexplainedAbsences(context, { month, q, ...page }) {
             [JSON.stringify(dueDatesByOfficeId), getMonthStart(month), getMonthEnd(month)],
         )
         .modify(whereDefined, { 'employees.departmentId': departmentId })
-        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .modify(whereMatchesEveryTerm, q)
         .select(
             'employees.id as employeeId',
             'employees.name as employeeName',

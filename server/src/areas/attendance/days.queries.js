@@ -23,23 +23,38 @@ const FILTER_CONDITIONS = {
     flagged: '(is_late or is_outside)',
 };
 const FILTERS_WITH_ABSENCE = ['absent', 'flagged'];
+const ABSENCE_CONDITION = `not coalesce(is_present or leave_days > 0, false)
+    and array_position(cast(? as uuid[]), employees.office_id) is not null`;
 
-/** `datesSource` is a subquery of dates. The record's fields are null for a day that has no record. */
-function selectEmployedDays(context, datesSource) {
+/**
+ * `datesSource` is a subquery of dates. The record's fields are null for a day that has no record.
+ * The LIMIT makes PostgreSQL look up each employee's record, instead of reading all of a date's
+ * records. `isSparse` omits it, for a query that a partial index of the records can answer.
+ */
+function selectEmployedDays(context, datesSource, { isSparse } = {}) {
     return selectFrom(context, 'employees')
         .joinRaw('join ? days (date) on is_employed_on(employees, days.date)', [datesSource])
-        .leftJoin('attendanceRecords as records', {
-            'records.companyId': 'employees.companyId',
-            'records.employeeId': 'employees.id',
-            'records.date': 'days.date',
-        })
+        .joinRaw(
+            `left join lateral (
+                 select * from attendance_records
+                 where (company_id, employee_id, date) = (employees.company_id, employees.id, days.date)
+                 ${isSparse ? '' : 'limit 1'}
+             ) records on true`,
+        )
         .select('days.date', 'employees.id as employeeId', 'employees.officeId')
         .select(RECORD_FIELDS.map((field) => `records.${field}`));
 }
 
-/** Selects everyone who is employed on `date`. */
-export function selectDay(context, date) {
-    return selectEmployedDays(context, context.db.raw('(select cast(? as date))', [date]))
+/**
+ * Selects everyone who is employed on `date`, or those who match `filter`. `absentOfficeIds` are the
+ * offices that have an absentee, where null stands for no office.
+ */
+export function selectDay(context, date, { filter, absentOfficeIds } = {}) {
+    const hasAbsentees = FILTERS_WITH_ABSENCE.includes(filter) && absentOfficeIds.length > 0;
+    const isSparse = Boolean(filter) && filter !== 'onTime' && !hasAbsentees;
+    const query = selectEmployedDays(context, context.db.raw('(select cast(? as date))', [date]), {
+        isSparse,
+    })
         .join(...onForeignKey('departments', 'employees.departmentId'))
         .select(
             'employees.name as employeeName',
@@ -47,6 +62,12 @@ export function selectDay(context, date) {
             'employees.departmentId',
             'departments.name as departmentName',
         );
+    if (hasAbsentees) {
+        return query.whereRaw(`(${FILTER_CONDITIONS[filter]} or ${ABSENCE_CONDITION})`, [
+            absentOfficeIds,
+        ]);
+    }
+    return filter ? query.whereRaw(FILTER_CONDITIONS[filter]) : query;
 }
 
 /** Selects each of `dates` on which each of `employeeIds` is employed. */
@@ -54,24 +75,4 @@ export function selectDays(context, dates, employeeIds) {
     return selectEmployedDays(context, context.db.raw('unnest(cast(? as date[]))', [dates]))
         .whereIn('employees.id', employeeIds)
         .orderBy('days.date');
-}
-
-/**
- * Knex modifier for selectDay. `absentOfficeIds` are the offices that have an absentee; null stands
- * for no office. When there are none, the query needs only the records' partial indexes.
- */
-export function whereDayFilter(query, filter, absentOfficeIds) {
-    if (!filter) {
-        return;
-    }
-    query.where((matching) => {
-        matching.whereRaw(FILTER_CONDITIONS[filter]);
-        if (FILTERS_WITH_ABSENCE.includes(filter) && absentOfficeIds.length > 0) {
-            matching.orWhereRaw(
-                `(is_present or leave_days > 0) is not true
-                 and array_position(cast(? as uuid[]), employees.office_id) is not null`,
-                [absentOfficeIds],
-            );
-        }
-    });
 }

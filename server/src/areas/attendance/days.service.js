@@ -5,9 +5,12 @@ import {
     summarizeDays,
 } from '@mohar/core/attendance.js';
 import { getMonthStart, toMonth } from '@mohar/core/dates.js';
-import { getAccessibleEmployee } from '#areas/employees/directory.service.js';
+import {
+    getAccessibleEmployee,
+    whereMatchesEveryTerm,
+} from '#areas/employees/directory.service.js';
 import { assertDepartmentAccess } from '#platform/access.js';
-import { fetchPage, selectFrom, whereContains, whereDefined } from '#platform/database/queries.js';
+import { fetchPage, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { assertFound } from '#platform/database/records.js';
 import {
     loadDepartmentCounts,
@@ -15,7 +18,7 @@ import {
     resolveDepartmentId,
     sumCountRows,
 } from './counts.service.js';
-import { selectDay, selectDays, whereDayFilter } from './days.queries.js';
+import { selectDay, selectDays } from './days.queries.js';
 import { loadShiftPunches } from './punches.service.js';
 import { parseRecordId, toRecordId } from './record-ids.js';
 import { loadMonthSchedule, loadSchedule } from './schedule.service.js';
@@ -65,13 +68,12 @@ export async function listDay(context, { date = context.today, employeeId, filte
     const absentOfficeIds = countRows
         .filter((row) => sumCountRows(schedule, [row]).absentCount > 0)
         .map((row) => row.officeId);
-    const query = selectDay(context, date)
+    const query = selectDay(context, date, { filter, absentOfficeIds })
         .modify(whereDefined, {
             'employees.departmentId': departmentId,
             'employees.id': employeeId,
         })
-        .modify(whereContains, ['employees.name', 'employees.code'], q)
-        .modify(whereDayFilter, filter, absentOfficeIds);
+        .modify(whereMatchesEveryTerm, q);
     const { items, nextCursor } = await fetchPage(query, page, [
         'employees.departmentId',
         'employees.name',

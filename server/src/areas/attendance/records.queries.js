@@ -8,7 +8,7 @@ export async function lockRecords(context, keys) {
          select company_id, id, date, department_id, office_id, is_employed_on(employees, date)
          from unnest(cast(:employeeIds as uuid[]), cast(:dates as date[])) keys (id, date)
          join employees using (id)
-         where company_id = :companyId
+         where company_id = :companyId and employees.id = any(:employeeIds)
          order by date, id
          on conflict (company_id, date, employee_id) do update set version = records.version
          returning *`,

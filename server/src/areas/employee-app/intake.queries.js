@@ -61,7 +61,7 @@ export function saveResults(db, results) {
          set status = results.status, message = results.message, record_id = results."recordId",
              kind = null, payload = null, attachment = null
          from json_to_recordset(?) as results (key text, status text, message text, "recordId" uuid)
-         where requests.key = results.key`,
-        [JSON.stringify(results)],
+         where requests.key = results.key and requests.key = any(?)`,
+        [JSON.stringify(results), results.map(({ key }) => key)],
     );
 }

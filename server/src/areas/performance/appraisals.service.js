@@ -1,10 +1,5 @@
-import { selectWithEmployee } from '#areas/employees/directory.service.js';
-import {
-    fetchPage,
-    onForeignKey,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { selectWithEmployee, whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
+import { fetchPage, onForeignKey, whereDefined } from '#platform/database/queries.js';
 import {
     getRecord,
     insertRecord,
@@ -38,7 +33,7 @@ function describeSave(employee, status) {
 export function listAppraisals(context, { q, cycleId, employeeId, ...page }) {
     const query = selectAppraisals(context)
         .modify(whereDefined, { cycleId, 'appraisals.employeeId': employeeId })
-        .modify(whereContains, ['employees.name', 'employees.code'], q);
+        .modify(whereMatchesEveryTerm, q);
     return fetchPage(query, page, ['appraisals.id'], 'desc');
 }
 

@@ -1,13 +1,10 @@
 import { isActivityOpen, TOTAL_WEIGHT } from '@mohar/core/performance.js';
-import { getReferencedEmployee, selectWithEmployee } from '#areas/employees/directory.service.js';
-import { assertDepartmentAccess } from '#platform/access.js';
 import {
-    fetchPage,
-    onForeignKey,
-    selectFrom,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+    getReferencedEmployee,
+    whereMatchesEveryTerm,
+} from '#areas/employees/directory.service.js';
+import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
+import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { FieldError, ForbiddenError, RuleError } from '#platform/errors.js';
 import { assertCycleNotClosed, getCycle } from './cycles.service.js';
 
@@ -70,16 +67,29 @@ export async function listParticipants(context, cycleId, { q, departmentId, owes
     if (departmentId) {
         assertDepartmentAccess(context, departmentId);
     }
-    const query = selectWithEmployee(context, 'cycleParticipants')
+    const cycle = await getCycle(context, cycleId);
+    if (owes && cycle[`${owes}OwedCount`] === 0) {
+        return { items: [], nextCursor: null };
+    }
+    // The LIMIT keeps the plan on the employees' name index while a new cycle has no statistics.
+    const participant = selectFrom(context, 'cycleParticipants')
+        .where({ cycleId, employeeId: context.db.ref('employees.id') })
+        .limit(1);
+    const query = selectFrom(context, 'employees')
+        .joinRaw('cross join lateral ? participants', [participant])
+        .join(...onForeignKey('departments', 'employees.departmentId'))
         .leftJoin(...onForeignKey('users as heads', 'departments.headUserId'))
         .select(
+            'participants.*',
+            'employees.name as employeeName',
+            'departments.name as departmentName',
             context.db.raw(
                 'case when heads.employee_id is distinct from employees.id then heads.name end as appraiser_name',
             ),
         )
-        .where({ cycleId })
+        .modify(limitToDepartment, context)
         .modify(whereDefined, { 'employees.departmentId': departmentId })
-        .modify(whereContains, ['employees.name', 'employees.code'], q);
+        .modify(whereMatchesEveryTerm, q);
     OWED_CONDITIONS[owes]?.(query);
     return fetchPage(query, page, ['employees.name', 'employees.id']);
 }

@@ -1,7 +1,8 @@
 import { indexBy } from '@mohar/core/collections.js';
+import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
+import { fetchPage, onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
 import { getPolicy } from './policies.service.js';
 
@@ -77,7 +78,7 @@ export async function listUnacknowledged(context, policyId, { q, ...page }) {
         .where('employees.status', 'active')
         .whereNotExists(ownAck)
         .modify(limitToDepartment, context)
-        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .modify(whereMatchesEveryTerm, q)
         .select(
             'employees.id',
             'employees.name',
