@@ -2,7 +2,7 @@ import { getFinancialYear, getFinancialYearRange, getMonthEnd, shiftMonth } from
 import { formatFullDate } from './format.js';
 
 // The acts ask for 5 to 8 years, and the longest period governs.
-export const RETENTION_YEARS = 8;
+const RETENTION_YEARS = 8;
 
 /** The last day on which the payroll records of `lastPayDate`'s financial year must be kept. */
 export function getRetentionEnd(lastPayDate) {

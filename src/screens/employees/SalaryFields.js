@@ -48,7 +48,7 @@ function useSalaryPreview(employee) {
 }
 
 function TakeHomeCard({ preview }) {
-    const employerShares = `${formatRupees(preview.pfEr)} PF and ${formatRupees(preview.esiEr)} ESI`;
+    const employerShare = formatRupees(preview.pfEr + preview.esiEr);
     return (
         <Card isSunken title="A full month’s pay" gap={6}>
             <SalaryRows salary={preview} />
@@ -64,8 +64,8 @@ function TakeHomeCard({ preview }) {
                 isTotal
             />
             <Text variant="caption" color="muted">
-                The company also pays {employerShares}. Tax assumes the new regime, a PAN and a
-                whole year at this pay.
+                The company also pays {employerShare} in contributions. Tax assumes the new regime,
+                a PAN and a whole year at this pay.
             </Text>
             {preview.warnings.map((warning) => (
                 <Notice key={warning} tone="waiting" message={warning} />
