@@ -8,14 +8,20 @@ const ROWS_PER_TURN = 100;
 const MIN_COLUMN_WIDTH = 12;
 const MONEY_STYLE = { numFmt: '#,##0.00' };
 const PLAIN_STYLE = {};
+const HEADING_FONT = { name: 'Calibri', size: 11, bold: true };
 
-async function writeSheet(workbook, output, { name, columns, rowBatches }) {
-    const sheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
+async function writeSheet(workbook, output, { name, columns, rowBatches, hasHeadingRow = true }) {
+    const views = hasHeadingRow ? [{ state: 'frozen', ySplit: 1 }] : [];
+    const sheet = workbook.addWorksheet(name, { views });
     sheet.columns = columns.map(({ heading, width }) => ({
-        header: heading,
         width: width ?? Math.max(MIN_COLUMN_WIDTH, heading.length + 3),
     }));
-    sheet.getRow(1).font = { name: 'Calibri', size: 11, bold: true };
+    if (hasHeadingRow) {
+        sheet.addRow(columns.map(({ heading }) => heading)).eachCell((cell, columnNumber) => {
+            cell.font = HEADING_FONT;
+            cell.alignment = { horizontal: columns[columnNumber - 1].isMoney ? 'right' : 'left' };
+        });
+    }
     for await (const rows of rowBatches) {
         for (const chunk of splitIntoChunks(rows, ROWS_PER_TURN)) {
             for (const row of chunk) {
@@ -55,6 +61,7 @@ async function writeWorkbook(output, sheets) {
  *   name        at most 31 characters
  *   columns     [{ heading, getValue(row), width?, isMoney? }]; a value is a string, number or null
  *   rowBatches  an iterable or async iterable of arrays of rows
+ *   hasHeadingRow  optional; true by default
  */
 export function createXlsxResponse(fileName, sheets) {
     const content = new PassThrough();

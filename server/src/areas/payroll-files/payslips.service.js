@@ -1,0 +1,70 @@
+import { getFinancialYearRange } from '@mohar/core/dates.js';
+import { getRegistrations } from '#areas/filings/settings.service.js';
+import { recordAudit } from '#platform/audit/record.js';
+import { hasRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { assertFound } from '#platform/database/records.js';
+import { RuleError } from '#platform/errors.js';
+import { FileResponse } from '#platform/http/responses.js';
+import { renderPayslip } from './pdf/payslip.js';
+import { renderTaxComputation } from './pdf/tax-computation.js';
+import { getRun, getRunForFile, recordDownload } from './runs.queries.js';
+
+export function selectPayslipLines(context) {
+    return selectFrom(context, 'payslipLines')
+        .leftJoin(...onForeignKey('employees', 'payslipLines.employeeId'))
+        .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
+        .select('payslipLines.*', 'departments.name as departmentName')
+        .select('designation', 'joinDate', 'lastDay', 'pan', 'uan', 'esicNo');
+}
+
+export async function loadLetterhead(context) {
+    return { company: context.company, registrations: await getRegistrations(context) };
+}
+
+/** Keeps only the characters that are safe in a file name on every system. */
+export function createPdfBaseName(prefix, line) {
+    return `${prefix} ${line.employeeCode} ${line.employeeName}`.match(/[A-Za-z\d]+/g).join('-').slice(0, 100);
+}
+
+function createPdfResponse(baseName, content) {
+    return new FileResponse({ fileName: `${baseName}.pdf`, mime: 'application/pdf', content });
+}
+
+export async function createPayslip(context, { id, lineId }) {
+    const run = await getRunForFile(context, id, 'payslip');
+    const line = assertFound(await selectPayslipLines(context).where({ employeeId: lineId, month: run.month }).first());
+    recordDownload(context, run, `${line.employeeName}’s payslip`, line.employeeId);
+    return createPdfResponse(
+        createPdfBaseName(`payslip ${run.month}`, line),
+        await renderPayslip({ ...(await loadLetterhead(context)), run }, line),
+    );
+}
+
+export async function createTaxComputation(context, { id: employeeId, financialYear }) {
+    const { name } = assertFound(await selectFrom(context, 'employees').where({ id: employeeId }).first('name'));
+    const { firstMonth, lastMonth } = getFinancialYearRange(financialYear);
+    const lines = await selectPayslipLines(context)
+        .where({ employeeId })
+        .whereBetween('month', [firstMonth, lastMonth])
+        .whereIn('runId', selectFrom(context, 'payrollRuns').where({ status: 'locked' }).select('id'))
+        .orderBy('month');
+    const lastLine = lines.at(-1);
+    if (!lastLine?.tax) {
+        throw new RuleError('no_tax_computed', `No locked payroll of ${financialYear} has worked out ${name}’s tax yet`);
+    }
+    if (await hasRows(selectFrom(context, 'taxYears').where({ employeeId, financialYear, isOpeningAssumed: true }))) {
+        throw new RuleError('opening_assumed', `${name}’s earlier pay and tax for ${financialYear} are still assumed. Confirm them first.`);
+    }
+    const { rates } = await getRun(context, lastLine.runId);
+    recordAudit(context, {
+        action: 'download',
+        entity: 'employee',
+        entityId: employeeId,
+        employeeId,
+        summary: `downloaded ${name}’s tax computation for ${financialYear}`,
+    });
+    return createPdfResponse(
+        createPdfBaseName(`tax computation ${financialYear}`, lastLine),
+        await renderTaxComputation({ ...(await loadLetterhead(context)), taxTable: rates.tax }, lines),
+    );
+}
