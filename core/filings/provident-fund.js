@@ -3,7 +3,10 @@ import { takePercentToNearestRupee } from '../payroll/rounding.js';
 
 const ECR_SEPARATOR = '#~#';
 
-/** Returns the challan's parts. `totals` sums the members' lines, and `rate` is the run's PF table. */
+/**
+ * Returns the challan's parts; `isCharge` marks those that are on no line. `totals` sums the members'
+ * lines, and `rate` is the run's PF table.
+ */
 export function splitPfChallan(totals, rate) {
     const adminPaise = Math.max(
         takePercentToNearestRupee(totals.pfWagesPaise, rate.adminPct),
@@ -14,10 +17,10 @@ export function splitPfChallan(totals, rate) {
         { label: 'EPF, employer’s share', amountPaise: totals.pfErPaise - totals.epsPaise },
         { label: 'Pension (EPS)', amountPaise: totals.epsPaise },
         {
-            label: 'Insurance (EDLI)',
+            label: 'Insurance (EDLI)', isCharge: true,
             amountPaise: takePercentToNearestRupee(totals.edliWagesPaise, rate.edliPct),
         },
-        { label: 'Admin charge', amountPaise: adminPaise },
+        { label: 'Admin charge', isCharge: true, amountPaise: adminPaise },
     ];
 }
 

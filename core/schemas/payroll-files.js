@@ -7,7 +7,7 @@ import { codeField } from './filings.js';
 
 export const MAX_BANK_COLUMN_COUNT = 40;
 
-const bankColumnSchema = z.object({
+export const bankColumnSchema = z.object({
     source: z.enum(Object.keys(BANK_COLUMN_LABELS), 'Choose what the column holds'),
     heading: textField('Enter the column’s heading', 60),
     text: optionalField(textField('Enter the text', 60)),

@@ -5,12 +5,14 @@ import { Text } from './Text.js';
 
 const MAX_SHOWN_COUNT = 999;
 
-export function Badge({ label, icon, tone = 'neutral' }) {
+/** `leading` is a mark of the caller's own, for a shape that the icon font lacks. */
+export function Badge({ label, icon, leading, tone = 'neutral' }) {
     const { tones } = useTheme();
     return (
         <View style={styles.badgeBounds}>
             <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
                 {icon ? <Icon name={icon} size={11} color={tone} /> : null}
+                {leading}
                 <Text variant="tag" color={tone}>
                     {label}
                 </Text>

@@ -59,7 +59,8 @@ async function prepareFile(context, id) {
 
 /** Lists what the portal would refuse, before the file is made. */
 export async function checkFilingFile(context, id) {
-    return (await prepareFile(context, id)).check;
+    const { filing, check } = await prepareFile(context, id);
+    return { filing, ...check };
 }
 
 export async function createFilingFile(context, id, { omitInvalid }) {

@@ -1,4 +1,4 @@
-import { sumBy } from '@mohar/core/collections.js';
+import { groupBy, sumBy } from '@mohar/core/collections.js';
 import { countDaysBetween, shiftMonth, toMonth } from '@mohar/core/dates.js';
 import { applyDueRule } from '@mohar/core/filings/deadlines.js';
 import { describeFiling, getFilingTitle } from '@mohar/core/filings/kinds.js';
@@ -56,6 +56,8 @@ export async function getComplianceCalendar(context, { month }) {
     const { filings, firstMonth, lastMonth, lockedMonths } = await loadSchedule(context);
     return {
         month,
+        // The payroll month whose filings fall due in this one.
+        payrollMonth: month > firstMonth ? shiftMonth(month, -1) : firstMonth,
         firstMonth,
         lastMonth,
         filings: filings
@@ -93,8 +95,9 @@ export async function getFilingsSummary(context) {
             ownOverdueCount: countOwn(overdue),
             ownDueCount: countOwn(due),
             undatedCount: schedule.filings.filter((filing) => filing.needsDueDate).length,
-            overdueOwnerNames: [...new Set(overdue.map((filing) => filing.ownerName))],
-            maxDaysLate: overdue[0]?.daysLate ?? 0,
+            overdueOwners: [...groupBy(overdue, (filing) => filing.ownerId).values()].map(
+                ([oldest]) => ({ name: oldest.ownerName, daysLate: oldest.daysLate }),
+            ),
             amounts: {
                 interestPaise: sumBy(overdue, ({ lateCharges }) => lateCharges?.interestPaise ?? 0),
                 maxDamagesPaise: sumBy(

@@ -32,13 +32,15 @@ function describeException(layout, line) {
 
 /** Names everyone whom the bank file leaves out, and why. */
 export async function checkBankFile(context, runId) {
-    const { layout, lines, payments } = await prepareBankFile(context, runId);
+    const { run, layout, lines, payments } = await prepareBankFile(context, runId);
     const problems = listLineProblems(lines, (line) => {
         const message = describeException(layout, line);
         return message && { message, isBlocking: false };
     });
     return {
         ...summarizeProblems(problems),
+        month: run.month,
+        preset: layout.preset,
         personCount: payments.length,
         totalPaise: sumBy(payments, (line) => line.payablePaise),
     };

@@ -1,0 +1,34 @@
+import { getMonthStart } from '@mohar/core/dates.js';
+import { getStatutoryDueRule } from '@mohar/core/filings/deadlines.js';
+import { describeFiling } from '@mohar/core/filings/kinds.js';
+import { dueDateSchema } from '@mohar/core/schemas/filings.js';
+import { STATE_NAMES } from '@mohar/core/states.js';
+import { DateField, FormDialog, TextField, useSchemaForm } from '../../components/form/index.js';
+import { changeDueDate } from '../../services/filings.service.js';
+
+export function DueDateDialog({ filing, onClose }) {
+    const form = useSchemaForm({
+        schema: dueDateSchema,
+        defaultValues: { dueDate: filing.dueDate, reason: '' },
+        onSubmit: (values) => changeDueDate(filing, values),
+    });
+    const setsStateRule = filing.kind === 'PT' && !getStatutoryDueRule(filing);
+    return (
+        <FormDialog
+            form={form}
+            title={filing.dueDate ? 'Change the due date' : 'Confirm the due date'}
+            message={describeFiling(filing)}
+            submitLabel="Save date"
+            successMessage="Due date saved"
+            onClose={onClose}
+        >
+            <DateField
+                name="dueDate"
+                label="Due date"
+                minDate={getMonthStart(filing.firstMonth)}
+                hint={setsStateRule ? `Other open filings for ${STATE_NAMES[filing.state]} will follow the same day.` : undefined}
+            />
+            {filing.dueDate ? <TextField name="reason" label="Reason" multiline /> : null}
+        </FormDialog>
+    );
+}

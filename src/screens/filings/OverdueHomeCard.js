@@ -1,0 +1,26 @@
+import { formatCount } from '@mohar/core/format.js';
+import { useNavigation } from '@react-navigation/native';
+import { Row, RowCard } from '../../components/ui/index.js';
+import { LateChargesLine } from './OverdueGroup.js';
+import { joinDetails } from './presentation.js';
+
+export function OverdueHomeCard({ home }) {
+    const navigation = useNavigation();
+    if (!home.filings?.overdueCount) {
+        return null;
+    }
+    const { overdueCount, overdueOwners, amounts } = home.filings;
+    return (
+        <RowCard>
+            <Row
+                icon="user-clock"
+                tone="bad"
+                title={`${formatCount(overdueCount, 'filing is', 'filings are')} overdue`}
+                subtitle={joinDetails(...overdueOwners.map(({ name, daysLate }) => `${name}, ${formatCount(daysLate, 'day')}`))}
+                onPress={() => navigation.navigate('FilingQueue', { queue: 'overdue' })}
+            >
+                <LateChargesLine charges={amounts} />
+            </Row>
+        </RowCard>
+    );
+}
