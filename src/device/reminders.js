@@ -7,12 +7,7 @@ function isAuthorized({ authorizationStatus }) {
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
-export const reminders = {
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
-    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
-
-    /** Replaces the scheduled set with the earliest future items of `[{ id, title, body, at: Date }]`. */
-    async replaceReminders(newReminders) {
+async function scheduleReminders(newReminders) {
         const upcomingReminders = newReminders
             .filter(({ at }) => at > Date.now())
             .sort((first, second) => first.at - second.at)
@@ -26,5 +21,19 @@ export const reminders = {
                 { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
             );
         }
+}
+
+let pendingReplacement = Promise.resolve();
+
+export const reminders = {
+    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+    requestPermission: async () => isAuthorized(await notifee.requestPermission()),
+
+    /** Replaces the scheduled set with the earliest future items of `[{ id, title, body, at: Date }]`. */
+    replaceReminders(newReminders) {
+        // Replacements run one at a time: an interleaved one could restore a withdrawn reminder.
+        const runReplacement = () => scheduleReminders(newReminders);
+        pendingReplacement = pendingReplacement.then(runReplacement, runReplacement);
+        return pendingReplacement;
     },
 };

@@ -55,7 +55,7 @@ function drawFigures(document, line) {
     );
     drawGroup('Added to pay', additions);
     drawResult(document, { label: 'Net pay', note: rupeeSpeller.convert(toRupees(line.netPaise)), amountPaise: line.netPaise });
-    drawGroup('Payment', payment, { label: 'Paid to the bank', amountPaise: line.payablePaise });
+    drawGroup('Payment', payment, { label: 'Payable now', amountPaise: line.payablePaise });
     drawGroup('Paid by the company, on top of your pay', employer);
 }
 
