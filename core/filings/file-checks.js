@@ -3,7 +3,7 @@ import { groupBy } from '../collections.js';
 import { IDENTIFIER_FORMATS } from '../identifiers.js';
 
 const IDENTIFIER_NAMES = { uan: 'UAN', esicNo: 'ESI number', pan: 'PAN' };
-const PORTAL_NAME_PATTERN = /^[A-Za-z][A-Za-z .]*$/;
+const ASCII_PATTERN = /^[ -~]+$/;
 
 function findIdentifierProblem(value, field, useCount) {
     const { pattern, message } = IDENTIFIER_FORMATS[field];
@@ -30,7 +30,7 @@ export function createMemberChecker(members, identifierField) {
         if (message) {
             return { message, field: identifierField, isBlocking: true };
         }
-        return PORTAL_NAME_PATTERN.test(member.employeeName)
+        return ASCII_PATTERN.test(member.employeeName)
             ? null
             : {
                   message: 'In the file, but the portal may want this name in English letters only',

@@ -23,21 +23,22 @@ export const DEFAULT_LEDGER_NAMES = { ...DEFAULT_DEBIT_LEDGERS, ...DEFAULT_CREDI
 
 /**
  * Returns `[{ ledger, debitPaise }]`, debits first; a credit is a negative debit. `totals` sums a
- * run's lines, and adds `loanInterestPaise` and `pfChargesPaise` (EDLI and the admin charge).
+ * run's lines, and adds `loanInterestPaise` and the challans' `pfChargesPaise` and `esiChargesPaise`.
  * Held pay stays in salaryPayable until it is paid.
  */
 export function listJournalEntries(totals) {
     const employerPfPaise = totals.pfErPaise + totals.pfChargesPaise;
+    const employerEsiPaise = totals.esiErPaise + totals.esiChargesPaise;
     const debits = {
         salaries: totals.grossPaise - totals.leaveEncashmentPaise - totals.gratuityPaise,
         leaveEncashment: totals.leaveEncashmentPaise,
         gratuity: totals.gratuityPaise,
         employerPf: employerPfPaise,
-        employerEsi: totals.esiErPaise,
+        employerEsi: employerEsiPaise,
         reimbursements: totals.reimbursementPaise,
         salaryPayable: -totals.netPaise,
         pfPayable: -(totals.pfEmpPaise + employerPfPaise),
-        esiPayable: -(totals.esiEmpPaise + totals.esiErPaise),
+        esiPayable: -(totals.esiEmpPaise + employerEsiPaise),
         ptPayable: -totals.ptPaise,
         tdsPayable: -totals.tdsPaise,
         loans: -(totals.loanEmiPaise - totals.loanInterestPaise),

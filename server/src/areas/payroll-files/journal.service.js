@@ -4,7 +4,7 @@ import { formatFileDate } from '@mohar/core/filings/file-dates.js';
 import { listJournalEntries } from '@mohar/core/filings/journal.js';
 import { formatMonth } from '@mohar/core/format.js';
 import { toRupees } from '@mohar/core/money.js';
-import { create as createXml } from 'xmlbuilder2';
+import xmlBuilder from 'xmlbuilder';
 import { FileResponse } from '#platform/http/responses.js';
 import { computeChallans, selectRunLines, sumLineFields } from './run-lines.service.js';
 import { getRunForFile, recordDownload } from './runs.queries.js';
@@ -21,11 +21,12 @@ async function loadJournalTotals(context, run) {
     const borrowerDetails = await selectRunLines(context, run).where('loanEmiPaise', '>', 0).pluck('details');
     const emis = borrowerDetails.flatMap((details) => details.loans ?? []);
     const challans = await computeChallans(context, run);
-    const pfCharges = (challans.PF ?? []).filter(({ isCharge }) => isCharge);
+    const sumCharges = (parts) => sumBy(parts ?? [], (part) => (part.isCharge ? part.amountPaise : 0));
     return {
         ...totals,
         loanInterestPaise: sumBy(emis, (emi) => emi.interestPaise),
-        pfChargesPaise: sumBy(pfCharges, (part) => part.amountPaise),
+        pfChargesPaise: sumCharges(challans.PF),
+        esiChargesPaise: sumCharges(challans.ESI),
     };
 }
 
@@ -56,11 +57,11 @@ export async function createJournal(context, runId) {
             },
         },
     };
-    const xml = createXml({ encoding: 'UTF-8', invalidCharReplacement: '' }, { ENVELOPE: envelope });
+    const xml = xmlBuilder.create({ ENVELOPE: envelope }, { encoding: 'UTF-8', invalidCharReplacement: '' });
     recordDownload(context, run, 'the Tally journal');
     return new FileResponse({
         fileName: `tally-journal-${run.month}.xml`,
         mime: 'application/xml',
-        content: Buffer.from(xml.end({ prettyPrint: true })),
+        content: Buffer.from(xml.end({ pretty: true })),
     });
 }

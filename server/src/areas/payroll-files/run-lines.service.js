@@ -48,22 +48,36 @@ export async function sumLineFields(query, fields) {
     return Object.fromEntries(fields.map((field) => [field, sums[field] ?? 0]));
 }
 
+async function computePfChallan(context, run) {
+    const lines = selectRunLines(context, run).whereRaw(`not ${IS_PF_NEGATIVE}`);
+    const totals = await sumLineFields(lines, PF_FIELDS);
+    const isDue = run.rates.schemes.includes('PF') || totals.pfErPaise > 0;
+    return isDue ? splitPfChallan(totals, getPfRate(run.rates)) : null;
+}
+
+// The portal rounds up once on each row's wages, while a line with arrears was rounded month by month.
+const ESI_PORTAL_TOTAL = `100 * coalesce(sum(
+    ceil(esi_wages_paise * cast(:employerPct as numeric) / 10000)
+    + case when is_esi_covered and esi_wages_paise <= 100 * cast(:exemptDailyWage as numeric) * ceil(paid_days)
+        then 0 else ceil(esi_wages_paise * cast(:employeePct as numeric) / 10000) end
+), 0) as portal_paise`;
+
+async function computeEsiChallan(context, run) {
+    const lines = selectRunLines(context, run).whereRaw(`not ${IS_ESI_NEGATIVE}`);
+    const { esiEmpPaise, esiErPaise } = await sumLineFields(lines.clone(), ['esiEmpPaise', 'esiErPaise']);
+    if (!run.rates.schemes.includes('ESI') && esiErPaise === 0) {
+        return null;
+    }
+    const { portalPaise } = await lines.first(context.db.raw(ESI_PORTAL_TOTAL, run.rates.esi));
+    const roundingPaise = portalPaise - esiEmpPaise - esiErPaise;
+    return [
+        { label: 'Employees’ share', amountPaise: esiEmpPaise },
+        { label: 'Employer’s share', amountPaise: esiErPaise },
+        roundingPaise !== 0 && { label: 'The portal’s rounding', isCharge: true, amountPaise: roundingPaise },
+    ].filter(Boolean);
+}
+
 /** Returns the parts of a run's `PF` and `ESI` challans. A scheme that is off has one only for arrears. */
 export async function computeChallans(context, run) {
-    const sumAccepted = (isNegativeSql, fields) =>
-        sumLineFields(selectRunLines(context, run).whereRaw(`not ${isNegativeSql}`), fields);
-    const pf = await sumAccepted(IS_PF_NEGATIVE, PF_FIELDS);
-    const esi = await sumAccepted(IS_ESI_NEGATIVE, ['esiEmpPaise', 'esiErPaise']);
-    const esiParts = [
-        { label: 'Employees’ share', amountPaise: esi.esiEmpPaise },
-        { label: 'Employer’s share', amountPaise: esi.esiErPaise },
-    ];
-    const { schemes } = run.rates;
-    return {
-        PF:
-            schemes.includes('PF') || pf.pfErPaise > 0
-                ? splitPfChallan(pf, getPfRate(run.rates))
-                : null,
-        ESI: schemes.includes('ESI') || esi.esiErPaise > 0 ? esiParts : null,
-    };
+    return { PF: await computePfChallan(context, run), ESI: await computeEsiChallan(context, run) };
 }
