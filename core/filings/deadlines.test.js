@@ -1,13 +1,20 @@
 import { describe, expect, test } from 'vitest';
-import { applyDueRule, deriveDueRule, getStatutoryDueRule, listCoveringDeadlines, listOccurrences } from './deadlines.js';
+import {
+    applyDueRule,
+    deriveDueRule,
+    getStatutoryDueRule,
+    listCoveringDeadlines,
+    listOccurrences,
+} from './deadlines.js';
 import { getTaxFormNames } from './kinds.js';
 import { planReminders } from './reminders.js';
 import { computeLateCharges, getFilingStatus } from './status.js';
 
 function findDeadline(kind, month, state) {
-    return listCoveringDeadlines(month, { schemes: ['PF', 'ESI', 'PT', 'TDS'], ptStates: [state] }).find(
-        (deadline) => deadline.kind === kind,
-    );
+    return listCoveringDeadlines(month, {
+        schemes: ['PF', 'ESI', 'PT', 'TDS'],
+        ptStates: [state],
+    }).find((deadline) => deadline.kind === kind);
 }
 
 describe('due dates', () => {
@@ -43,8 +50,15 @@ describe('due dates', () => {
     });
 
     test('a recurring deadline on the 30th falls on the last day of February', () => {
-        const occurrences = listOccurrences({ firstDueDate: '2027-01-30', intervalMonths: 1 }, '2027-03');
-        expect(occurrences.map(({ period }) => period)).toEqual(['2027-01-30', '2027-02-28', '2027-03-30']);
+        const occurrences = listOccurrences(
+            { firstDueDate: '2027-01-30', intervalMonths: 1 },
+            '2027-03',
+        );
+        expect(occurrences.map(({ period }) => period)).toEqual([
+            '2027-01-30',
+            '2027-02-28',
+            '2027-03-30',
+        ]);
     });
 });
 
@@ -61,7 +75,10 @@ describe('late charges on ₹1,00,000', () => {
     const filing = { month: '2026-12', dueDate: '2027-01-15', amountPaise: 10_000_000 };
 
     test('TDS that is one day late costs 3%', () => {
-        const charges = computeLateCharges({ ...filing, kind: 'TDS', dueDate: '2027-01-07' }, '2027-01-08');
+        const charges = computeLateCharges(
+            { ...filing, kind: 'TDS', dueDate: '2027-01-07' },
+            '2027-01-08',
+        );
         expect(charges.interestPaise).toBe(300_000);
     });
 
@@ -71,7 +88,10 @@ describe('late charges on ₹1,00,000', () => {
     });
 
     test('they stop growing on the day of filing', () => {
-        const charges = computeLateCharges({ ...filing, kind: 'ESI', filedOn: '2027-01-16' }, '2027-06-01');
+        const charges = computeLateCharges(
+            { ...filing, kind: 'ESI', filedOn: '2027-01-16' },
+            '2027-06-01',
+        );
         expect(charges).toMatchObject({ interestPaise: 3_300, maxDamagesPaise: 0 });
     });
 
@@ -82,11 +102,9 @@ describe('late charges on ₹1,00,000', () => {
 
 test('reminders fall at 09:00 in India, 7 days before, 1 day before and on the day', () => {
     const filing = { ...findDeadline('PF', '2026-12'), dueDate: '2027-01-15' };
-    expect(planReminders([filing], new Date('2027-01-01')).map(({ at }) => at.toISOString())).toEqual([
-        '2027-01-08T03:30:00.000Z',
-        '2027-01-14T03:30:00.000Z',
-        '2027-01-15T03:30:00.000Z',
-    ]);
+    expect(
+        planReminders([filing], new Date('2027-01-01')).map(({ at }) => at.toISOString()),
+    ).toEqual(['2027-01-08T03:30:00.000Z', '2027-01-14T03:30:00.000Z', '2027-01-15T03:30:00.000Z']);
 });
 
 test.each([

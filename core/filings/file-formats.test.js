@@ -1,14 +1,33 @@
 import { describe, expect, test } from 'vitest';
-import { DEFAULT_BANK_LAYOUT, getBankFileName, listBankCells, resolveBankLayout } from './bank-file.js';
+import {
+    DEFAULT_BANK_LAYOUT,
+    getBankFileName,
+    listBankCells,
+    resolveBankLayout,
+} from './bank-file.js';
 import { listEsiCells } from './esi.js';
 import { createMemberChecker } from './file-checks.js';
 import { splitTds } from './tds.js';
 
 describe('an ESI row', () => {
-    const member = { esicNo: '0100000001', employeeName: 'Asha Rao', isEsiCovered: true, paidDays: 9.5, esiWagesPaise: 600_000, pastEmployments: [] };
+    const member = {
+        esicNo: '0100000001',
+        employeeName: 'Asha Rao',
+        isEsiCovered: true,
+        paidDays: 9.5,
+        esiWagesPaise: 600_000,
+        pastEmployments: [],
+    };
 
     test('has whole days and only text', () => {
-        expect(listEsiCells(member, '2026-10')).toEqual(['0100000001', 'Asha Rao', '10', '6000', '0', '']);
+        expect(listEsiCells(member, '2026-10')).toEqual([
+            '0100000001',
+            'Asha Rao',
+            '10',
+            '6000',
+            '0',
+            '',
+        ]);
     });
 
     test.each([
@@ -17,10 +36,17 @@ describe('an ESI row', () => {
         [{ lastDay: '2026-10-10', exitKind: 'retired' }, '3', '10/10/2026'],
         [{ isEsiCovered: false }, '4', '30/09/2026'],
         [{ lastDay: '2026-10-10', exitKind: 'died' }, '5', '10/10/2026'],
-        [{ pastEmployments: [{ lastDay: '2026-10-10', exitKind: 'retrenched' }] }, '10', '10/10/2026'],
+        [
+            { pastEmployments: [{ lastDay: '2026-10-10', exitKind: 'retrenched' }] },
+            '10',
+            '10/10/2026',
+        ],
         [{ lastDay: '2026-11-10', exitKind: 'resigned' }, '0', ''],
     ])('for %j has reason code %s', (changes, code, lastDay) => {
-        expect(listEsiCells({ ...member, ...changes }, '2026-10').slice(4)).toEqual([code, lastDay]);
+        expect(listEsiCells({ ...member, ...changes }, '2026-10').slice(4)).toEqual([
+            code,
+            lastDay,
+        ]);
     });
 });
 
@@ -36,14 +62,34 @@ test.each([
 });
 
 test('a month’s TDS splits in the proportions of the year’s tax', () => {
-    const tax = { taxPaise: 114_400_00, surchargePaise: 10_000_00, cessPaise: 4_400_00, noPanPaise: 0 };
-    expect(splitTds(11_440_00, tax)).toEqual({ incomeTaxPaise: 10_000_00, surchargePaise: 1_000_00, cessPaise: 440_00 });
+    const tax = {
+        taxPaise: 114_400_00,
+        surchargePaise: 10_000_00,
+        cessPaise: 4_400_00,
+        noPanPaise: 0,
+    };
+    expect(splitTds(11_440_00, tax)).toEqual({
+        incomeTaxPaise: 10_000_00,
+        surchargePaise: 1_000_00,
+        cessPaise: 440_00,
+    });
 });
 
 describe('bank presets', () => {
-    const line = { employeeName: 'D’Souza, René', employeeCode: 'KL-7', bankAccount: '000123456789', ifsc: 'ICIC0000001', payablePaise: 4_250_050 };
+    const line = {
+        employeeName: 'D’Souza, René',
+        employeeCode: 'KL-7',
+        bankAccount: '000123456789',
+        ifsc: 'ICIC0000001',
+        payablePaise: 4_250_050,
+    };
     const batch = { month: '2026-07', date: '2026-07-20', serial: 1 };
-    const enet = resolveBankLayout({ ...DEFAULT_BANK_LAYOUT, preset: 'hdfcEnet', clientCode: 'ABCD', transactionType: 'N' });
+    const enet = resolveBankLayout({
+        ...DEFAULT_BANK_LAYOUT,
+        preset: 'hdfcEnet',
+        clientCode: 'ABCD',
+        transactionType: 'N',
+    });
 
     test('an ENet row has 28 fields of plain ASCII', () => {
         expect(listBankCells(enet, line, batch).join()).toBe(

@@ -17,7 +17,8 @@ export function splitPfChallan(totals, rate) {
         { label: 'EPF, employer’s share', amountPaise: totals.pfErPaise - totals.epsPaise },
         { label: 'Pension (EPS)', amountPaise: totals.epsPaise },
         {
-            label: 'Insurance (EDLI)', isCharge: true,
+            label: 'Insurance (EDLI)',
+            isCharge: true,
             amountPaise: takePercentToNearestRupee(totals.edliWagesPaise, rate.edliPct),
         },
         { label: 'Admin charge', isCharge: true, amountPaise: adminPaise },

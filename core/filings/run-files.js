@@ -2,7 +2,10 @@ const NEEDS_COMPUTE = {
     statuses: ['computed', 'submitted', 'approved', 'locked'],
     message: 'Ready once the run is computed',
 };
-const NEEDS_APPROVAL = { statuses: ['approved', 'locked'], message: 'Ready once the run is approved' };
+const NEEDS_APPROVAL = {
+    statuses: ['approved', 'locked'],
+    message: 'Ready once the run is approved',
+};
 const NEEDS_LOCK = { statuses: ['locked'], message: 'Ready once the run is locked' };
 
 /** The statuses in which a run gives each of its files, and what to say until then. */

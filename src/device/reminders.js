@@ -8,19 +8,19 @@ function isAuthorized({ authorizationStatus }) {
 }
 
 async function scheduleReminders(newReminders) {
-        const upcomingReminders = newReminders
-            .filter(({ at }) => at > Date.now())
-            .sort((first, second) => first.at - second.at)
-            .slice(0, MAX_REMINDER_COUNT);
-        await notifee.cancelTriggerNotifications();
-        const channelId = await notifee.createChannel({ id: 'deadlines', name: 'Deadlines' });
-        const android = { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } };
-        for (const { id, title, body, at } of upcomingReminders) {
-            await notifee.createTriggerNotification(
-                { id, title, body, android },
-                { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
-            );
-        }
+    const upcomingReminders = newReminders
+        .filter(({ at }) => at > Date.now())
+        .sort((first, second) => first.at - second.at)
+        .slice(0, MAX_REMINDER_COUNT);
+    await notifee.cancelTriggerNotifications();
+    const channelId = await notifee.createChannel({ id: 'deadlines', name: 'Deadlines' });
+    const android = { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } };
+    for (const { id, title, body, at } of upcomingReminders) {
+        await notifee.createTriggerNotification(
+            { id, title, body, android },
+            { type: TriggerType.TIMESTAMP, timestamp: at.getTime() },
+        );
+    }
 }
 
 let pendingReplacement = Promise.resolve();

@@ -24,12 +24,15 @@ export const changeDueDate = (filing, values) => postVerb('change-due-date', fil
 export const queryComplianceCalendar = (month) =>
     defineQuery('/compliance-calendar', { month }, OFFLINE_WITHOUT_AMOUNTS);
 
-export const queryRecurringDeadlines = () => defineQuery('/recurring-deadlines', {}, { offline: true });
+export const queryRecurringDeadlines = () =>
+    defineQuery('/recurring-deadlines', {}, { offline: true });
 export const queryRecurringDeadline = (id) => defineQuery(`/recurring-deadlines/${id}`);
-export const createRecurringDeadline = (values) => sendWrite('post', '/recurring-deadlines', values);
+export const createRecurringDeadline = (values) =>
+    sendWrite('post', '/recurring-deadlines', values);
 export const editRecurringDeadline = ({ id, version }, changes) =>
     sendWrite('patch', `/recurring-deadlines/${id}`, { ...changes, version });
-export const deleteRecurringDeadline = ({ id }) => sendWrite('delete', `/recurring-deadlines/${id}`);
+export const deleteRecurringDeadline = ({ id }) =>
+    sendWrite('delete', `/recurring-deadlines/${id}`);
 
 export const queryFilingSettings = () => defineQuery('/filing-settings');
 export const editFilingSettings = ({ version }, changes) =>

@@ -3,13 +3,15 @@ import { defineQuery } from './query.js';
 
 /** `fileKind` is 'bank', 'register', 'journal' or 'payslips'. */
 export const getRunFilePath = (runId, fileKind) => `/payroll-runs/${runId}/files/${fileKind}`;
-export const getPayslipPdfPath = (runId, lineId) => `/payroll-runs/${runId}/lines/${lineId}/payslip`;
+export const getPayslipPdfPath = (runId, lineId) =>
+    `/payroll-runs/${runId}/lines/${lineId}/payslip`;
 export const getTaxComputationPath = (employeeId, financialYear) =>
     `/employees/${employeeId}/tax-years/${financialYear}/computation`;
 
 export const queryRunFiles = (runId) => defineQuery(`/payroll-runs/${runId}/files`);
 export const queryBankFileCheck = (runId) => defineQuery(`/payroll-runs/${runId}/files/bank/check`);
-export const startPayslipArchive = (runId) => sendWrite('post', getRunFilePath(runId, 'payslips'), {});
+export const startPayslipArchive = (runId) =>
+    sendWrite('post', getRunFilePath(runId, 'payslips'), {});
 
 export const queryFileSettings = () => defineQuery('/payroll-file-settings');
 export const editFileSettings = ({ version }, changes) =>

@@ -5,14 +5,20 @@ import { extractText } from 'unpdf';
 import legacyXls from 'xlsjs';
 
 export function readEcr(bytes) {
-    return bytes.toString().split('\n').filter(Boolean).map((line) => line.split('#~#'));
+    return bytes
+        .toString()
+        .split('\n')
+        .filter(Boolean)
+        .map((line) => line.split('#~#'));
 }
 
 /** Returns each sheet's rows, as objects keyed by heading, by sheet name. */
 export async function readXlsx(bytes) {
     const sheets = (await readXlsxFile(bytes)).map(({ sheet, data: [headings, ...rows] }) => [
         sheet,
-        rows.map((cells) => Object.fromEntries(headings.map((heading, index) => [heading, cells[index]]))),
+        rows.map((cells) =>
+            Object.fromEntries(headings.map((heading, index) => [heading, cells[index]])),
+        ),
     ]);
     return Object.fromEntries(sheets);
 }

@@ -47,7 +47,8 @@ async function markFiled(sample, random, filing, filedOn) {
     const owner = Object.values(sample.users).find(({ user }) => user.id === filing.ownerId);
     const serial = String(random.nextInteger(10_000, 99_999));
     const reference = `${REFERENCE_PREFIXES[filing.kind] ?? 'Challan'} ${serial}`;
-    const isShortPaid = filing.state === 'MH' && filing.month === shiftMonth(toMonth(sample.today), -3);
+    const isShortPaid =
+        filing.state === 'MH' && filing.month === shiftMonth(toMonth(sample.today), -3);
     const amountPaid = isShortPaid ? filing.amount - SHORTFALL_RUPEES : filing.amount;
     const isRecent = filing.month >= shiftMonth(toMonth(sample.today), -3);
     const receipt =
@@ -55,7 +56,11 @@ async function markFiled(sample, random, filing, filedOn) {
             ? await owner.uploadFile(
                   await drawPdf({
                       title: reference,
-                      lines: [describeFiling(filing), formatRupees(amountPaid), formatFullDate(filedOn)],
+                      lines: [
+                          describeFiling(filing),
+                          formatRupees(amountPaid),
+                          formatFullDate(filedOn),
+                      ],
                   }),
               )
             : null;
@@ -72,18 +77,25 @@ export function planEvents(sample) {
     const random = createRandom('filings');
     const months = listMonths(toMonth(sample.startDate), toMonth(sample.today));
     const missedDeadlines = listMissedDeadlines(months, sample.today);
-    const isMissed = (filing) => missedDeadlines.some(({ kind, month }) => kind === filing.kind && month === filing.month);
+    const isMissed = (filing) =>
+        missedDeadlines.some(({ kind, month }) => kind === filing.kind && month === filing.month);
 
     async function fileWhatIsDue(date) {
         for (const filing of await sample.hr.listAll('/filings', { status: 'due' })) {
             const isReady = filing.kind === 'CUSTOM' || filing.amount !== null;
-            if (isReady && !isMissed(filing) && countDaysBetween(date, filing.dueDate) <= FILING_LEAD_DAYS) {
+            if (
+                isReady &&
+                !isMissed(filing) &&
+                countDaysBetween(date, filing.dueDate) <= FILING_LEAD_DAYS
+            ) {
                 await markFiled(sample, random, filing, date);
             }
         }
     }
 
-    const filingDates = months.flatMap((month) => FILING_DAYS.map((day) => applyDueRule(month, { monthOffset: 1, day })));
+    const filingDates = months.flatMap((month) =>
+        FILING_DAYS.map((day) => applyDueRule(month, { monthOffset: 1, day })),
+    );
     return [
         { date: sample.startDate, run: () => setUpFilings(sample) },
         ...filingDates.map((date) => ({ date, run: () => fileWhatIsDue(date) })),

@@ -30,7 +30,10 @@ function MonthAgenda({ calendar, selectedDate }) {
                 <Notice
                     tone="waiting"
                     message={`No due date is on file for ${formatCount(calendar.undatedCount, 'filing')}.`}
-                    action={{ label: 'Review', onPress: () => navigation.navigate('FilingQueue', { queue: 'undated' }) }}
+                    action={{
+                        label: 'Review',
+                        onPress: () => navigation.navigate('FilingQueue', { queue: 'undated' }),
+                    }}
                 />
             ) : null}
             <OverdueGroup filings={calendar.overdueFilings} />
@@ -39,9 +42,16 @@ function MonthAgenda({ calendar, selectedDate }) {
                 title="Coming up"
                 icon="calendar-day"
                 tone="info"
-                entries={otherEntries.filter(({ isDone, status }) => !isDone && status !== 'overdue')}
+                entries={otherEntries.filter(
+                    ({ isDone, status }) => !isDone && status !== 'overdue',
+                )}
             />
-            <DeadlineGroup title="Done" icon="check" tone="good" entries={otherEntries.filter(({ isDone }) => isDone)} />
+            <DeadlineGroup
+                title="Done"
+                icon="check"
+                tone="good"
+                entries={otherEntries.filter(({ isDone }) => isDone)}
+            />
             <RowCard>
                 <Row
                     icon="thumbtack"
@@ -71,11 +81,20 @@ export function ComplianceCalendarScreen({ navigation }) {
     return (
         <Screen
             title="Compliance calendar"
-            subtitle={calendar ? `${formatCount(calendar.filings.length, 'deadline')} ${monthText}` : undefined}
+            subtitle={
+                calendar
+                    ? `${formatCount(calendar.filings.length, 'deadline')} ${monthText}`
+                    : undefined
+            }
             action={{
                 icon: 'list',
                 label: 'Open the list',
-                onPress: () => navigation.navigate('Filings', { month: calendar?.payrollMonth }, { pop: true }),
+                onPress: () =>
+                    navigation.navigate(
+                        'Filings',
+                        { month: calendar?.payrollMonth },
+                        { pop: true },
+                    ),
             }}
         >
             <ScrollBody>
@@ -84,11 +103,17 @@ export function ComplianceCalendarScreen({ navigation }) {
                         month={month}
                         calendar={calendar}
                         selectedDate={selectedDate ?? today}
-                        onSelectDate={(date) => setSelectedDate(date === selectedDate ? null : date)}
+                        onSelectDate={(date) =>
+                            setSelectedDate(date === selectedDate ? null : date)
+                        }
                         onMonthChange={changeMonth}
                     />
                 )}
-                {calendar ? <MonthAgenda calendar={calendar} selectedDate={selectedDate} /> : <QueryStatus query={query} />}
+                {calendar ? (
+                    <MonthAgenda calendar={calendar} selectedDate={selectedDate} />
+                ) : (
+                    <QueryStatus query={query} />
+                )}
             </ScrollBody>
         </Screen>
     );

@@ -1,7 +1,15 @@
 import { groupBy } from '@mohar/core/collections.js';
 import { FILING_STATUSES } from '@mohar/core/filings/kinds.js';
 import { StyleSheet } from 'react-native';
-import { CalendarDay, Card, Divider, Icon, Inline, MonthCalendar, Text } from '../../components/ui/index.js';
+import {
+    CalendarDay,
+    Card,
+    Divider,
+    Icon,
+    Inline,
+    MonthCalendar,
+    Text,
+} from '../../components/ui/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { countByStatus, STATUS_APPEARANCES } from './presentation.js';
 import { StatusMark } from './StatusMark.js';
@@ -10,7 +18,9 @@ const MAX_MARK_COUNT = 3;
 
 function DeadlineDay({ date, filings, isLockDay, isSelected, onPress }) {
     const today = useToday();
-    const statuses = FILING_STATUSES.flatMap((status) => Array(countByStatus(filings, status)).fill(status));
+    const statuses = FILING_STATUSES.flatMap((status) =>
+        Array(countByStatus(filings, status)).fill(status),
+    );
     const markColor = isSelected ? 'onInk' : undefined;
     const descriptions = filings.map(({ title, status }) => `${title} ${status}`);
     const isEmpty = statuses.length === 0 && !isLockDay;
@@ -29,7 +39,12 @@ function DeadlineDay({ date, filings, isLockDay, isSelected, onPress }) {
             ))}
             {isLockDay ? <Icon name="lock" size={10} color={markColor ?? 'payroll'} /> : null}
             {isEmpty && date === today ? (
-                <Text variant="tag" color={markColor ?? 'brand'} allowFontScaling={false} style={styles.today}>
+                <Text
+                    variant="tag"
+                    color={markColor ?? 'brand'}
+                    allowFontScaling={false}
+                    style={styles.today}
+                >
                     Today
                 </Text>
             ) : null}

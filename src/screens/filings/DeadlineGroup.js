@@ -14,7 +14,10 @@ function toFilingEntry(filing) {
         key: id,
         date: dueDate,
         title,
-        subtitle: joinDetails(filedOn ? `Filed ${formatShortDate(filedOn)}` : `Due ${formatWeekdayDate(dueDate)}`, ownerName),
+        subtitle: joinDetails(
+            filedOn ? `Filed ${formatShortDate(filedOn)}` : `Due ${formatWeekdayDate(dueDate)}`,
+            ownerName,
+        ),
         status,
         isDone: status === 'filed',
         event: toCalendarEvent(filing),
@@ -38,7 +41,11 @@ function toLockEntry({ date, isLocked }) {
 export function listCalendarEntries({ filings, payrollLock }) {
     const entries = filings.map(toFilingEntry);
     const isAfterLock = ({ date }) => date > payrollLock.date;
-    return [...entries.filter((entry) => !isAfterLock(entry)), toLockEntry(payrollLock), ...entries.filter(isAfterLock)];
+    return [
+        ...entries.filter((entry) => !isAfterLock(entry)),
+        toLockEntry(payrollLock),
+        ...entries.filter(isAfterLock),
+    ];
 }
 
 function DateTile({ date, status }) {
@@ -79,7 +86,9 @@ export function DeadlineGroup({ entries, emptyText, ...heading }) {
                         action={entry.isDone ? undefined : renderAddButton(entry)}
                     />
                 ))}
-                {entries.length === 0 ? <Row icon="mug-hot" tone="neutral" title={emptyText} /> : null}
+                {entries.length === 0 ? (
+                    <Row icon="mug-hot" tone="neutral" title={emptyText} />
+                ) : null}
             </RowGroup>
             {deniedDialog}
         </>
@@ -87,5 +96,12 @@ export function DeadlineGroup({ entries, emptyText, ...heading }) {
 }
 
 const styles = StyleSheet.create({
-    tile: { width: 42, height: 42, alignItems: 'center', justifyContent: 'center', paddingBottom: 2, borderRadius: RADIUS.control },
+    tile: {
+        width: 42,
+        height: 42,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingBottom: 2,
+        borderRadius: RADIUS.control,
+    },
 });

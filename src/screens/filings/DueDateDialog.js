@@ -26,7 +26,11 @@ export function DueDateDialog({ filing, onClose }) {
                 name="dueDate"
                 label="Due date"
                 minDate={getMonthStart(filing.firstMonth)}
-                hint={setsStateRule ? `Other open filings for ${STATE_NAMES[filing.state]} will follow the same day.` : undefined}
+                hint={
+                    setsStateRule
+                        ? `Other open filings for ${STATE_NAMES[filing.state]} will follow the same day.`
+                        : undefined
+                }
             />
             {filing.dueDate ? <TextField name="reason" label="Reason" multiline /> : null}
         </FormDialog>

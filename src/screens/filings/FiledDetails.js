@@ -41,20 +41,40 @@ export function FiledDetails({ filing, canEdit }) {
     const { id, fileKey, daysLate, correctionReason } = filing;
     return (
         <>
-            <Card title="As filed" aside={daysLate > 0 ? `${formatCount(daysLate, 'day')} late` : 'On time'}>
-                {filing.difference ? <Notice tone="waiting" message={describeDifference(filing)} /> : null}
+            <Card
+                title="As filed"
+                aside={daysLate > 0 ? `${formatCount(daysLate, 'day')} late` : 'On time'}
+            >
+                {filing.difference ? (
+                    <Notice tone="waiting" message={describeDifference(filing)} />
+                ) : null}
                 <FactGrid>
                     {listFacts(filing).map(([label, value]) => (
                         <Fact key={label} label={label} value={value} />
                     ))}
                 </FactGrid>
-                {correctionReason ? <Fact label="Corrected because" value={correctionReason} /> : null}
+                {correctionReason ? (
+                    <Fact label="Corrected because" value={correctionReason} />
+                ) : null}
                 {canEdit ? (
                     <DialogButtons
                         filing={filing}
                         actions={[
-                            { label: 'Correct', icon: 'pen', variant: 'tinted', isCompact: true, onPress: () => navigation.navigate('FilingForm', { id }) },
-                            { label: 'Not filed', icon: 'undo', variant: 'tinted', tone: 'bad', isCompact: true, Dialog: ReopenDialog },
+                            {
+                                label: 'Correct',
+                                icon: 'pen',
+                                variant: 'tinted',
+                                isCompact: true,
+                                onPress: () => navigation.navigate('FilingForm', { id }),
+                            },
+                            {
+                                label: 'Not filed',
+                                icon: 'undo',
+                                variant: 'tinted',
+                                tone: 'bad',
+                                isCompact: true,
+                                Dialog: ReopenDialog,
+                            },
                         ]}
                     />
                 ) : null}
@@ -65,7 +85,12 @@ export function FiledDetails({ filing, canEdit }) {
                         leading={<FileThumbnail fileKey={fileKey} />}
                         title="Receipt"
                         subtitle={filing.reference}
-                        onPress={() => navigation.navigate('FilePreview', { fileKey, title: describeFiling(filing) })}
+                        onPress={() =>
+                            navigation.navigate('FilePreview', {
+                                fileKey,
+                                title: describeFiling(filing),
+                            })
+                        }
                     />
                 </RowCard>
             ) : null}

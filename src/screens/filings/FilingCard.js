@@ -2,7 +2,16 @@ import { isPaymentKind } from '@mohar/core/filings/kinds.js';
 import { formatRupees, formatWeekdayDate } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Card, Fact, Icon, IconTile, Inline, Notice, Text, Touchable } from '../../components/ui/index.js';
+import {
+    Card,
+    Fact,
+    Icon,
+    IconTile,
+    Inline,
+    Notice,
+    Text,
+    Touchable,
+} from '../../components/ui/index.js';
 import { MIN_TOUCH_SIZE, RADIUS, useTheme } from '../../theme/index.js';
 import { describeDifference, KIND_APPEARANCES } from './presentation.js';
 import { FilingBadge } from './StatusMark.js';
@@ -49,7 +58,10 @@ export function FilingCard({ filing }) {
     const isFiled = filing.status === 'filed';
     return (
         <Card role="group" aria-label={filing.title} gap={8} style={styles.card}>
-            <Touchable onPress={() => navigation.navigate('Filing', { id: filing.id })} style={styles.summary}>
+            <Touchable
+                onPress={() => navigation.navigate('Filing', { id: filing.id })}
+                style={styles.summary}
+            >
                 <Inline wrap justify="space-between">
                     <Inline gap={10} style={styles.title}>
                         <IconTile icon={icon} tone={tone} size={32} />
@@ -64,7 +76,9 @@ export function FilingCard({ filing }) {
                         </View>
                     ))}
                 </Inline>
-                {filing.difference ? <Notice tone="waiting" message={describeDifference(filing)} /> : null}
+                {filing.difference ? (
+                    <Notice tone="waiting" message={describeDifference(filing)} />
+                ) : null}
                 {isFiled ? <ReferenceStrip filing={filing} /> : null}
             </Touchable>
             {isFiled ? null : actions}
@@ -77,5 +91,10 @@ const styles = StyleSheet.create({
     summary: { gap: 8 },
     title: { flexShrink: 1 },
     fact: { minWidth: '31%', maxWidth: '100%' },
-    strip: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12, paddingVertical: 6, borderRadius: RADIUS.control },
+    strip: {
+        minHeight: MIN_TOUCH_SIZE,
+        paddingHorizontal: 12,
+        paddingVertical: 6,
+        borderRadius: RADIUS.control,
+    },
 });

@@ -12,7 +12,10 @@ import { KIND_APPEARANCES } from './presentation.js';
 const FILE_DETAILS = {
     PF: { purpose: 'A text file for the EPFO portal', registrationLabel: 'PF establishment code' },
     ESI: { purpose: 'An .xls sheet for the ESIC portal', registrationLabel: 'ESI employer code' },
-    PT: { purpose: 'An Excel sheet of people by slab', registrationLabel: 'PT registration number' },
+    PT: {
+        purpose: 'An Excel sheet of people by slab',
+        registrationLabel: 'PT registration number',
+    },
     TDS: { purpose: 'An Excel sheet of the month’s deductions', registrationLabel: 'TAN' },
     TDS_RETURN: { purpose: 'An Excel sheet of deductions and challans', registrationLabel: 'TAN' },
 };
@@ -42,19 +45,34 @@ function FilingFile({ check }) {
         <Screen title={fileLabel} subtitle={describeFiling(filing)} footer={renderFooter(check)}>
             <ScrollBody>
                 <RowCard>
-                    <Row icon={icon} tone={tone} title={`${formatCount(personCount, 'person', 'people')} in the file`} subtitle={purpose} />
+                    <Row
+                        icon={icon}
+                        tone={tone}
+                        title={`${formatCount(personCount, 'person', 'people')} in the file`}
+                        subtitle={purpose}
+                    />
                     <Row
                         icon="id-card"
                         tone={registration ? 'neutral' : 'waiting'}
                         title={registration ?? `No ${registrationLabel}`}
-                        subtitle={registration ? registrationLabel : 'It goes on the file once it is in Settings'}
+                        subtitle={
+                            registration
+                                ? registrationLabel
+                                : 'It goes on the file once it is in Settings'
+                        }
                         onPress={canEdit ? () => navigation.navigate('FilingSettings') : undefined}
                     />
                 </RowCard>
                 {filing.isPeriodLocked ? null : (
-                    <Notice tone="waiting" message={`This is incomplete until the payroll for ${formatMonth(filing.month)} is locked.`} />
+                    <Notice
+                        tone="waiting"
+                        message={`This is incomplete until the payroll for ${formatMonth(filing.month)} is locked.`}
+                    />
                 )}
-                <FileProblems check={check} clearMessage="Checked: no one is left out, and no number is missing." />
+                <FileProblems
+                    check={check}
+                    clearMessage="Checked: no one is left out, and no number is missing."
+                />
             </ScrollBody>
         </Screen>
     );

@@ -5,7 +5,14 @@ import { filedDetailsSchema, filingCorrectionSchema } from '@mohar/core/schemas/
 import { useState } from 'react';
 import { RecordLoader } from '../../components/common/index.js';
 import { FileField } from '../../components/files/index.js';
-import { DateField, FormScreen, FormSection, MoneyField, TextField, useSchemaForm } from '../../components/form/index.js';
+import {
+    DateField,
+    FormScreen,
+    FormSection,
+    MoneyField,
+    TextField,
+    useSchemaForm,
+} from '../../components/form/index.js';
 import { Notice } from '../../components/ui/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { correctFiling, markFiled, queryFiling } from '../../services/filings.service.js';
@@ -29,7 +36,10 @@ function AmountPaidField({ filing, amountPaid }) {
                 hint={filing.amount === null ? undefined : `${formatRupees(filing.amount)} is due.`}
             />
             {difference ? (
-                <Notice tone="waiting" message={`${describeDifference({ difference })}. This stays on the filing.`} />
+                <Notice
+                    tone="waiting"
+                    message={`${describeDifference({ difference })}. This stays on the filing.`}
+                />
             ) : null}
         </>
     );
@@ -50,7 +60,8 @@ function FilingForm({ filing }) {
             fileKey: filing.fileKey,
             reason: '',
         },
-        onSubmit: (values) => (isCorrection ? correctFiling(filing, values) : markFiled(filing, values)),
+        onSubmit: (values) =>
+            isCorrection ? correctFiling(filing, values) : markFiled(filing, values),
     });
     return (
         <FormScreen
@@ -61,19 +72,39 @@ function FilingForm({ filing }) {
             successMessage={isCorrection ? 'Correction saved' : 'Marked as filed'}
         >
             <FormSection>
-                <TextField name="reference" label="Reference" hint={REFERENCE_HINTS[filing.kind]} autoCapitalize="characters" autoCorrect={false} />
+                <TextField
+                    name="reference"
+                    label="Reference"
+                    hint={REFERENCE_HINTS[filing.kind]}
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                />
                 <DateField name="filedOn" label="Filed on" maxDate={today} />
-                {isPaymentKind(filing.kind) ? <AmountPaidField filing={filing} amountPaid={form.watch('amountPaid')} /> : null}
+                {isPaymentKind(filing.kind) ? (
+                    <AmountPaidField filing={filing} amountPaid={form.watch('amountPaid')} />
+                ) : null}
             </FormSection>
             {filing.kind === 'TDS' ? (
                 <FormSection title="For the quarterly return">
-                    <TextField name="bsrCode" label="BSR code" keyboardType="number-pad" isOptional />
-                    <TextField name="challanSerial" label="Challan serial number" keyboardType="number-pad" isOptional />
+                    <TextField
+                        name="bsrCode"
+                        label="BSR code"
+                        keyboardType="number-pad"
+                        isOptional
+                    />
+                    <TextField
+                        name="challanSerial"
+                        label="Challan serial number"
+                        keyboardType="number-pad"
+                        isOptional
+                    />
                 </FormSection>
             ) : null}
             <FormSection>
                 <FileField name="fileKey" label="Challan or receipt" isOptional />
-                {isCorrection ? <TextField name="reason" label="Reason for the correction" multiline /> : null}
+                {isCorrection ? (
+                    <TextField name="reason" label="Reason for the correction" multiline />
+                ) : null}
             </FormSection>
         </FormScreen>
     );

@@ -65,7 +65,11 @@ function FilingDetail({ filing }) {
     const actions = useFilingActions(filing, { isCompact: false });
     const Details = filing.status === 'filed' ? FiledDetails : OpenFilingRows;
     return (
-        <Screen title={filing.title} subtitle={joinDetails(formatFilingPeriod(filing), getFormName(filing))} footer={actions}>
+        <Screen
+            title={filing.title}
+            subtitle={joinDetails(formatFilingPeriod(filing), getFormName(filing))}
+            footer={actions}
+        >
             <ScrollBody>
                 <AmountCard filing={filing} />
                 <Details filing={filing} canEdit={canEdit} />

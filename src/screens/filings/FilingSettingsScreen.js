@@ -2,7 +2,15 @@ import { SCHEME_LABELS, SCHEMES } from '@mohar/core/filings/kinds.js';
 import { filingSettingsSchema } from '@mohar/core/schemas/filings.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { RecordLoader } from '../../components/common/index.js';
-import { FormScreen, FormSection, RecordField, SwitchRow, TextField, useFormField, useSchemaForm } from '../../components/form/index.js';
+import {
+    FormScreen,
+    FormSection,
+    RecordField,
+    SwitchRow,
+    TextField,
+    useFormField,
+    useSchemaForm,
+} from '../../components/form/index.js';
 import { Notice } from '../../components/ui/index.js';
 import { editFilingSettings, queryFilingSettings } from '../../services/filings.service.js';
 
@@ -22,7 +30,10 @@ function listRegistrationFields(scheme, settings) {
 function SchemeSection({ scheme, settings }) {
     const { value: enabledSchemes, onChange } = useFormField('enabledSchemes');
     const isEnabled = enabledSchemes.includes(scheme);
-    const toggleScheme = (isOn) => onChange(SCHEMES.filter((other) => (other === scheme ? isOn : enabledSchemes.includes(other))));
+    const toggleScheme = (isOn) =>
+        onChange(
+            SCHEMES.filter((other) => (other === scheme ? isOn : enabledSchemes.includes(other))),
+        );
     return (
         <FormSection>
             <SwitchRow
@@ -34,9 +45,20 @@ function SchemeSection({ scheme, settings }) {
             {isEnabled ? (
                 <>
                     {listRegistrationFields(scheme, settings).map((field) => (
-                        <TextField key={field.name} isOptional autoCapitalize="characters" autoCorrect={false} {...field} />
+                        <TextField
+                            key={field.name}
+                            isOptional
+                            autoCapitalize="characters"
+                            autoCorrect={false}
+                            {...field}
+                        />
                     ))}
-                    <RecordField name={`defaultOwnerIds.${scheme}`} kind="user" filters={{ role: 'hr' }} label={`Who files ${scheme}`} />
+                    <RecordField
+                        name={`defaultOwnerIds.${scheme}`}
+                        kind="user"
+                        filters={{ role: 'hr' }}
+                        label={`Who files ${scheme}`}
+                    />
                 </>
             ) : (
                 <Notice
@@ -55,7 +77,12 @@ function FilingSettingsForm({ settings }) {
         onSubmit: (_values, changedValues) => editFilingSettings(settings, changedValues),
     });
     return (
-        <FormScreen form={form} title="Statutory schemes" submitLabel="Save schemes" successMessage="Schemes saved">
+        <FormScreen
+            form={form}
+            title="Statutory schemes"
+            submitLabel="Save schemes"
+            successMessage="Schemes saved"
+        >
             {SCHEMES.map((scheme) => (
                 <SchemeSection key={scheme} scheme={scheme} settings={settings} />
             ))}

@@ -40,7 +40,9 @@ export function FilingsScreen({ navigation, route }) {
     const today = useToday();
     const month = route.params?.month ?? shiftMonth(toMonth(today), -1);
     const list = usePagedList(queryFilings({ month }));
-    const filings = FILING_STATUSES.flatMap((status) => list.items.filter((filing) => filing.status === status));
+    const filings = FILING_STATUSES.flatMap((status) =>
+        list.items.filter((filing) => filing.status === status),
+    );
     const { firstMonth, lastMonth } = list.data ?? {};
     return (
         <Screen
@@ -59,7 +61,10 @@ export function FilingsScreen({ navigation, route }) {
                     hasPrevious={!firstMonth || month > firstMonth}
                     hasNext={!lastMonth || month < lastMonth}
                     onStep={(step) => navigation.setParams({ month: shiftMonth(month, step) })}
-                    style={[styles.stepper, { backgroundColor: palette.card, borderColor: palette.line }]}
+                    style={[
+                        styles.stepper,
+                        { backgroundColor: palette.card, borderColor: palette.line },
+                    ]}
                 />
             }
         >
@@ -82,9 +87,21 @@ export function FilingsScreen({ navigation, route }) {
 }
 
 const QUEUES = {
-    overdue: { title: 'Overdue filings', filters: { status: 'overdue' }, emptyTitle: 'Nothing is overdue' },
-    due: { title: 'Filings due soon', filters: { status: 'due' }, emptyTitle: 'Nothing is due this week' },
-    undated: { title: 'Due dates to confirm', filters: { needsDueDate: true }, emptyTitle: 'Every filing has a due date' },
+    overdue: {
+        title: 'Overdue filings',
+        filters: { status: 'overdue' },
+        emptyTitle: 'Nothing is overdue',
+    },
+    due: {
+        title: 'Filings due soon',
+        filters: { status: 'due' },
+        emptyTitle: 'Nothing is due this week',
+    },
+    undated: {
+        title: 'Due dates to confirm',
+        filters: { needsDueDate: true },
+        emptyTitle: 'Every filing has a due date',
+    },
 };
 
 /** The filings of any month that need attention. `queue` is a key of QUEUES. */
@@ -93,7 +110,10 @@ export function FilingQueueScreen({ navigation, route }) {
     const { title, filters, emptyTitle } = QUEUES[queue];
     const list = usePagedList(queryFilings({ ...filters, ownerId }));
     return (
-        <Screen title={title} subtitle={joinDetails(ownerId && 'Yours', describeRemainder(list.items))}>
+        <Screen
+            title={title}
+            subtitle={joinDetails(ownerId && 'Yours', describeRemainder(list.items))}
+        >
             <PagedList
                 list={list}
                 layout="cards"

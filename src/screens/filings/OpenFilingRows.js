@@ -21,8 +21,16 @@ export function OpenFilingRows({ filing, canEdit }) {
                 <Row
                     icon="calendar-day"
                     tone={filing.dueDate ? 'info' : 'waiting'}
-                    title={filing.dueDate ? formatWeekdayFullDate(filing.dueDate) : 'Confirm the due date'}
-                    subtitle={filing.dueDate ? joinDetails('Due date', filing.dueDateReason) : 'This state’s due date is not on file'}
+                    title={
+                        filing.dueDate
+                            ? formatWeekdayFullDate(filing.dueDate)
+                            : 'Confirm the due date'
+                    }
+                    subtitle={
+                        filing.dueDate
+                            ? joinDetails('Due date', filing.dueDateReason)
+                            : 'This state’s due date is not on file'
+                    }
                     onPress={canEdit ? () => setOpenOverlay('dueDate') : undefined}
                 />
                 <Row
@@ -41,7 +49,9 @@ export function OpenFilingRows({ filing, canEdit }) {
                     />
                 ) : null}
             </RowCard>
-            {openOverlay === 'dueDate' ? <DueDateDialog filing={filing} onClose={closeOverlay} /> : null}
+            {openOverlay === 'dueDate' ? (
+                <DueDateDialog filing={filing} onClose={closeOverlay} />
+            ) : null}
             {openOverlay === 'owner' ? (
                 <RecordPickerSheet
                     kind="user"

@@ -49,10 +49,17 @@ export function OverdueGroup({ filings }) {
             aside={total > 0 ? `${formatRupees(total)} since ${since}` : `Since ${since}`}
         >
             {filings.slice(0, MAX_ROW_COUNT).map((filing) => (
-                <OverdueRow key={filing.id} filing={filing} onPress={() => navigation.navigate('Filing', { id: filing.id })} />
+                <OverdueRow
+                    key={filing.id}
+                    filing={filing}
+                    onPress={() => navigation.navigate('Filing', { id: filing.id })}
+                />
             ))}
             {filings.length > MAX_ROW_COUNT ? (
-                <Row title={`See all ${filings.length}`} onPress={() => navigation.navigate('FilingQueue', { queue: 'overdue' })} />
+                <Row
+                    title={`See all ${filings.length}`}
+                    onPress={() => navigation.navigate('FilingQueue', { queue: 'overdue' })}
+                />
             ) : null}
         </RowGroup>
     );

@@ -16,7 +16,11 @@ export function OverdueHomeCard({ home }) {
                 icon="user-clock"
                 tone="bad"
                 title={`${formatCount(overdueCount, 'filing is', 'filings are')} overdue`}
-                subtitle={joinDetails(...overdueOwners.map(({ name, daysLate }) => `${name}, ${formatCount(daysLate, 'day')}`))}
+                subtitle={joinDetails(
+                    ...overdueOwners.map(
+                        ({ name, daysLate }) => `${name}, ${formatCount(daysLate, 'day')}`,
+                    ),
+                )}
                 onPress={() => navigation.navigate('FilingQueue', { queue: 'overdue' })}
             >
                 <LateChargesLine charges={amounts} />

@@ -2,11 +2,28 @@ import { INTERVAL_LABELS, recurringDeadlineSchema } from '@mohar/core/schemas/fi
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RecordLoader } from '../../components/common/index.js';
-import { ChipField, DateField, DecisionDialog, FormScreen, FormSection, RecordField, TextField, useSchemaForm } from '../../components/form/index.js';
-import { createRecurringDeadline, deleteRecurringDeadline, editRecurringDeadline, queryRecurringDeadline } from '../../services/filings.service.js';
+import {
+    ChipField,
+    DateField,
+    DecisionDialog,
+    FormScreen,
+    FormSection,
+    RecordField,
+    TextField,
+    useSchemaForm,
+} from '../../components/form/index.js';
+import {
+    createRecurringDeadline,
+    deleteRecurringDeadline,
+    editRecurringDeadline,
+    queryRecurringDeadline,
+} from '../../services/filings.service.js';
 import { useCurrentUser } from '../../state/session.js';
 
-const INTERVAL_OPTIONS = Object.entries(INTERVAL_LABELS).map(([monthCount, label]) => ({ value: Number(monthCount), label }));
+const INTERVAL_OPTIONS = Object.entries(INTERVAL_LABELS).map(([monthCount, label]) => ({
+    value: Number(monthCount),
+    label,
+}));
 
 function RecurringDeadlineForm({ deadline }) {
     const navigation = useNavigation();
@@ -17,13 +34,19 @@ function RecurringDeadlineForm({ deadline }) {
         defaultValues: { title: '', firstDueDate: null, intervalMonths: 12, ownerId: user.id },
         record: deadline,
         onSubmit: (values, changedValues) =>
-            deadline ? editRecurringDeadline(deadline, changedValues) : createRecurringDeadline(values),
+            deadline
+                ? editRecurringDeadline(deadline, changedValues)
+                : createRecurringDeadline(values),
     });
     return (
         <FormScreen
             form={form}
             title={deadline ? 'Deadline' : 'New deadline'}
-            action={deadline ? { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) } : undefined}
+            action={
+                deadline
+                    ? { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) }
+                    : undefined
+            }
             submitLabel="Save deadline"
             successMessage="Deadline saved"
         >

@@ -12,14 +12,18 @@ export function RecurringDeadlinesScreen({ navigation }) {
     const openForm = (id) => navigation.navigate('RecurringDeadlineForm', { id });
     const addAction = canEdit ? { label: 'Add a deadline', onPress: openForm } : undefined;
     return (
-        <Screen title="Your own deadlines" addAction={list.items.length > 0 ? addAction : undefined}>
+        <Screen
+            title="Your own deadlines"
+            addAction={list.items.length > 0 ? addAction : undefined}
+        >
             <PagedList
                 list={list}
                 empty={{
                     icon: 'thumbtack',
                     tone: 'cyan',
                     title: 'No deadlines of your own',
-                    message: 'A licence renewal or another return gets an owner, reminders and a place on the calendar.',
+                    message:
+                        'A licence renewal or another return gets an owner, reminders and a place on the calendar.',
                     action: addAction,
                 }}
                 renderRow={({ id, title, intervalMonths, firstDueDate, ownerName }) => (

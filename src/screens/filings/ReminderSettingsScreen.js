@@ -11,7 +11,12 @@ const SHOWN_REMINDER_COUNT = 5;
 export function ReminderSettingsScreen() {
     const user = useCurrentUser();
     const canOwnFilings = user.role === 'hr';
-    const { scope = 'off', hasPermission, plannedReminders = [], changeScope } = useDeadlineReminders();
+    const {
+        scope = 'off',
+        hasPermission,
+        plannedReminders = [],
+        changeScope,
+    } = useDeadlineReminders();
     const defaultScope = canOwnFilings ? 'own' : 'all';
     return (
         <Screen title="Notifications">
@@ -45,9 +50,11 @@ export function ReminderSettingsScreen() {
                 ) : null}
                 {hasPermission && plannedReminders.length > 0 ? (
                     <RowGroup title="Next reminders" icon="bell" tone="waiting">
-                        {plannedReminders.slice(0, SHOWN_REMINDER_COUNT).map(({ id, title, at }) => (
-                            <Row key={id} title={formatInstant(at)} subtitle={title} />
-                        ))}
+                        {plannedReminders
+                            .slice(0, SHOWN_REMINDER_COUNT)
+                            .map(({ id, title, at }) => (
+                                <Row key={id} title={formatInstant(at)} subtitle={title} />
+                            ))}
                     </RowGroup>
                 ) : null}
             </ScrollBody>

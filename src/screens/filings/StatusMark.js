@@ -29,6 +29,12 @@ export function FilingBadge({ filing, label }) {
 }
 
 const styles = StyleSheet.create({
-    diamond: { width: 8, height: 8, margin: 1.5, borderRadius: 1, transform: [{ rotate: '45deg' }] },
+    diamond: {
+        width: 8,
+        height: 8,
+        margin: 1.5,
+        borderRadius: 1,
+        transform: [{ rotate: '45deg' }],
+    },
     ring: { width: 11, height: 11, borderRadius: 6, borderWidth: 2 },
 });

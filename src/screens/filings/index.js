@@ -17,14 +17,34 @@ function getHomeLinks({ home: { filings } }) {
         return [];
     }
     return [
-        { section: 'today', icon: 'file-invoice', tone: 'bad', title: 'Overdue filings', count: filings.overdueCount, screen: 'FilingQueue', params: { queue: 'overdue' } },
-        { section: 'compliance', icon: 'file-invoice', tone: 'teal', title: 'Statutory filings', subtitle: 'PF, ESI, professional tax and TDS', count: filings.overdueCount, screen: 'Filings', params: { month: filings.workingMonth } },
+        {
+            section: 'today',
+            icon: 'file-invoice',
+            tone: 'bad',
+            title: 'Overdue filings',
+            count: filings.overdueCount,
+            screen: 'FilingQueue',
+            params: { queue: 'overdue' },
+        },
+        {
+            section: 'compliance',
+            icon: 'file-invoice',
+            tone: 'teal',
+            title: 'Statutory filings',
+            subtitle: 'PF, ESI, professional tax and TDS',
+            count: filings.overdueCount,
+            screen: 'Filings',
+            params: { month: filings.workingMonth },
+        },
         {
             section: 'compliance',
             icon: 'calendar-alt',
             tone: 'info',
             title: 'Compliance calendar',
-            subtitle: filings.dueCount > 0 ? `${formatCount(filings.dueCount, 'deadline')} in the next 7 days` : 'Nothing due in the next 7 days',
+            subtitle:
+                filings.dueCount > 0
+                    ? `${formatCount(filings.dueCount, 'deadline')} in the next 7 days`
+                    : 'Nothing due in the next 7 days',
             screen: 'ComplianceCalendar',
         },
     ];
@@ -35,9 +55,30 @@ function getWaitingLinks({ home: { filings }, user }) {
         return [];
     }
     return [
-        { icon: 'file-invoice', tone: 'bad', title: 'Your overdue filings', subtitle: 'Past their due date', count: filings.ownOverdueCount, params: { queue: 'overdue', ownerId: user.id } },
-        { icon: 'calendar-day', tone: 'waiting', title: 'Your filings due soon', subtitle: 'In the next 7 days', count: filings.ownDueCount, params: { queue: 'due', ownerId: user.id } },
-        { icon: 'calendar-times', tone: 'waiting', title: 'Due dates to confirm', subtitle: 'A state’s PT due date is not on file', count: filings.undatedCount, params: { queue: 'undated' } },
+        {
+            icon: 'file-invoice',
+            tone: 'bad',
+            title: 'Your overdue filings',
+            subtitle: 'Past their due date',
+            count: filings.ownOverdueCount,
+            params: { queue: 'overdue', ownerId: user.id },
+        },
+        {
+            icon: 'calendar-day',
+            tone: 'waiting',
+            title: 'Your filings due soon',
+            subtitle: 'In the next 7 days',
+            count: filings.ownDueCount,
+            params: { queue: 'due', ownerId: user.id },
+        },
+        {
+            icon: 'calendar-times',
+            tone: 'waiting',
+            title: 'Due dates to confirm',
+            subtitle: 'A state’s PT due date is not on file',
+            count: filings.undatedCount,
+            params: { queue: 'undated' },
+        },
     ]
         .filter(({ count }) => count > 0)
         .map((link) => ({ ...link, screen: 'FilingQueue' }));
@@ -46,9 +87,30 @@ function getWaitingLinks({ home: { filings }, user }) {
 function getSettingsLinks({ user }) {
     const isHr = user.role === 'hr';
     return [
-        isHr && { section: 'payroll', icon: 'landmark', tone: 'teal', title: 'Statutory schemes', subtitle: 'On or off, registrations and owners', screen: 'FilingSettings' },
-        isHr && { section: 'payroll', icon: 'thumbtack', tone: 'cyan', title: 'Your own deadlines', subtitle: 'Recurring dates on the calendar', screen: 'RecurringDeadlines' },
-        HR_AND_LEADERS.includes(user.role) && { section: 'account', icon: 'bell', tone: 'waiting', title: 'Notifications', subtitle: 'Reminders for deadlines', screen: 'ReminderSettings' },
+        isHr && {
+            section: 'payroll',
+            icon: 'landmark',
+            tone: 'teal',
+            title: 'Statutory schemes',
+            subtitle: 'On or off, registrations and owners',
+            screen: 'FilingSettings',
+        },
+        isHr && {
+            section: 'payroll',
+            icon: 'thumbtack',
+            tone: 'cyan',
+            title: 'Your own deadlines',
+            subtitle: 'Recurring dates on the calendar',
+            screen: 'RecurringDeadlines',
+        },
+        HR_AND_LEADERS.includes(user.role) && {
+            section: 'account',
+            icon: 'bell',
+            tone: 'waiting',
+            title: 'Notifications',
+            subtitle: 'Reminders for deadlines',
+            screen: 'ReminderSettings',
+        },
     ];
 }
 

@@ -23,14 +23,18 @@ export function useDeadlineReminders() {
     const { data: settings, refetch: reloadSettings } = useQuery({
         queryKey: ['reminderSettings'],
         queryFn: async () => ({
-            scope: (await storage.getItem(getScopeStorageKey(user))) ?? (user.role === 'hr' ? 'own' : 'off'),
+            scope:
+                (await storage.getItem(getScopeStorageKey(user))) ??
+                (user.role === 'hr' ? 'own' : 'off'),
             hasPermission: await reminders.hasPermission(),
         }),
         staleTime: 0,
     });
     const scope = HR_AND_LEADERS.includes(user.role) ? settings?.scope : 'off';
     const filters = { dueFrom: today, ownerId: scope === 'own' ? user.id : undefined };
-    const filings = useServerData(queryFilings(filters), { enabled: scope === 'own' || scope === 'all' }).data?.items;
+    const filings = useServerData(queryFilings(filters), {
+        enabled: scope === 'own' || scope === 'all',
+    }).data?.items;
     const plannedReminders = useMemo(
         () => (scope === 'off' ? [] : filings && planReminders(filings, Date.now())),
         [filings, scope],
@@ -47,7 +51,13 @@ export function useDeadlineReminders() {
         return isGranted;
     }
 
-    return { scope, hasPermission: settings?.hasPermission, plannedReminders, changeScope, requestPermission };
+    return {
+        scope,
+        hasPermission: settings?.hasPermission,
+        plannedReminders,
+        changeScope,
+        requestPermission,
+    };
 }
 
 /** Keeps the phone's scheduled reminders equal to the open filings. */

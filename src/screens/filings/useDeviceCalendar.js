@@ -1,6 +1,12 @@
 import { describeFiling } from '@mohar/core/filings/kinds.js';
 import { useRef, useState } from 'react';
-import { Button, ButtonRow, Dialog, notifyFailure, notifySuccess } from '../../components/ui/index.js';
+import {
+    Button,
+    ButtonRow,
+    Dialog,
+    notifyFailure,
+    notifySuccess,
+} from '../../components/ui/index.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useCurrentUser } from '../../state/session.js';
 
@@ -20,7 +26,8 @@ export function useDeviceCalendar() {
         added: () => notifySuccess('Added to your calendar'),
         exists: () => notifySuccess('Already in your calendar'),
         denied: () => setIsDenied(true),
-        noCalendar: () => notifyFailure('This phone has no calendar to add to. Set one up in its calendar app.'),
+        noCalendar: () =>
+            notifyFailure('This phone has no calendar to add to. Set one up in its calendar app.'),
     };
 
     async function addEvent(event) {
@@ -29,7 +36,9 @@ export function useDeviceCalendar() {
         }
         isAddingRef.current = true;
         try {
-            outcomeHandlers[await calendar.addAllDayEvent({ ...event, notes: `${companyName}, from Mohar` })]();
+            outcomeHandlers[
+                await calendar.addAllDayEvent({ ...event, notes: `${companyName}, from Mohar` })
+            ]();
         } catch {
             notifyFailure('Your calendar didn’t take the event. Try again.');
         } finally {
@@ -49,7 +58,12 @@ export function useDeviceCalendar() {
             onClose={() => setIsDenied(false)}
             footer={
                 <ButtonRow>
-                    <Button label="Not now" variant="outlined" tone="neutral" onPress={() => setIsDenied(false)} />
+                    <Button
+                        label="Not now"
+                        variant="outlined"
+                        tone="neutral"
+                        onPress={() => setIsDenied(false)}
+                    />
                     <Button label="Open settings" onPress={openSettings} />
                 </ButtonRow>
             }

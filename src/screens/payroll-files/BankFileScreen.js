@@ -23,7 +23,8 @@ export function BankFileScreen({ navigation, route }) {
                         <Card gap={4}>
                             <KeyFigure label="Payable now" value={formatRupees(check.total)} />
                             <Text variant="caption" color="muted">
-                                {formatCount(check.personCount, 'payment')}, to the accounts as they stood at submit
+                                {formatCount(check.personCount, 'payment')}, to the accounts as they
+                                stood at submit
                             </Text>
                         </Card>
                         <RowCard>
@@ -31,10 +32,15 @@ export function BankFileScreen({ navigation, route }) {
                                 icon="columns"
                                 title="Layout"
                                 subtitle={BANK_PRESET_LABELS[check.preset]}
-                                onPress={canEdit ? () => navigation.navigate('BankLayout') : undefined}
+                                onPress={
+                                    canEdit ? () => navigation.navigate('BankLayout') : undefined
+                                }
                             />
                         </RowCard>
-                        <FileProblems check={check} clearMessage="Everyone in the run is in the file." />
+                        <FileProblems
+                            check={check}
+                            clearMessage="Everyone in the run is in the file."
+                        />
                     </ScrollBody>
                 </Screen>
             )}

@@ -23,7 +23,9 @@ function ProblemGroup({ problems, count, ...heading }) {
                 return (
                     <Row
                         key={problem.employeeId ?? problem.filingId}
-                        {...(problem.filingId ? { icon: 'percent', tone: 'payroll' } : { personName: problem.name })}
+                        {...(problem.filingId
+                            ? { icon: 'percent', tone: 'payroll' }
+                            : { personName: problem.name })}
                         title={problem.name}
                         subtitle={[problem.code, problem.message].filter(Boolean).join(' · ')}
                         subtitleColor={problem.isBlocking ? 'bad' : 'muted'}

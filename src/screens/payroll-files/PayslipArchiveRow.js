@@ -10,11 +10,21 @@ export function PayslipArchiveRow({ runFiles, onExport }) {
     const canStart = useCurrentUser().role === 'hr';
     const start = useServerAction(() => startPayslipArchive(runFiles.runId));
     const archive = runFiles.payslipArchive;
-    const row = { runFiles, fileKind: 'payslips', icon: 'file-archive', tone: 'people', disabled: start.isBusy };
+    const row = {
+        runFiles,
+        fileKind: 'payslips',
+        icon: 'file-archive',
+        tone: 'people',
+        disabled: start.isBusy,
+    };
     if (archive?.status === 'running') {
         const { doneCount, totalCount } = archive;
         return (
-            <RunFileRow {...row} title="Making payslips" subtitle={`${formatNumber(doneCount)} of ${formatNumber(totalCount)} · you can leave this screen`}>
+            <RunFileRow
+                {...row}
+                title="Making payslips"
+                subtitle={`${formatNumber(doneCount)} of ${formatNumber(totalCount)} · you can leave this screen`}
+            >
                 <ProgressBar value={doneCount} total={totalCount} />
             </RunFileRow>
         );
@@ -27,7 +37,15 @@ export function PayslipArchiveRow({ runFiles, onExport }) {
                 subtitle={`Ready · ${formatCount(archive.doneCount, 'PDF')} · ${formatFileSize(archive.sizeBytes)}`}
                 subtitleColor="good"
                 onPress={onExport}
-                action={canStart ? <RoundButton icon="redo" label="Make the payslips again" onPress={start.run} /> : undefined}
+                action={
+                    canStart ? (
+                        <RoundButton
+                            icon="redo"
+                            label="Make the payslips again"
+                            onPress={start.run}
+                        />
+                    ) : undefined
+                }
             />
         );
     }
@@ -38,7 +56,11 @@ export function PayslipArchiveRow({ runFiles, onExport }) {
         <RunFileRow
             {...row}
             title="Make all payslips"
-            subtitle={archive ? 'That didn’t finish. Tap to try again.' : `${formatCount(runFiles.lineCount, 'PDF')} in one ZIP file`}
+            subtitle={
+                archive
+                    ? 'That didn’t finish. Tap to try again.'
+                    : `${formatCount(runFiles.lineCount, 'PDF')} in one ZIP file`
+            }
             subtitleColor={archive ? 'bad' : 'muted'}
             onPress={start.run}
         />

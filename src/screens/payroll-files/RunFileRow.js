@@ -8,7 +8,15 @@ export function RunFileRow({ runFiles, fileKind, disabled, ...row }) {
     const { statuses, message } = FILE_REQUIREMENTS[fileKind];
     if (!statuses.includes(runFiles.status)) {
         const lock = <Icon name="lock" size={12} color="outline" />;
-        return <Row icon={row.icon} tone="neutral" title={row.title} subtitle={message} trailing={lock} />;
+        return (
+            <Row
+                icon={row.icon}
+                tone="neutral"
+                title={row.title}
+                subtitle={message}
+                trailing={lock}
+            />
+        );
     }
     return <Row {...row} disabled={isOffline || disabled} />;
 }

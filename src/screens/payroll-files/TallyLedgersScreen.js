@@ -5,7 +5,10 @@ import { FormScreen, FormSection, TextField, useSchemaForm } from '../../compone
 import { Notice } from '../../components/ui/index.js';
 import { editFileSettings, queryFileSettings } from '../../services/payroll-files.service.js';
 
-const SECTIONS = { Expenses: DEFAULT_DEBIT_LEDGERS, 'Payables and recoveries': DEFAULT_CREDIT_LEDGERS };
+const SECTIONS = {
+    Expenses: DEFAULT_DEBIT_LEDGERS,
+    'Payables and recoveries': DEFAULT_CREDIT_LEDGERS,
+};
 
 const LEDGER_LABELS = {
     salaries: 'Salaries',
@@ -32,12 +35,22 @@ function TallyLedgersForm({ settings }) {
         onSubmit: (ledgerNames) => editFileSettings(settings, { ledgerNames }),
     });
     return (
-        <FormScreen form={form} title="Tally ledgers" submitLabel="Save ledgers" successMessage="Ledgers saved">
+        <FormScreen
+            form={form}
+            title="Tally ledgers"
+            submitLabel="Save ledgers"
+            successMessage="Ledgers saved"
+        >
             <Notice message="Tally imports a journal only into ledgers that already exist, so spell each one as it is there." />
             {Object.entries(SECTIONS).map(([title, ledgers]) => (
                 <FormSection key={title} title={title}>
                     {Object.keys(ledgers).map((ledger) => (
-                        <TextField key={ledger} name={ledger} label={LEDGER_LABELS[ledger]} autoCorrect={false} />
+                        <TextField
+                            key={ledger}
+                            name={ledger}
+                            label={LEDGER_LABELS[ledger]}
+                            autoCorrect={false}
+                        />
                     ))}
                 </FormSection>
             ))}

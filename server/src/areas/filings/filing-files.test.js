@@ -25,7 +25,9 @@ describe('the ECR', () => {
         ['1967-06-15', ['15000', '0', '15000', '1800', '0', '1800']],
     ])('splits the employer’s share for someone born on %s', async (birthDate, figures) => {
         await company.addEmployee({ name: 'Asha Rao', uan: '000900000001', birthDate });
-        expect(readEcr(await hr.get(await lockAndGetFilePath('PF')))).toEqual([['000900000001', 'Asha Rao', '40000', ...figures, '0', '0']]);
+        expect(readEcr(await hr.get(await lockAndGetFilePath('PF')))).toEqual([
+            ['000900000001', 'Asha Rao', '40000', ...figures, '0', '0'],
+        ]);
     });
 
     test('keeps 11 fields when a name contains the separator', async () => {
@@ -46,36 +48,55 @@ describe('a missing UAN', () => {
     });
 
     test('stops the file, and names the person and the field', async () => {
-        await expect(hr.get(path)).rejects.toMatchObject({ status: 422, details: { problems: [{ employeeId: employee.id, field: 'uan' }] } });
+        await expect(hr.get(path)).rejects.toMatchObject({
+            status: 422,
+            details: { problems: [{ employeeId: employee.id, field: 'uan' }] },
+        });
     });
 
     test('can be mended after the lock', async () => {
-        await hr.patch(`/employees/${employee.id}`, { version: employee.version, uan: '100900009999' });
+        await hr.patch(`/employees/${employee.id}`, {
+            version: employee.version,
+            uan: '100900009999',
+        });
         expect(readEcr(await hr.get(path)).map(([uan]) => uan)).toContain('100900009999');
     });
 
     test('is left out only on request, and the log says so', async () => {
         expect(readEcr(await hr.get(path, { omitInvalid: true }))).toHaveLength(1);
-        expect(JSON.stringify((await hr.get('/audit-log')).items[0])).toContain('leaving out 1 person');
+        expect(JSON.stringify((await hr.get('/audit-log')).items[0])).toContain(
+            'leaving out 1 person',
+        );
     });
 });
 
 test('October’s ESI sheet reports someone who has gone out of cover', async () => {
-    const employee = await company.addEmployee({ name: '=Asha', esicNo: '0100000001', ...toSalary(20_000) });
-    await hr.post(`/employees/${employee.id}/salaries`, { effectiveFrom: '2026-07-01', ...toSalary(23_000) });
+    const employee = await company.addEmployee({
+        name: '=Asha',
+        esicNo: '0100000001',
+        ...toSalary(20_000),
+    });
+    await hr.post(`/employees/${employee.id}/salaries`, {
+        effectiveFrom: '2026-07-01',
+        ...toSalary(23_000),
+    });
     await lockMonth(hr, '2026-09');
-    expect(readXls(await hr.get(await lockAndGetFilePath('ESI', '2026-10')))).toEqual([['0100000001', '=Asha', '0', '0', '4', '30/09/2026']]);
+    expect(readXls(await hr.get(await lockAndGetFilePath('ESI', '2026-10')))).toEqual([
+        ['0100000001', '=Asha', '0', '0', '4', '30/09/2026'],
+    ]);
 });
 
 test('the PT statement counts heads by slab', async () => {
     for (const gross of [14_000, 18_000, 30_000, 50_000]) {
         await company.addEmployee({ state: 'TS', ...toSalary(gross) });
     }
-    expect((await readXlsx(await hr.get(await lockAndGetFilePath('PT'))))['By slab']).toMatchObject([
-        { Slab: 'Up to ₹15,000', People: 1, Tax: 0 },
-        { Slab: 'Above ₹15,000, up to ₹20,000', People: 1, Tax: 150 },
-        { Slab: 'Above ₹20,000', People: 2, Tax: 400 },
-    ]);
+    expect((await readXlsx(await hr.get(await lockAndGetFilePath('PT'))))['By slab']).toMatchObject(
+        [
+            { Slab: 'Up to ₹15,000', People: 1, Tax: 0 },
+            { Slab: 'Above ₹15,000, up to ₹20,000', People: 1, Tax: 150 },
+            { Slab: 'Above ₹20,000', People: 2, Tax: 400 },
+        ],
+    );
 });
 
 describe('the quarterly TDS statement', () => {
@@ -83,20 +104,38 @@ describe('the quarterly TDS statement', () => {
 
     beforeEach(async () => {
         const employee = await company.addEmployee(toSalary(150_000));
-        await hr.put(`/employees/${employee.id}/tax-years/2026-27`, { regime: 'new', opening: { salary: 900_000, tds: 75_400 } });
+        await hr.put(`/employees/${employee.id}/tax-years/2026-27`, {
+            regime: 'new',
+            opening: { salary: 900_000, tds: 75_400 },
+        });
         await lockMonth(hr, '2026-10');
         path = `/filings/${(await getFiling('TDS_RETURN', '2026-12')).id}/file`;
     });
 
     test('waits for each month’s challan', async () => {
         const deposit = await getFiling('TDS', '2026-10');
-        await expect(hr.get(path, { omitInvalid: true })).rejects.toMatchObject({ details: { problems: [{ filingId: deposit.id }] } });
+        await expect(hr.get(path, { omitInvalid: true })).rejects.toMatchObject({
+            details: { problems: [{ filingId: deposit.id }] },
+        });
     });
 
     test('ties each deductee row to its challan', async () => {
-        await hr.postVerb('/filings', await getFiling('TDS', '2026-10'), 'mark-filed', { reference: 'CIN 1', filedOn: '2026-11-06', bsrCode: '0510308', challanSerial: '417' });
+        await hr.postVerb('/filings', await getFiling('TDS', '2026-10'), 'mark-filed', {
+            reference: 'CIN 1',
+            filedOn: '2026-11-06',
+            bsrCode: '0510308',
+            challanSerial: '417',
+        });
         expect((await readXlsx(await hr.get(path))).Deductees).toMatchObject([
-            { Section: '392', 'Amount paid': 150_000, 'Income tax': 12_084, Cess: 483, 'BSR code': '0510308', 'Date deposited': '06/11/2026', 'Challan serial': '00417' },
+            {
+                Section: '392',
+                'Amount paid': 150_000,
+                'Income tax': 12_084,
+                Cess: 483,
+                'BSR code': '0510308',
+                'Date deposited': '06/11/2026',
+                'Challan serial': '00417',
+            },
         ]);
     });
 });

@@ -22,7 +22,11 @@ const editSettings = (changes) => hr.patch('/filing-settings', { version: 1, ...
 describe('deadlines', () => {
     test('a month that nobody ran is overdue at 00:30 on the 16th in India', async () => {
         server.clock.setTime('2027-02-15T19:00:00Z');
-        expect(await getFiling('PF', '2027-01')).toMatchObject({ status: 'overdue', daysLate: 1, amount: null });
+        expect(await getFiling('PF', '2027-01')).toMatchObject({
+            status: 'overdue',
+            daysLate: 1,
+            amount: null,
+        });
     });
 
     test('none precedes the company’s first month', async () => {
@@ -50,7 +54,10 @@ describe('deadlines', () => {
         await company.addEmployee({ state: 'JH' });
         await lockMonth(hr, '2026-11');
         await lockMonth(hr, '2026-12');
-        expect(await getFiling('PT', '2026-12')).toMatchObject({ firstMonth: '2026-10', amount: 200 });
+        expect(await getFiling('PT', '2026-12')).toMatchObject({
+            firstMonth: '2026-10',
+            amount: 200,
+        });
     });
 
     test('turning a scheme off stops its deadlines and its deduction', async () => {
@@ -76,16 +83,27 @@ describe('deadlines', () => {
     });
 
     test('changing a known due date needs a reason', async () => {
-        await expect(sendVerb(await getFiling('PF', '2027-01'), 'change-due-date', { dueDate: '2027-02-20' })).rejects.toMatchObject({
+        await expect(
+            sendVerb(await getFiling('PF', '2027-01'), 'change-due-date', {
+                dueDate: '2027-02-20',
+            }),
+        ).rejects.toMatchObject({
             fields: { reason: 'Give a reason' },
         });
     });
 
     test('deleting a recurring deadline keeps only its filed dates', async () => {
-        const { id } = await hr.post('/recurring-deadlines', { title: 'Licence', firstDueDate: '2027-01-20', intervalMonths: 3, ownerId: hr.user.id });
+        const { id } = await hr.post('/recurring-deadlines', {
+            title: 'Licence',
+            firstDueDate: '2027-01-20',
+            intervalMonths: 3,
+            ownerId: hr.user.id,
+        });
         await sendVerb(await getFiling('CUSTOM', '2027-01-20'), 'mark-filed', FILED);
         await hr.delete(`/recurring-deadlines/${id}`);
-        expect(await listFilings({ kind: 'CUSTOM' })).toMatchObject([{ title: 'Licence', status: 'filed' }]);
+        expect(await listFilings({ kind: 'CUSTOM' })).toMatchObject([
+            { title: 'Licence', status: 'filed' },
+        ]);
     });
 
     test('paging visits each filing once', async () => {
@@ -115,12 +133,16 @@ describe('December’s PF filing for one person on the ceiling', () => {
     });
 
     test('keeps a short payment visible', async () => {
-        expect(await sendVerb(filing, 'mark-filed', { ...FILED, amountPaid: 4_000 })).toMatchObject({ status: 'filed', difference: -175 });
+        expect(await sendVerb(filing, 'mark-filed', { ...FILED, amountPaid: 4_000 })).toMatchObject(
+            { status: 'filed', difference: -175 },
+        );
     });
 
     test('is corrected with a reason', async () => {
         const filed = await sendVerb(filing, 'mark-filed', { ...FILED, amountPaid: 4_000 });
-        expect(await sendVerb(filed, 'correct', { ...FILED, amountPaid: 4_175, reason: 'Typo' })).toMatchObject({ difference: 0, correctionReason: 'Typo' });
+        expect(
+            await sendVerb(filed, 'correct', { ...FILED, amountPaid: 4_175, reason: 'Typo' }),
+        ).toMatchObject({ difference: 0, correctionReason: 'Typo' });
     });
 
     test('is overdue again once reopened', async () => {
@@ -132,12 +154,19 @@ describe('December’s PF filing for one person on the ceiling', () => {
 describe('marking as filed', () => {
     test('succeeds once when two people do it at the same moment', async () => {
         const filing = await getFiling('PF', '2027-01');
-        const results = await Promise.allSettled([1, 2].map(() => sendVerb(filing, 'mark-filed', FILED)));
+        const results = await Promise.allSettled(
+            [1, 2].map(() => sendVerb(filing, 'mark-filed', FILED)),
+        );
         expect(results.map(({ reason }) => reason?.status ?? 200).sort()).toEqual([200, 409]);
     });
 
     test('refuses a date in the future', async () => {
-        await expect(sendVerb(await getFiling('PF', '2027-01'), 'mark-filed', { ...FILED, filedOn: '2027-01-19' })).rejects.toMatchObject({
+        await expect(
+            sendVerb(await getFiling('PF', '2027-01'), 'mark-filed', {
+                ...FILED,
+                filedOn: '2027-01-19',
+            }),
+        ).rejects.toMatchObject({
             fields: { filedOn: expect.stringContaining('future') },
         });
     });
@@ -145,7 +174,8 @@ describe('marking as filed', () => {
     test('attaches a challan that leaders can read and managers cannot', async () => {
         const { fileKey } = await hr.uploadFile(await drawPdf({ title: 'Challan' }));
         await sendVerb(await getFiling('PF', '2027-01'), 'mark-filed', { ...FILED, fileKey });
-        const getStatus = async (role) => (await (await company.addUser(role)).request('get', `/files/${fileKey}`)).status;
+        const getStatus = async (role) =>
+            (await (await company.addUser(role)).request('get', `/files/${fileKey}`)).status;
         expect([await getStatus('leader'), await getStatus('manager')]).toEqual([200, 403]);
     });
 });
@@ -165,7 +195,13 @@ describe('owners', () => {
             server.clock.setTime(`2027-02-${day}T04:00:00Z`);
             await Promise.all([company.runScheduledTasks(), company.runScheduledTasks()]);
         }
-        await waitUntil(async () => !(await server.db('graphileWorker.jobs').where({ taskIdentifier: 'sendMail' }).first()));
+        await waitUntil(
+            async () =>
+                !(await server
+                    .db('graphileWorker.jobs')
+                    .where({ taskIdentifier: 'sendMail' })
+                    .first()),
+        );
         const subjects = server.mailbox.messages
             .filter(({ to, subject }) => to === owner.email && subject.includes('due'))
             .map(({ subject }) => subject.replace('Provident fund for January 2027 is due ', ''));

@@ -1,5 +1,11 @@
 import { sumBy } from '@mohar/core/collections.js';
-import { formatBankCell, getBankFileName, listBankCells, resolveBankLayout, toAsciiWords } from '@mohar/core/filings/bank-file.js';
+import {
+    formatBankCell,
+    getBankFileName,
+    listBankCells,
+    resolveBankLayout,
+    toAsciiWords,
+} from '@mohar/core/filings/bank-file.js';
 import { formatPaise } from '@mohar/core/format.js';
 import { FileResponse } from '#platform/http/responses.js';
 import { formatCsvLines } from '#platform/spreadsheets/csv.js';
@@ -13,7 +19,13 @@ async function prepareBankFile(context, runId) {
     const run = await getRunForFile(context, runId, 'bank');
     const { bankLayout } = await getFileSettings(context);
     const lines = await loadRunLines(context, [run], (query) =>
-        query.select('payslipLines.bankAccount', 'payslipLines.ifsc', 'payablePaise', 'heldBalancePaise', 'paidAheadPaise'),
+        query.select(
+            'payslipLines.bankAccount',
+            'payslipLines.ifsc',
+            'payablePaise',
+            'heldBalancePaise',
+            'paidAheadPaise',
+        ),
     );
     const payments = lines.filter((line) => line.payablePaise > 0);
     return { run, layout: resolveBankLayout(bankLayout), lines, payments };
@@ -49,7 +61,9 @@ export async function checkBankFile(context, runId) {
 export async function createBankFile(context, runId) {
     const { run, layout, payments } = await prepareBankFile(context, runId);
     const batch = { month: run.month, date: context.today };
-    const rows = payments.map((line, index) => listBankCells(layout, line, { ...batch, serial: index + 1 }));
+    const rows = payments.map((line, index) =>
+        listBankCells(layout, line, { ...batch, serial: index + 1 }),
+    );
     const fileName = getBankFileName(layout, batch);
     const { hasHeadingRow } = layout;
     recordDownload(context, run, 'the bank file');
@@ -60,10 +74,15 @@ export async function createBankFile(context, runId) {
             isMoney: source === 'amount',
             getValue: (cells) => cells[index],
         }));
-        return createXlsxResponse(fileName, [{ name: 'Payments', columns, hasHeadingRow, rowBatches: [rows] }]);
+        return createXlsxResponse(fileName, [
+            { name: 'Payments', columns, hasHeadingRow, rowBatches: [rows] },
+        ]);
     }
     // Unlike a CSV for Excel, it has no byte order mark, which a bank would read as data.
     const headingRows = hasHeadingRow ? [layout.columns.map(({ heading }) => heading)] : [];
-    const text = formatCsvLines([...headingRows, ...rows.map((cells) => cells.map(formatBankCell))]);
+    const text = formatCsvLines([
+        ...headingRows,
+        ...rows.map((cells) => cells.map(formatBankCell)),
+    ]);
     return new FileResponse({ fileName, mime: 'text/csv', content: Buffer.from(text) });
 }

@@ -11,17 +11,33 @@ import { getRunForFile, recordDownload } from './runs.queries.js';
 import { getFileSettings } from './settings.service.js';
 
 const SUMMED_FIELDS = [
-    'grossPaise', 'leaveEncashmentPaise', 'gratuityPaise', 'pfEmpPaise', 'pfErPaise', 'esiEmpPaise',
-    'esiErPaise', 'ptPaise', 'tdsPaise', 'deductionsPaise', 'noticeRecoveryPaise', 'owedBeforePaise',
-    'owedBalancePaise', 'loanEmiPaise', 'reimbursementPaise', 'netPaise',
+    'grossPaise',
+    'leaveEncashmentPaise',
+    'gratuityPaise',
+    'pfEmpPaise',
+    'pfErPaise',
+    'esiEmpPaise',
+    'esiErPaise',
+    'ptPaise',
+    'tdsPaise',
+    'deductionsPaise',
+    'noticeRecoveryPaise',
+    'owedBeforePaise',
+    'owedBalancePaise',
+    'loanEmiPaise',
+    'reimbursementPaise',
+    'netPaise',
 ];
 
 async function loadJournalTotals(context, run) {
     const totals = await sumLineFields(selectRunLines(context, run), SUMMED_FIELDS);
-    const borrowerDetails = await selectRunLines(context, run).where('loanEmiPaise', '>', 0).pluck('details');
+    const borrowerDetails = await selectRunLines(context, run)
+        .where('loanEmiPaise', '>', 0)
+        .pluck('details');
     const emis = borrowerDetails.flatMap((details) => details.loans ?? []);
     const challans = await computeChallans(context, run);
-    const sumCharges = (parts) => sumBy(parts ?? [], (part) => (part.isCharge ? part.amountPaise : 0));
+    const sumCharges = (parts) =>
+        sumBy(parts ?? [], (part) => (part.isCharge ? part.amountPaise : 0));
     return {
         ...totals,
         loanInterestPaise: sumBy(emis, (emi) => emi.interestPaise),
@@ -57,7 +73,10 @@ export async function createJournal(context, runId) {
             },
         },
     };
-    const xml = xmlBuilder.create({ ENVELOPE: envelope }, { encoding: 'UTF-8', invalidCharReplacement: '' });
+    const xml = xmlBuilder.create(
+        { ENVELOPE: envelope },
+        { encoding: 'UTF-8', invalidCharReplacement: '' },
+    );
     recordDownload(context, run, 'the Tally journal');
     return new FileResponse({
         fileName: `tally-journal-${run.month}.xml`,

@@ -62,7 +62,10 @@ export const payrollFileRoutes = [
         path: '/payroll-file-settings',
         summary: 'Change the bank file’s layout or the Tally ledger names',
         allow: HR_ONLY,
-        body: versionSchema.extend({ bankLayout: bankLayoutSchema.optional(), ledgerNames: ledgerNamesSchema.optional() }),
+        body: versionSchema.extend({
+            bankLayout: bankLayoutSchema.optional(),
+            ledgerNames: ledgerNamesSchema.optional(),
+        }),
         handler: (context, { body }) => editFileSettings(context, body),
     }),
 ];

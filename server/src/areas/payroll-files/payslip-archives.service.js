@@ -31,7 +31,8 @@ function listPartKeys({ id, partCount }) {
 /** An archive whose server stopped while building it counts as failed. */
 export async function findArchive(context, runId) {
     const archive = await selectArchives(context).where({ runId }).first();
-    const isStalled = archive?.status === 'running' && context.now - archive.updatedAt > STALL_TIMEOUT_MS;
+    const isStalled =
+        archive?.status === 'running' && context.now - archive.updatedAt > STALL_TIMEOUT_MS;
     return isStalled ? { ...archive, status: 'failed' } : (archive ?? null);
 }
 
@@ -43,7 +44,10 @@ async function deleteArchives(context, query) {
 }
 
 export function deleteExpiredArchives(context) {
-    return deleteArchives(context, selectArchives(context).where('createdAt', '<', new Date(context.now - RETENTION_MS)));
+    return deleteArchives(
+        context,
+        selectArchives(context).where('createdAt', '<', new Date(context.now - RETENTION_MS)),
+    );
 }
 
 export async function startArchive(context, runId) {
@@ -59,7 +63,16 @@ export async function startArchive(context, runId) {
         const { companyId, now } = context;
         const id = createId();
         await deleteArchives(context, selectArchives(context).where({ runId }));
-        await context.db('payslipArchives').insert({ companyId, id, runId, totalCount: run.lineCount, createdAt: now, updatedAt: now });
+        await context
+            .db('payslipArchives')
+            .insert({
+                companyId,
+                id,
+                runId,
+                totalCount: run.lineCount,
+                createdAt: now,
+                updatedAt: now,
+            });
         await enqueueJob(context, 'buildPayslipArchive', { id, runId }, { maxAttempts: 1 });
     }
     return findArchive(context, runId);
@@ -76,14 +89,17 @@ async function updateArchive(context, id, changes) {
 
 async function addPayslips(context, { id, runId }, zip) {
     const source = { ...(await loadLetterhead(context)), run: await getRun(context, runId) };
-    const query = selectPayslipLines(context).where({ runId });
+    const query = selectPayslipLines(context, source.run);
     let doneCount = 0;
     for await (const lines of fetchInBatches(query, LINE_SORT_COLUMNS, PAYSLIPS_PER_BATCH)) {
         for (const line of lines) {
             doneCount += 1;
             // The serial number keeps apart codes that differ only in punctuation.
             const fileName = `${createPdfBaseName(`payslip ${line.month}`, line)}-${doneCount}.pdf`;
-            zip.addBuffer(await renderPayslip(source, line), fileName, { compress: false, mtime: context.now });
+            zip.addBuffer(await renderPayslip(source, line), fileName, {
+                compress: false,
+                mtime: context.now,
+            });
             await yieldToEventLoop();
         }
         await updateArchive(context, id, { doneCount });
@@ -96,7 +112,11 @@ function storePart(jobContext, id, bytes) {
             partCount: context.db.raw('part_count + 1'),
             sizeBytes: context.db.raw('size_bytes + ?', [bytes.length]),
         });
-        await context.storage.saveBytes(context, listPartKeys(archive).at(-1), context.keyring.encryptBytes(KEY_PURPOSE, bytes));
+        await context.storage.saveBytes(
+            context,
+            listPartKeys(archive).at(-1),
+            context.keyring.encryptBytes(KEY_PURPOSE, bytes),
+        );
     });
 }
 
@@ -131,7 +151,10 @@ export async function buildPayslipArchive(context, { id, runId }) {
 
 async function* readParts(context, archive) {
     for (const key of listPartKeys(archive)) {
-        yield context.keyring.decryptBytes(KEY_PURPOSE, await context.storage.loadBytes(context, key));
+        yield context.keyring.decryptBytes(
+            KEY_PURPOSE,
+            await context.storage.loadBytes(context, key),
+        );
     }
 }
 

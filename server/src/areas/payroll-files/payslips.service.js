@@ -1,4 +1,4 @@
-import { getFinancialYearRange } from '@mohar/core/dates.js';
+import { getFinancialYear, getFinancialYearRange } from '@mohar/core/dates.js';
 import { getRegistrations } from '#areas/filings/settings.service.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { hasRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
@@ -9,12 +9,26 @@ import { renderPayslip } from './pdf/payslip.js';
 import { renderTaxComputation } from './pdf/tax-computation.js';
 import { getRun, getRunForFile, recordDownload } from './runs.queries.js';
 
-export function selectPayslipLines(context) {
+// Lines store their other year-to-date figures.
+const YTD_ALLOWANCE = `(
+    select sum(earlier.allowance_paise) from payslip_lines earlier
+    where earlier.company_id = payslip_lines.company_id
+        and earlier.employee_id = payslip_lines.employee_id and earlier.month between ? and ?
+) as ytd_allowance_paise`;
+
+function selectLinesWithPeople(context) {
     return selectFrom(context, 'payslipLines')
         .leftJoin(...onForeignKey('employees', 'payslipLines.employeeId'))
         .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
         .select('payslipLines.*', 'departments.name as departmentName')
         .select('designation', 'joinDate', 'lastDay', 'pan', 'uan', 'esicNo');
+}
+
+export function selectPayslipLines(context, run) {
+    const { firstMonth } = getFinancialYearRange(getFinancialYear(run.month));
+    return selectLinesWithPeople(context)
+        .select(context.db.raw(YTD_ALLOWANCE, [firstMonth, run.month]))
+        .where({ runId: run.id });
 }
 
 export async function loadLetterhead(context) {
@@ -23,7 +37,10 @@ export async function loadLetterhead(context) {
 
 /** Keeps only the characters that are safe in a file name on every system. */
 export function createPdfBaseName(prefix, line) {
-    return `${prefix} ${line.employeeCode} ${line.employeeName}`.match(/[A-Za-z\d]+/g).join('-').slice(0, 100);
+    return `${prefix} ${line.employeeCode} ${line.employeeName}`
+        .match(/[A-Za-z\d]+/g)
+        .join('-')
+        .slice(0, 100);
 }
 
 function createPdfResponse(baseName, content) {
@@ -32,7 +49,11 @@ function createPdfResponse(baseName, content) {
 
 export async function createPayslip(context, { id, lineId }) {
     const run = await getRunForFile(context, id, 'payslip');
-    const line = assertFound(await selectPayslipLines(context).where({ employeeId: lineId, month: run.month }).first());
+    const line = assertFound(
+        await selectPayslipLines(context, run)
+            .where({ employeeId: lineId, month: run.month })
+            .first(),
+    );
     recordDownload(context, run, `${line.employeeName}’s payslip`, line.employeeId);
     return createPdfResponse(
         createPdfBaseName(`payslip ${run.month}`, line),
@@ -41,19 +62,38 @@ export async function createPayslip(context, { id, lineId }) {
 }
 
 export async function createTaxComputation(context, { id: employeeId, financialYear }) {
-    const { name } = assertFound(await selectFrom(context, 'employees').where({ id: employeeId }).first('name'));
+    const { name } = assertFound(
+        await selectFrom(context, 'employees').where({ id: employeeId }).first('name'),
+    );
     const { firstMonth, lastMonth } = getFinancialYearRange(financialYear);
-    const lines = await selectPayslipLines(context)
+    const lines = await selectLinesWithPeople(context)
         .where({ employeeId })
         .whereBetween('month', [firstMonth, lastMonth])
-        .whereIn('runId', selectFrom(context, 'payrollRuns').where({ status: 'locked' }).select('id'))
+        .whereIn(
+            'runId',
+            selectFrom(context, 'payrollRuns').where({ status: 'locked' }).select('id'),
+        )
         .orderBy('month');
     const lastLine = lines.at(-1);
     if (!lastLine?.tax) {
-        throw new RuleError('no_tax_computed', `No locked payroll of ${financialYear} has worked out ${name}’s tax yet`);
+        throw new RuleError(
+            'no_tax_computed',
+            `No locked payroll of ${financialYear} has worked out ${name}’s tax yet`,
+        );
     }
-    if (await hasRows(selectFrom(context, 'taxYears').where({ employeeId, financialYear, isOpeningAssumed: true }))) {
-        throw new RuleError('opening_assumed', `${name}’s earlier pay and tax for ${financialYear} are still assumed. Confirm them first.`);
+    if (
+        await hasRows(
+            selectFrom(context, 'taxYears').where({
+                employeeId,
+                financialYear,
+                isOpeningAssumed: true,
+            }),
+        )
+    ) {
+        throw new RuleError(
+            'opening_assumed',
+            `${name}’s earlier pay and tax for ${financialYear} are still assumed. Confirm them first.`,
+        );
     }
     const { rates } = await getRun(context, lastLine.runId);
     recordAudit(context, {
@@ -65,6 +105,9 @@ export async function createTaxComputation(context, { id: employeeId, financialY
     });
     return createPdfResponse(
         createPdfBaseName(`tax computation ${financialYear}`, lastLine),
-        await renderTaxComputation({ ...(await loadLetterhead(context)), taxTable: rates.tax }, lines),
+        await renderTaxComputation(
+            { ...(await loadLetterhead(context)), taxTable: rates.tax },
+            lines,
+        ),
     );
 }

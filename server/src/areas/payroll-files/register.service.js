@@ -63,11 +63,14 @@ export async function createRegister(context, runId) {
         .select('employeeCode', 'employeeName', 'departments.name as departmentName')
         .select('state', 'paidDays', 'unpaidDays', ...AMOUNT_FIELDS);
     recordDownload(context, run, 'the salary register');
-    return createXlsxResponse(`salary-register-${run.month}${hasDraftFiles(run) ? '-draft' : ''}.xlsx`, [
-        {
-            name: `${formatMonth(run.month)}${hasDraftFiles(run) ? ' (draft)' : ''}`,
-            columns: REGISTER_COLUMNS,
-            rowBatches: appendTotalRow(fetchInBatches(query, LINE_SORT_COLUMNS)),
-        },
-    ]);
+    return createXlsxResponse(
+        `salary-register-${run.month}${hasDraftFiles(run) ? '-draft' : ''}.xlsx`,
+        [
+            {
+                name: `${formatMonth(run.month)}${hasDraftFiles(run) ? ' (draft)' : ''}`,
+                columns: REGISTER_COLUMNS,
+                rowBatches: appendTotalRow(fetchInBatches(query, LINE_SORT_COLUMNS)),
+            },
+        ],
+    );
 }

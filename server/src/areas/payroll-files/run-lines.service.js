@@ -64,7 +64,10 @@ const ESI_PORTAL_TOTAL = `100 * coalesce(sum(
 
 async function computeEsiChallan(context, run) {
     const lines = selectRunLines(context, run).whereRaw(`not ${IS_ESI_NEGATIVE}`);
-    const { esiEmpPaise, esiErPaise } = await sumLineFields(lines.clone(), ['esiEmpPaise', 'esiErPaise']);
+    const { esiEmpPaise, esiErPaise } = await sumLineFields(lines.clone(), [
+        'esiEmpPaise',
+        'esiErPaise',
+    ]);
     if (!run.rates.schemes.includes('ESI') && esiErPaise === 0) {
         return null;
     }
@@ -73,7 +76,11 @@ async function computeEsiChallan(context, run) {
     return [
         { label: 'Employees’ share', amountPaise: esiEmpPaise },
         { label: 'Employer’s share', amountPaise: esiErPaise },
-        roundingPaise !== 0 && { label: 'The portal’s rounding', isCharge: true, amountPaise: roundingPaise },
+        roundingPaise !== 0 && {
+            label: 'The portal’s rounding',
+            isCharge: true,
+            amountPaise: roundingPaise,
+        },
     ].filter(Boolean);
 }
 

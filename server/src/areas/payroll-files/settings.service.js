@@ -10,7 +10,11 @@ const FILE_SETTINGS = {
 };
 
 export async function getFileSettings(context) {
-    const { id, version, bankLayout, ledgerNames } = await getRecord(context, FILE_SETTINGS, context.companyId);
+    const { id, version, bankLayout, ledgerNames } = await getRecord(
+        context,
+        FILE_SETTINGS,
+        context.companyId,
+    );
     return {
         id,
         version,
@@ -20,7 +24,10 @@ export async function getFileSettings(context) {
 }
 
 export async function editFileSettings(context, { version, ...changes }) {
-    const settings = await lockRecordAtVersion(context, FILE_SETTINGS, { id: context.companyId, version });
+    const settings = await lockRecordAtVersion(context, FILE_SETTINGS, {
+        id: context.companyId,
+        version,
+    });
     await updateRecord(context, FILE_SETTINGS, settings, changes);
     return getFileSettings(context);
 }

@@ -65,8 +65,15 @@ function drawLetterhead(document, { company, registrations, title, period, warni
 
 /** Draws a name over a grid of `facts`, which are values by label. Facts without a value are skipped. */
 export function drawPerson(document, { name, description, facts }) {
-    const heading = [{ text: name, size: 13, weight: 'bold' }, { text: description, color: COLORS.muted }];
-    drawRow(document, [[{ x: MARGIN, width: CONTENT_WIDTH }, heading]], { gapBefore: 14, padding: 8, ruleColor: COLORS.line });
+    const heading = [
+        { text: name, size: 13, weight: 'bold' },
+        { text: description, color: COLORS.muted },
+    ];
+    drawRow(document, [[{ x: MARGIN, width: CONTENT_WIDTH }, heading]], {
+        gapBefore: 14,
+        padding: 8,
+        ruleColor: COLORS.line,
+    });
     const columnWidth = CONTENT_WIDTH / FACTS_PER_ROW;
     const givenFacts = Object.entries(facts).filter(([, value]) => value);
     for (const rowFacts of splitIntoChunks(givenFacts, FACTS_PER_ROW)) {
@@ -95,10 +102,14 @@ export function drawTable(document, headings, rows) {
     });
     for (const { label, amountsPaise, isTotal } of rows) {
         const amounts = amountsPaise.map((paise) => (paise == null ? null : formatPaise(paise)));
-        drawRow(document, createCells([label, ...amounts], { weight: isTotal ? 'bold' : 'regular' }), {
-            padding: 3.5,
-            ruleColor: isTotal ? undefined : COLORS.line,
-        });
+        drawRow(
+            document,
+            createCells([label, ...amounts], { weight: isTotal ? 'bold' : 'regular' }),
+            {
+                padding: 3.5,
+                ruleColor: isTotal ? undefined : COLORS.line,
+            },
+        );
     }
 }
 
@@ -109,8 +120,14 @@ export function drawResult(document, { label, note, amountPaise }) {
         document,
         [
             [
-                { x: MARGIN + PANEL_PADDING, width: CONTENT_WIDTH - amountWidth - 2 * PANEL_PADDING },
-                [{ text: label, size: 11, weight: 'bold' }, { text: note, size: 8.5 }],
+                {
+                    x: MARGIN + PANEL_PADDING,
+                    width: CONTENT_WIDTH - amountWidth - 2 * PANEL_PADDING,
+                },
+                [
+                    { text: label, size: 11, weight: 'bold' },
+                    { text: note, size: 8.5 },
+                ],
             ],
             [
                 { x: RIGHT_EDGE - PANEL_PADDING - amountWidth, width: amountWidth, align: 'right' },
@@ -133,7 +150,11 @@ export function renderPdf(letterhead, drawBody) {
         margin: MARGIN,
         font: null,
         lang: 'en-IN',
-        info: { Title: `${letterhead.title}, ${letterhead.period}`, Author: letterhead.company.name, Creator: 'Mohar' },
+        info: {
+            Title: `${letterhead.title}, ${letterhead.period}`,
+            Author: letterhead.company.name,
+            Creator: 'Mohar',
+        },
     });
     drawLetterhead(document, letterhead);
     drawBody(document);

@@ -14,7 +14,9 @@ const rupeeSpeller = new ToWords({ converterOptions: { currency: true } });
 export function describePerson(line) {
     return {
         name: line.employeeName,
-        description: [line.employeeCode, line.designation, line.departmentName].filter(Boolean).join(' · '),
+        description: [line.employeeCode, line.designation, line.departmentName]
+            .filter(Boolean)
+            .join(' · '),
     };
 }
 
@@ -41,32 +43,41 @@ function drawFigures(document, line) {
 
     function drawGroup(title, rows, total) {
         if (rows.length > 0) {
-            const tableRows = [...rows, ...(total ? [{ ...total, isTotal: true }] : [])].map(toTableRow);
-            const hasYearFigures = tableRows.some(({ amountsPaise }) => amountsPaise[1] !== undefined);
+            const tableRows = [...rows, ...(total ? [{ ...total, isTotal: true }] : [])].map(
+                toTableRow,
+            );
+            const hasYearFigures = tableRows.some(
+                ({ amountsPaise }) => amountsPaise[1] !== undefined,
+            );
             drawTable(document, [title, 'This month', hasYearFigures && 'Year to date'], tableRows);
         }
     }
 
-    drawGroup('Earnings', earnings, { key: 'gross', label: 'Gross pay', amountPaise: line.grossPaise });
+    drawGroup('Earnings', earnings, {
+        key: 'gross',
+        label: 'Gross pay',
+        amountPaise: line.grossPaise,
+    });
     drawGroup(
         'Deductions',
         deductions.filter((row) => toTableRow(row).amountsPaise.some(Boolean)),
         { label: 'Total deductions', amountPaise: sumBy(deductions, (row) => row.amountPaise) },
     );
     drawGroup('Added to pay', additions);
-    drawResult(document, { label: 'Net pay', note: rupeeSpeller.convert(toRupees(line.netPaise)), amountPaise: line.netPaise });
+    drawResult(document, {
+        label: 'Net pay',
+        note: rupeeSpeller.convert(toRupees(line.netPaise)),
+        amountPaise: line.netPaise,
+    });
     drawGroup('Payment', payment, { label: 'Payable now', amountPaise: line.payablePaise });
     drawGroup('Paid by the company, on top of your pay', employer);
 }
 
 function describeYearToDate({ month, ytdNetPaise, tax }) {
-    const opening = tax?.opening;
     return [
         `Net pay so far in ${getFinancialYear(month)}: ${formatPaise(ytdNetPaise)}.`,
-        opening?.salaryPaise > 0 &&
-            `Year-to-date figures leave out ${opening.isAssumed ? 'an assumed ' : ''}` +
-                `${formatPaise(opening.salaryPaise)} of pay and ${formatPaise(opening.tdsPaise)} of tax ` +
-                'from the months before this payroll system.',
+        tax?.opening?.salaryPaise > 0 &&
+            'Year-to-date figures leave out the months that were paid outside this payroll system.',
     ];
 }
 
@@ -81,6 +92,9 @@ export function renderPayslip({ run, ...source }, line) {
     return renderPdf(letterhead, (document) => {
         drawPerson(document, { ...describePerson(line), facts: listFacts(line) });
         drawFigures(document, line);
-        drawNotes(document, [...describeYearToDate(line), 'This payslip was made by computer and needs no signature.']);
+        drawNotes(document, [
+            ...describeYearToDate(line),
+            'This payslip was made by computer and needs no signature.',
+        ]);
     });
 }

@@ -8,7 +8,11 @@ import { describePerson } from './payslip.js';
 
 function drawStep(document, title, { rows, total }) {
     const toTableRow = ({ label, amountPaise }) => ({ label, amountsPaise: [amountPaise] });
-    drawTable(document, [title, 'Amount'], [...rows.map(toTableRow), { ...toTableRow(total), isTotal: true }]);
+    drawTable(
+        document,
+        [title, 'Amount'],
+        [...rows.map(toTableRow), { ...toTableRow(total), isTotal: true }],
+    );
 }
 
 function listPayments(lines) {
@@ -16,7 +20,11 @@ function listPayments(lines) {
     return [
         previousEmployer && { label: 'Previous employer', ...previousEmployer },
         opening?.salaryPaise > 0 && { label: 'Earlier months of the year', ...opening },
-        ...lines.map(({ month, taxablePaise, tdsPaise }) => ({ label: formatMonth(month), salaryPaise: taxablePaise, tdsPaise })),
+        ...lines.map(({ month, taxablePaise, tdsPaise }) => ({
+            label: formatMonth(month),
+            salaryPaise: taxablePaise,
+            tdsPaise,
+        })),
     ].filter(Boolean);
 }
 
@@ -26,7 +34,9 @@ export function renderTaxComputation({ taxTable, ...source }, lines) {
     const { tax } = line;
     const financialYear = getFinancialYear(line.month);
     const { section, certificate } = getTaxFormNames(financialYear);
-    const isFinal = getMonthNumber(line.month) === 3 || (line.lastDay && line.lastDay <= getMonthEnd(line.month));
+    const isFinal =
+        getMonthNumber(line.month) === 3 ||
+        (line.lastDay && line.lastDay <= getMonthEnd(line.month));
     const payments = listPayments(lines);
     const total = {
         label: 'Total',
@@ -62,8 +72,13 @@ export function renderTaxComputation({ taxTable, ...source }, lines) {
         drawTable(
             document,
             ['Month by month', 'Tax deducted', 'Taxable pay'],
-            [...payments, total].map((row) => ({ ...row, amountsPaise: [row.tdsPaise, row.salaryPaise] })),
+            [...payments, total].map((row) => ({
+                ...row,
+                amountsPaise: [row.tdsPaise, row.salaryPaise],
+            })),
         );
-        drawNotes(document, [`This is the employer’s working. ${certificate} itself comes from the tax department’s portal.`]);
+        drawNotes(document, [
+            `This is the employer’s working. ${certificate} itself comes from the tax department’s portal.`,
+        ]);
     });
 }
