@@ -3,10 +3,6 @@ import { defineQuery } from './query.js';
 
 /** `fileKind` is 'bank', 'register', 'journal' or 'payslips'. */
 export const getRunFilePath = (runId, fileKind) => `/payroll-runs/${runId}/files/${fileKind}`;
-export const getPayslipPdfPath = (runId, lineId) =>
-    `/payroll-runs/${runId}/lines/${lineId}/payslip`;
-export const getTaxComputationPath = (employeeId, financialYear) =>
-    `/employees/${employeeId}/tax-years/${financialYear}/computation`;
 
 export const queryRunFiles = (runId) => defineQuery(`/payroll-runs/${runId}/files`);
 export const queryBankFileCheck = (runId) => defineQuery(`/payroll-runs/${runId}/files/bank/check`);

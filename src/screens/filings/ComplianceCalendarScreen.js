@@ -73,7 +73,7 @@ export function ComplianceCalendarScreen({ navigation }) {
     const calendar = query.data;
     const monthText = month === toMonth(today) ? 'this month' : `in ${formatMonthName(month)}`;
 
-    function changeMonth(newMonth) {
+    function openMonth(newMonth) {
         setMonth(newMonth);
         setSelectedDate(null);
     }
@@ -106,7 +106,7 @@ export function ComplianceCalendarScreen({ navigation }) {
                         onSelectDate={(date) =>
                             setSelectedDate(date === selectedDate ? null : date)
                         }
-                        onMonthChange={changeMonth}
+                        onMonthChange={openMonth}
                     />
                 )}
                 {calendar ? (

@@ -14,7 +14,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { countByStatus, STATUS_APPEARANCES } from './presentation.js';
 import { StatusMark } from './StatusMark.js';
 
-const MAX_MARK_COUNT = 3;
+const MAX_MARK_COUNT = 2;
 
 function DeadlineDay({ date, filings, isLockDay, isSelected, onPress }) {
     const today = useToday();

@@ -21,7 +21,7 @@ function listFacts({ kind, amount, dueDate, status, ownerName, isPeriodLocked })
     const amountLabel = isPeriodLocked || amount == null ? 'Amount' : 'So far';
     return [
         kind !== 'CUSTOM' && {
-            label: isPaymentKind(kind) ? amountLabel : 'Tax reported',
+            label: isPaymentKind(kind) ? amountLabel : 'Tax to report',
             value: amount == null ? null : formatRupees(amount),
             emptyText: amount === null ? 'After lock' : 'Online only',
         },

@@ -41,7 +41,7 @@ export function FilingsScreen({ navigation, route }) {
     const month = route.params?.month ?? shiftMonth(toMonth(today), -1);
     const list = usePagedList(queryFilings({ month }));
     const filings = FILING_STATUSES.flatMap((status) =>
-        list.items.filter((filing) => filing.status === status),
+        list.items.filter((filing) => filing.status === status && filing.kind !== 'CUSTOM'),
     );
     const { firstMonth, lastMonth } = list.data ?? {};
     return (

@@ -8,12 +8,9 @@ import { ExportSheet } from '../../components/files/index.js';
 import { RecordPickerSheet } from '../../components/form/index.js';
 import { Notice, RowGroup } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
-import {
-    getPayslipPdfPath,
-    getRunFilePath,
-    getTaxComputationPath,
-    queryRunFiles,
-} from '../../services/payroll-files.service.js';
+import { getRunFilePath, queryRunFiles } from '../../services/payroll-files.service.js';
+import { getPayslipPath } from '../../services/payroll.service.js';
+import { getTaxComputationPath } from '../../services/tax.service.js';
 import { PayslipArchiveRow } from './PayslipArchiveRow.js';
 import { RunFileRow } from './RunFileRow.js';
 
@@ -67,7 +64,7 @@ function RunFileGroups({ runFiles }) {
                     onPress={() =>
                         setDownload({
                             title: 'Payslip',
-                            getPath: (id) => getPayslipPdfPath(runId, id),
+                            getPath: (id) => getPayslipPath({ runId, id }),
                         })
                     }
                 />
@@ -81,7 +78,8 @@ function RunFileGroups({ runFiles }) {
                     onPress={() =>
                         setDownload({
                             title: 'Tax computation',
-                            getPath: (id) => getTaxComputationPath(id, financialYear),
+                            getPath: (id) =>
+                                getTaxComputationPath({ employeeId: id, financialYear }),
                         })
                     }
                 />

@@ -45,6 +45,7 @@ export const views = [
     },
     {
         name: 'mark-filed',
+        user: 'secondHr',
         screen: 'FilingForm',
         getParams: findOverdueFiling,
         prepare: (app) => app.fillField('Amount paid', 1000),

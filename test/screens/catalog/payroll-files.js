@@ -17,7 +17,12 @@ export const views = [
         prepare: (app) => app.tapRow('Salary register'),
     },
     { name: 'bank-layout', screen: 'BankLayout' },
-    { name: 'bank-preset', screen: 'BankLayout', prepare: (app) => app.tapRadio('HDFC') },
+    {
+        name: 'bank-preset',
+        user: 'financeHr',
+        screen: 'BankLayout',
+        prepare: (app) => app.tapRadio('HDFC'),
+    },
     { name: 'bank-column', screen: 'BankLayout', prepare: (app) => app.tapRow('1. Name') },
     { name: 'tally-ledgers', screen: 'TallyLedgers' },
 ];

@@ -63,16 +63,14 @@ export async function startArchive(context, runId) {
         const { companyId, now } = context;
         const id = createId();
         await deleteArchives(context, selectArchives(context).where({ runId }));
-        await context
-            .db('payslipArchives')
-            .insert({
-                companyId,
-                id,
-                runId,
-                totalCount: run.lineCount,
-                createdAt: now,
-                updatedAt: now,
-            });
+        await context.db('payslipArchives').insert({
+            companyId,
+            id,
+            runId,
+            totalCount: run.lineCount,
+            createdAt: now,
+            updatedAt: now,
+        });
         await enqueueJob(context, 'buildPayslipArchive', { id, runId }, { maxAttempts: 1 });
     }
     return findArchive(context, runId);
