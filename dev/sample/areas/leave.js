@@ -71,12 +71,12 @@ async function addCalendar(sample) {
     });
 }
 
-function findDecider({ users }, employee) {
+function findDecider({ users }, request) {
     const candidates = [users.manager, users.weavingManager, users.qualityManager].filter(
-        ({ user }) => user.departmentId === employee.departmentId,
+        ({ user }) => user.departmentId === request.departmentId,
     );
     return [...candidates, users.hr, users.leader].find(
-        ({ user }) => user.employeeId !== employee.id,
+        ({ user }) => user.name !== request.employeeName,
     );
 }
 
@@ -87,12 +87,12 @@ function ignoreRuleRefusal(error) {
     }
 }
 
-async function decideRequest(sample, employee, request, verb) {
+async function decideRequest(sample, request, verb) {
     const isApproved = verb === 'approve' && request.shortDays === 0;
     const body = isApproved
         ? {}
         : { reason: 'We are short of people that week. Please pick other dates.' };
-    await findDecider(sample, employee).postVerb(
+    await findDecider(sample, request).postVerb(
         '/leave-requests',
         request,
         isApproved ? 'approve' : 'reject',
@@ -109,7 +109,7 @@ async function enterLeave(sample, { employee, type, verb, ...values }) {
         })
         .catch(ignoreRuleRefusal);
     if (request) {
-        await decideRequest(sample, employee, request, verb);
+        await decideRequest(sample, request, verb);
     }
 }
 
@@ -159,15 +159,10 @@ async function requestUpcomingLeave(sample) {
             return { employeeId: sample.findEmployee(name).id, kind: 'leave', payload };
         }),
     );
-    for (const [index, { name, verb }] of UPCOMING_LEAVE.entries()) {
+    for (const [index, { verb }] of UPCOMING_LEAVE.entries()) {
         const { recordId } = results[index];
         if (verb && recordId) {
-            await decideRequest(
-                sample,
-                sample.findEmployee(name),
-                await sample.hr.get(`/leave-requests/${recordId}`),
-                verb,
-            );
+            await decideRequest(sample, await sample.hr.get(`/leave-requests/${recordId}`), verb);
         }
     }
 }

@@ -3,16 +3,13 @@ import { toYear } from '@mohar/core/dates.js';
 import { formatCount } from '@mohar/core/format.js';
 import { getAvailableDays, getClosingBalance, sumEntries } from '@mohar/core/leave/account.js';
 import { roundDays } from '@mohar/core/leave/entitlement.js';
-import { getAccessibleEmployee } from '#areas/employees/directory.service.js';
+import {
+    getAccessibleEmployee,
+    whereMatchesEveryTerm,
+} from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
-import {
-    fetchPage,
-    onForeignKey,
-    selectFrom,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import { EMPLOYEE_CHUNK_SIZE, loadAccounts, lockLeave, postEntries } from './ledger.service.js';
 
@@ -64,7 +61,7 @@ export async function listTeamBalances(
         .join(...onForeignKey('departments', 'employees.departmentId'))
         .modify(limitToDepartment, context)
         .modify(whereDefined, { departmentId, status: 'active' })
-        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .modify(whereMatchesEveryTerm, q)
         .select(
             'employees.id',
             'employees.name',

@@ -144,3 +144,12 @@ test('a manager sees no leave of another department', async () => {
         403,
     );
 });
+
+test('the history finds only decided requests of the person searched for', async () => {
+    const { company, manager, requestLeave, takeLeave } = await createFixture();
+    const { id } = await takeLeave('2027-01-20', '2027-01-20');
+    await requestLeave('2027-01-21', '2027-01-21');
+    await takeLeave('2027-01-20', '2027-01-20', { employeeId: (await company.addEmployee()).id });
+    const { items } = await manager.get('/leave-requests', { status: 'decided', q: 'meera' });
+    expect(items).toMatchObject([{ id }]);
+});

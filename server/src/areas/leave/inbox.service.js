@@ -1,14 +1,9 @@
 import { listDates } from '@mohar/core/dates.js';
 import { buildTeamDeciderCondition } from '#areas/approvals/approvals.service.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
+import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
-import {
-    countRows,
-    fetchPage,
-    onForeignKey,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { countRows, fetchPage, onForeignKey, whereDefined } from '#platform/database/queries.js';
 import {
     ACTIVE_STATUSES,
     addAlsoAway,
@@ -20,7 +15,7 @@ import {
 function selectFilteredRequests(context, { q, status, date, canDecide, ...ids }) {
     const query = selectRequests(context)
         .modify(limitToDepartment, context, 'leaveRequests.departmentId')
-        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .modify(whereMatchesEveryTerm, q)
         .modify(whereDefined, {
             'leaveRequests.employeeId': ids.employeeId,
             'leaveRequests.departmentId': ids.departmentId,
