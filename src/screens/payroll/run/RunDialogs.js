@@ -135,7 +135,7 @@ export function AssumeOpeningsDialog({ run, onClose }) {
         <DecisionDialog
             title="Was the same salary paid?"
             message="For everyone whose figures are missing, Mohar assumes the same salary since April or their join date, with tax deducted evenly. The figures show as assumed until you confirm them, by March."
-            submitLabel="Assume for everyone"
+            submitLabel="Assume for all"
             successMessage="Earlier pay and tax assumed"
             onConfirm={() => postRunVerb(run, 'assume-tax-openings')}
             onClose={onClose}
@@ -148,7 +148,7 @@ export function ConfirmOpeningsDialog({ run, onClose }) {
         <DecisionDialog
             title="Confirm the assumed figures?"
             message="You confirm that they match what was really paid and deducted before your first run. They go into the yearly tax papers, so first correct anyone whose figures differ."
-            submitLabel="Confirm for everyone"
+            submitLabel="Confirm for all"
             successMessage="Earlier pay and tax confirmed"
             onConfirm={() => postRunVerb(run, 'confirm-tax-openings')}
             onClose={onClose}

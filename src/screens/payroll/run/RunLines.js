@@ -25,6 +25,7 @@ export function RunLines({ run }) {
     const filters = useFilters();
     const [isFilterOpen, setIsFilterOpen] = useState(false);
     const list = usePagedList(queryLines(run.id, { q: searchText, flag, ...filters.values }));
+    const flagOptions = listFlagOptions(run.counts, flag);
     const isFiltered = Boolean(searchText || flag || filters.activeCount);
     const legend = run.previous
         ? `Net pay, and change on ${formatMonthName(run.previous.month)}`
@@ -53,11 +54,9 @@ export function RunLines({ run }) {
                             onOpenFilters={() => setIsFilterOpen(true)}
                             filterCount={filters.activeCount}
                         />
-                        <ChipBar
-                            options={listFlagOptions(run.counts, flag)}
-                            value={flag}
-                            onChange={setFlag}
-                        />
+                        {flagOptions.length > 1 ? (
+                            <ChipBar options={flagOptions} value={flag} onChange={setFlag} />
+                        ) : null}
                     </>
                 }
                 getSection={getSection}

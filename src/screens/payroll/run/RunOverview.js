@@ -32,7 +32,7 @@ function RunProgress({ doneCount, totalCount }) {
                 aside={`${formatNumber(doneCount)} of ${formatPeople(totalCount)}`}
             />
             <ProgressBar value={doneCount} total={totalCount} height={8} />
-            <Text color="muted">You can leave this screen. The work carries on.</Text>
+            <Text color="muted">It carries on if you leave this screen.</Text>
         </Stack>
     );
 }

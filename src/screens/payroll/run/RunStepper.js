@@ -32,6 +32,7 @@ function Step({ label, index, currentIndex, isLast, lastIcon }) {
                 variant={isCurrent ? 'tag' : 'caption'}
                 color={isCurrent ? 'brand' : 'muted'}
                 align="center"
+                style={styles.label}
                 allowFontScaling={false}
             >
                 {label}
@@ -68,6 +69,7 @@ export function RunStepper({ status, labelsByStatus = RUN_STATUS_LABELS, lastIco
 
 const styles = StyleSheet.create({
     step: { flexGrow: 1, minWidth: 46 },
+    label: { lineHeight: 16 },
     line: { flex: 1, height: 2 },
     marker: {
         width: 24,
