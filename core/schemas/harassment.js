@@ -19,7 +19,6 @@ import {
 const MAX_STATEMENT_LENGTH = 20_000;
 const MAX_ATTENDEE_COUNT = 50;
 export const FIRST_REPORT_YEAR = 2013;
-export const MIN_PARTY_SEARCH_LENGTH = 2;
 
 const statementField = (message) => textField(message, MAX_STATEMENT_LENGTH);
 

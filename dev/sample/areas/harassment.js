@@ -51,7 +51,6 @@ function planCase(sample, { complainant, respondent, ...complaint }, steps) {
         async function run() {
             const { presiding, external } = sample.users;
             const client = verb === 'record-minutes' ? external : presiding;
-            await client.get(`${CASES_PATH}/${harassmentCase.id}`);
             const body = await getBody(harassmentCase, date);
             harassmentCase = await client.postVerb(CASES_PATH, harassmentCase, verb, body);
         }

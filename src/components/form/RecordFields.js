@@ -8,12 +8,22 @@ import {
     queryOffices,
 } from '../../services/company.service.js';
 import { queryEmployee, queryEmployees } from '../../services/employees.service.js';
+import { queryParties } from '../../services/harassment.service.js';
 import { queryUser, queryUsers } from '../../services/users.service.js';
 import { QueryStatus } from '../common/index.js';
 import { StatusMessage } from '../ui/index.js';
 import { PickerFrame } from './FieldFrame.js';
 import { OptionSheet } from './OptionSheet.js';
 import { useFormField } from './useSchemaForm.js';
+
+function toEmployeeOption({ id, name, code, departmentName }) {
+    return {
+        value: id,
+        label: name,
+        personName: name,
+        description: `${code} · ${departmentName}`,
+    };
+}
 
 const RECORD_SOURCES = {
     department: {
@@ -35,17 +45,19 @@ const RECORD_SOURCES = {
     employee: {
         queryList: (filters) => queryEmployees({ status: 'active', ...filters }),
         queryRecord: queryEmployee,
-        toOption: ({ id, name, code, departmentName }) => ({
-            value: id,
-            label: name,
-            personName: name,
-            description: `${code} · ${departmentName}`,
-        }),
+        toOption: toEmployeeOption,
         empty: {
             icon: 'users',
             title: 'No employees yet',
             message: 'HR adds them under Employees.',
         },
+    },
+    // Any employee, for committee members only. Its results are not stored on the phone.
+    party: {
+        queryList: queryParties,
+        queryRecord: queryEmployee,
+        toOption: toEmployeeOption,
+        empty: { icon: 'search', title: 'Type a name or a code' },
     },
     user: {
         queryList: (filters) => queryUsers({ status: 'active', ...filters }),
@@ -79,7 +91,7 @@ function RecordSheet({ source, filters, ...sheet }) {
     );
 }
 
-/** A searchable sheet of the server's records. `kind` is 'department', 'office', 'employee' or 'user'. */
+/** A searchable sheet of the server's records. `kind` is a key of RECORD_SOURCES. */
 export function RecordPickerSheet({ kind, onSelect, ...sheet }) {
     return (
         <RecordSheet
@@ -90,15 +102,18 @@ export function RecordPickerSheet({ kind, onSelect, ...sheet }) {
     );
 }
 
-/** Picks a record outside a form. `onChange` receives `(id, record)`. `filters` narrow the list. */
-export function RecordSelect({ kind, filters, value, onChange, ...frame }) {
+/**
+ * Picks a record outside a form. `onChange` receives `(id, record)`. `filters` narrow the list.
+ * `knownRecord` (`{ id, name }`) names a value that the user may not be allowed to load.
+ */
+export function RecordSelect({ kind, filters, knownRecord, value, onChange, ...frame }) {
     const [isOpen, setIsOpen] = useState(false);
     const [pickedRecord, setPickedRecord] = useState(null);
-    const isPicked = Boolean(value) && pickedRecord?.id === value;
+    const localRecord = [pickedRecord, knownRecord].find((each) => value && each?.id === value);
     const initialRecord = useServerData(RECORD_SOURCES[kind].queryRecord(value), {
-        enabled: Boolean(value) && !isPicked,
+        enabled: Boolean(value) && !localRecord,
     });
-    const record = isPicked ? pickedRecord : initialRecord.data;
+    const record = localRecord ?? initialRecord.data;
 
     function selectRecord(selectedRecord) {
         setPickedRecord(selectedRecord);

@@ -1,10 +1,9 @@
 import { caseSchema } from '@mohar/core/schemas/harassment.js';
 import { useNavigation } from '@react-navigation/native';
-import { DateField, FormSection, useSchemaForm } from '../../components/form/index.js';
+import { DateField, FormSection, RecordField, useSchemaForm } from '../../components/form/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { createCase, editCase } from '../../services/harassment.service.js';
 import { CaseLoader, ConfidentialFormScreen, ConfidentialTextField } from './Confidential.js';
-import { PartyField } from './PartyField.js';
 
 function CaseForm({ harassmentCase }) {
     const navigation = useNavigation();
@@ -53,10 +52,12 @@ function CaseForm({ harassmentCase }) {
                     placeholder="C-7Q4"
                     autoCapitalize="characters"
                 />
-                <PartyField
+                <RecordField
+                    kind="party"
+                    isOptional
                     name="complainantEmployeeId"
                     label="Complainant"
-                    initialName={harassmentCase?.complainant?.name}
+                    knownRecord={harassmentCase?.complainant}
                     disabled={isFromEmployeeApp}
                 />
                 <ConfidentialTextField
@@ -65,10 +66,12 @@ function CaseForm({ harassmentCase }) {
                     placeholder="R-2M9"
                     autoCapitalize="characters"
                 />
-                <PartyField
+                <RecordField
+                    kind="party"
+                    isOptional
                     name="respondentEmployeeId"
                     label="Respondent"
-                    initialName={harassmentCase?.respondent?.name}
+                    knownRecord={harassmentCase?.respondent}
                     hint="A committee member chosen as a party can never open this case."
                 />
             </FormSection>

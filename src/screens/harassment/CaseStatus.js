@@ -25,7 +25,7 @@ export function describeTimer({ filedOn, dueBy, inquiryEndedOn }, today) {
     }
 
     if (inquiryEndedOn) {
-        return buildTimer(elapsedDays, 'used', daysLeft < 0 ? 'bad' : 'good');
+        return buildTimer(elapsedDays, 'in all', daysLeft < 0 ? 'bad' : 'good');
     }
     if (daysLeft < 0) {
         return buildTimer(-daysLeft, 'over', 'bad');

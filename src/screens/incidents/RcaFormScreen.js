@@ -52,7 +52,7 @@ function CauseFields({ form }) {
     );
 }
 
-function ActionFields({ form }) {
+function ActionFields({ form, owners }) {
     const { fields, append, remove } = useFieldArray({ control: form.control, name: 'actions' });
     return (
         <>
@@ -75,7 +75,11 @@ function ActionFields({ form }) {
                         multiline
                         minHeight={TWO_LINE_HEIGHT}
                     />
-                    <OwnerField name={`actions.${index}.ownerId`} label="Owner" />
+                    <OwnerField
+                        name={`actions.${index}.ownerId`}
+                        label="Owner"
+                        knownRecord={owners?.find(({ id }) => id === field.ownerId)}
+                    />
                     <DateField name={`actions.${index}.due`} label="Due" />
                 </FormSection>
             ))}
@@ -114,7 +118,13 @@ function RcaForm({ rca, incidentId }) {
             successMessage="Analysis saved"
         >
             <CauseFields form={form} />
-            <ActionFields form={form} />
+            <ActionFields
+                form={form}
+                owners={rca?.actions.map(({ ownerId, ownerName }) => ({
+                    id: ownerId,
+                    name: ownerName,
+                }))}
+            />
         </FormScreen>
     );
 }

@@ -9,6 +9,7 @@ import { createId } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
 import { listRecusedUserIds, lockAccessibleCase, updateCase } from './case-access.js';
 import { assertValidComplaint, presentCase } from './cases.service.js';
+import { recordOpening } from './openings.service.js';
 
 const MAX_LIST_LENGTH = 100;
 
@@ -23,6 +24,7 @@ export function defineCaseStep(name, phrase, getChanges) {
             throw new RuleError('wrong_status', 'This can’t be done at this stage of the case');
         }
         const changes = await getChanges(context, harassmentCase, values);
+        await recordOpening(context, harassmentCase);
         const audit = { action: name, phrase };
         return presentCase(context, await updateCase(context, harassmentCase, changes, audit));
     };

@@ -2,9 +2,9 @@ import { randomInt } from 'node:crypto';
 import { pickFields } from '@mohar/core/collections.js';
 import { shiftDate, toYear } from '@mohar/core/dates.js';
 import { getInquiryDueDate, listDeadlines } from '@mohar/core/harassment/cases.js';
-import { MIN_PARTY_SEARCH_LENGTH } from '@mohar/core/schemas/harassment.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
-import { onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
+import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
+import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import {
     getAccessibleCase,
@@ -68,13 +68,13 @@ async function findParty(context, employeeId) {
     return party ?? null;
 }
 
-export async function searchParties(context, { q = '' }) {
+export async function searchParties(context, { q }) {
     await getActorSeat(context);
-    if (q.length < MIN_PARTY_SEARCH_LENGTH) {
+    if (!q) {
         return { items: [], nextCursor: null };
     }
     const items = await selectParties(context)
-        .modify(whereContains, ['employees.name', 'employees.code'], q)
+        .modify(whereMatchesEveryTerm, q)
         .orderBy('employees.name')
         .limit(MAX_PARTY_MATCHES);
     return { items, nextCursor: null };

@@ -222,9 +222,10 @@ describe('with a committee and a case', () => {
         });
     });
 
-    test('a member unlinked from their employee record is still a party', async () => {
+    test('a member relinked to another employee record is still a party', async () => {
         const { maleMember } = committee;
-        await server.db('users').where({ id: maleMember.user.id }).update({ employeeId: null });
+        const employeeId = (await company.addEmployee()).id;
+        await patchRecord(`/users/${maleMember.user.id}`, { employeeId });
         const respondentEmployeeId = maleMember.employee.id;
         const ownCase = await enterCase(committee.member, { respondentEmployeeId });
         expect(await getCaseStatus(maleMember, ownCase)).toBe(404);

@@ -10,13 +10,13 @@ import {
     getAccessibleEmployee,
     getReferencedEmployee,
     selectWithEmployee,
+    whereMatchesEveryTerm,
 } from '#areas/employees/directory.service.js';
 import {
     fetchPage,
     insertRows,
     onForeignKey,
     selectFrom,
-    whereContains,
     whereDefined,
 } from '#platform/database/queries.js';
 import {
@@ -38,7 +38,7 @@ const PIP = {
 export function listPips(context, { q, employeeId, status, isRunning, ...page }) {
     const query = selectWithEmployee(context, 'pips')
         .modify(whereDefined, { 'pips.employeeId': employeeId, 'pips.status': status })
-        .modify(whereContains, ['employees.name', 'employees.code'], q);
+        .modify(whereMatchesEveryTerm, q);
     if (isRunning !== undefined) {
         query.where('pips.status', isRunning ? 'in' : 'not in', RUNNING_PIP_STATUSES);
     }
