@@ -1,4 +1,4 @@
-import { shiftMonth } from '@mohar/core/dates.js';
+import { getMonthEnd } from '@mohar/core/dates.js';
 import { LINE_STATUSES } from '@mohar/core/payroll/labels.js';
 import { NO_BANK_CODE } from '@mohar/core/payroll/summary.js';
 import { findMatchingEmployeeIds } from '#areas/employees/matching.service.js';
@@ -22,11 +22,12 @@ function whereTagged(query, tag) {
 
 /** Last month's leavers have no line in `run`, so their last lines stand for them. */
 function selectLeaverLines(context, run) {
-    const previousRunId = selectFrom(context, 'payrollRuns')
-        .where({ month: shiftMonth(run.month, -1), status: 'locked' })
+    const absentEmployeeIds = selectFrom(context, 'employees')
+        .whereRaw("(status <> 'active' or join_date > ?)", [getMonthEnd(run.month)])
         .select('id');
     const formerLines = selectFrom(context, 'payslipLines')
-        .where({ runId: previousRunId })
+        .where({ month: run.summary?.previousMonth ?? null })
+        .whereRaw('employee_id = any(array ?)', [absentEmployeeIds])
         .whereNot({ netPaise: 0 })
         .whereNotExists(
             context
