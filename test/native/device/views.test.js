@@ -9,11 +9,6 @@ import { lightTheme } from '../../../src/theme/index.js';
 
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-    __esModule: true,
-    default: 'NativePicker',
-    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
 
 const confirmShownValue = Platform.select({
     android() {

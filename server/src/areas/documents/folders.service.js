@@ -1,6 +1,7 @@
 import { MAX_RENEWAL_COUNT } from '@mohar/core/documents.js';
+import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
-import { countRows, fetchPage, selectFrom, whereContains } from '#platform/database/queries.js';
+import { countRows, fetchPage, selectFrom } from '#platform/database/queries.js';
 import { limitToShared, selectReadableDocuments, whereNeedsRenewal } from './documents.queries.js';
 
 /** Returns `{ renewalCount, expiredCount }`, of the documents that the actor may read. */
@@ -29,7 +30,7 @@ function fetchEmployeeFolders(context, { q, ...page }) {
     const query = selectFrom(context, 'employees')
         .select('id', 'name', 'code', 'status', { documentCount, renewalCount })
         .modify(limitToDepartment, context)
-        .modify(whereContains, ['employees.name', 'employees.code'], q);
+        .modify(whereMatchesEveryTerm, q);
     return fetchPage(query, page, ['employees.name', 'employees.id']);
 }
 
