@@ -1,5 +1,6 @@
 import { getMonthEnd, getMonthNumber, getMonthStart, shiftDate } from '../dates.js';
 import { toRupees } from '../money.js';
+import { toPortalName } from './file-checks.js';
 import { formatFileDate } from './file-dates.js';
 
 export const ESI_HEADINGS = [
@@ -48,7 +49,7 @@ export function listEsiCells(member, month) {
     const { code, lastDay } = findReason(member, month);
     return [
         member.esicNo,
-        member.employeeName,
+        toPortalName(member.employeeName),
         member.isEsiCovered ? Math.ceil(member.paidDays) : 0,
         toRupees(member.esiWagesPaise),
         code,

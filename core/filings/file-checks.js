@@ -5,6 +5,15 @@ import { IDENTIFIER_FORMATS } from '../identifiers.js';
 const IDENTIFIER_NAMES = { uan: 'UAN', esicNo: 'ESI number', pan: 'PAN' };
 const ASCII_PATTERN = /^[ -~]+$/;
 
+/** Replaces the accents and curly apostrophes that phone keyboards type with plain ones. */
+export function toPortalName(name) {
+    return name
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[‘’]/g, "'")
+        .normalize('NFC');
+}
+
 function findIdentifierProblem(value, field, useCount) {
     const { pattern, message } = IDENTIFIER_FORMATS[field];
     if (!value) {
@@ -30,7 +39,7 @@ export function createMemberChecker(members, identifierField) {
         if (message) {
             return { message, field: identifierField, isBlocking: true };
         }
-        return ASCII_PATTERN.test(member.employeeName)
+        return ASCII_PATTERN.test(toPortalName(member.employeeName))
             ? null
             : {
                   message: 'In the file, but the portal may want this name in English letters only',

@@ -30,6 +30,12 @@ describe('an ESI row', () => {
         ]);
     });
 
+    test('has a name without accents or curly apostrophes', () => {
+        expect(listEsiCells({ ...member, employeeName: 'René D’Souza' }, '2026-10')[1]).toBe(
+            "Rene D'Souza",
+        );
+    });
+
     test.each([
         [{ paidDays: 0 }, '1', ''],
         [{ lastDay: '2026-10-10', exitKind: 'resigned' }, '2', '10/10/2026'],

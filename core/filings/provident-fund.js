@@ -1,5 +1,6 @@
 import { toPaise, toRupees } from '../money.js';
 import { takePercentToNearestRupee } from '../payroll/rounding.js';
+import { toPortalName } from './file-checks.js';
 
 const ECR_SEPARATOR = '#~#';
 
@@ -33,7 +34,9 @@ export function formatEcrLine(member) {
     return [
         member.uan,
         // The format has no quoting, so a separator or a line break cannot stay in a name.
-        member.employeeName.replace(/[#~\s]+/g, ' ').trim(),
+        toPortalName(member.employeeName)
+            .replace(/[#~\s]+/g, ' ')
+            .trim(),
         ...[
             member.grossPaise,
             member.pfWagesPaise,

@@ -19,6 +19,9 @@ export function StatusMark({ status, color = STATUS_APPEARANCES[status].tone }) 
 
 export function FilingBadge({ filing, label }) {
     const today = useToday();
+    if (filing.needsDueDate) {
+        return <Badge tone="waiting" icon="question" label="Needs a due date" />;
+    }
     return (
         <Badge
             tone={STATUS_APPEARANCES[filing.status].tone}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { OnlineButton } from '../../components/common/OnlineButtons.js';
-import { ButtonRow } from '../../components/ui/index.js';
+import { DialogButtons } from '../../components/common/OnlineButtons.js';
 import { useCurrentUser } from '../../state/session.js';
+import { DueDateDialog } from './DueDateDialog.js';
 import { KIND_APPEARANCES } from './presentation.js';
 
 /** Returns the buttons for what the user can do next with `filing`, or null when there are none. */
@@ -9,30 +9,27 @@ export function useFilingActions(filing, { isCompact }) {
     const navigation = useNavigation();
     const canFile = useCurrentUser().role === 'hr' && filing.status !== 'filed';
     const { fileLabel } = KIND_APPEARANCES[filing.kind];
-    const hasFile = Boolean(fileLabel) && filing.amount !== null;
-    if (!canFile && !hasFile) {
-        return null;
-    }
-    return (
-        <ButtonRow>
-            {hasFile ? (
-                <OnlineButton
-                    label={fileLabel}
-                    icon="download"
-                    variant="outlined"
-                    isCompact={isCompact}
-                    onPress={() => navigation.navigate('FilingFile', { id: filing.id })}
-                />
-            ) : null}
-            {canFile ? (
-                <OnlineButton
-                    label="Mark as filed"
-                    icon="check"
-                    variant={isCompact && filing.status !== 'overdue' ? 'tinted' : 'filled'}
-                    isCompact={isCompact}
-                    onPress={() => navigation.navigate('FilingForm', { id: filing.id })}
-                />
-            ) : null}
-        </ButtonRow>
-    );
+    const fileAction = {
+        label: fileLabel,
+        icon: 'download',
+        variant: 'outlined',
+        onPress: () => navigation.navigate('FilingFile', { id: filing.id }),
+    };
+    const markAction = {
+        label: 'Mark as filed',
+        icon: 'check',
+        variant: isCompact && filing.status !== 'overdue' ? 'tinted' : 'filled',
+        onPress: () => navigation.navigate('FilingForm', { id: filing.id }),
+    };
+    const dateAction = { label: 'Set due date', icon: 'calendar-day', Dialog: DueDateDialog };
+    const actions = [
+        fileLabel && filing.amount !== null && fileAction,
+        canFile && (isCompact && filing.needsDueDate ? dateAction : markAction),
+    ].filter(Boolean);
+    return actions.length > 0 ? (
+        <DialogButtons
+            filing={filing}
+            actions={actions.map((action) => ({ ...action, isCompact }))}
+        />
+    ) : null;
 }

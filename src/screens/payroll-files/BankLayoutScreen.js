@@ -115,7 +115,7 @@ function BankLayoutForm({ settings }) {
             <Card>
                 <Fact
                     label="A row will look like this"
-                    value={exampleCells.map(formatBankCell).join(', ')}
+                    value={exampleCells.map(formatBankCell).join(',')}
                     emptyText="No columns"
                 />
             </Card>

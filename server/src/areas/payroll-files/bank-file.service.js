@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { sumBy } from '@mohar/core/collections.js';
 import {
     formatBankCell,
@@ -7,6 +8,7 @@ import {
     toAsciiWords,
 } from '@mohar/core/filings/bank-file.js';
 import { formatPaise } from '@mohar/core/format.js';
+import { convertInChunks } from '#platform/chunks.js';
 import { FileResponse } from '#platform/http/responses.js';
 import { formatCsvLines } from '#platform/spreadsheets/csv.js';
 import { createXlsxResponse } from '#platform/spreadsheets/xlsx.js';
@@ -58,11 +60,23 @@ export async function checkBankFile(context, runId) {
     };
 }
 
+// Unlike a CSV for Excel, it has no byte order mark, which a bank would read as data.
+async function* generateBankCsv(layout, rowBatches) {
+    if (layout.hasHeadingRow) {
+        yield formatCsvLines([layout.columns.map(({ heading }) => heading)]);
+    }
+    for await (const rows of rowBatches) {
+        yield formatCsvLines(rows.map((cells) => cells.map(formatBankCell)));
+    }
+}
+
 export async function createBankFile(context, runId) {
     const { run, layout, payments } = await prepareBankFile(context, runId);
     const batch = { month: run.month, date: context.today };
-    const rows = payments.map((line, index) =>
-        listBankCells(layout, line, { ...batch, serial: index + 1 }),
+    const rowBatches = convertInChunks(payments, (lines, startIndex) =>
+        lines.map((line, index) =>
+            listBankCells(layout, line, { ...batch, serial: startIndex + index + 1 }),
+        ),
     );
     const fileName = getBankFileName(layout, batch);
     const { hasHeadingRow } = layout;
@@ -75,14 +89,9 @@ export async function createBankFile(context, runId) {
             getValue: (cells) => cells[index],
         }));
         return createXlsxResponse(fileName, [
-            { name: 'Payments', columns, hasHeadingRow, rowBatches: [rows] },
+            { name: 'Payments', columns, hasHeadingRow, rowBatches },
         ]);
     }
-    // Unlike a CSV for Excel, it has no byte order mark, which a bank would read as data.
-    const headingRows = hasHeadingRow ? [layout.columns.map(({ heading }) => heading)] : [];
-    const text = formatCsvLines([
-        ...headingRows,
-        ...rows.map((cells) => cells.map(formatBankCell)),
-    ]);
-    return new FileResponse({ fileName, mime: 'text/csv', content: Buffer.from(text) });
+    const content = Readable.from(generateBankCsv(layout, rowBatches));
+    return new FileResponse({ fileName, mime: 'text/csv', content });
 }

@@ -1,7 +1,7 @@
 import { getFinancialYear, getFinancialYearRange } from '@mohar/core/dates.js';
 import { getRegistrations } from '#areas/filings/settings.service.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { hasRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { assertFound } from '#platform/database/records.js';
 import { RuleError } from '#platform/errors.js';
 import { FileResponse } from '#platform/http/responses.js';
@@ -61,6 +61,34 @@ export async function createPayslip(context, { id, lineId }) {
     );
 }
 
+/** A line computed on assumed earlier pay and tax is usable only once those same figures are confirmed. */
+async function assertOpeningConfirmed(
+    context,
+    { employeeId, employeeName, month, tax: { opening } },
+) {
+    if (!opening?.isAssumed) {
+        return;
+    }
+    const taxYear = await selectFrom(context, 'taxYears')
+        .where({ employeeId, financialYear: getFinancialYear(month) })
+        .first();
+    if (taxYear.isOpeningAssumed) {
+        throw new RuleError(
+            'opening_assumed',
+            `${employeeName}’s earlier pay and tax are still assumed. Confirm them first.`,
+        );
+    }
+    if (
+        taxYear.openingSalaryPaise !== opening.salaryPaise ||
+        taxYear.openingTdsPaise !== opening.tdsPaise
+    ) {
+        throw new RuleError(
+            'opening_changed',
+            `${employeeName}’s earlier pay or tax was corrected. The computation is ready after the next lock.`,
+        );
+    }
+}
+
 export async function createTaxComputation(context, { id: employeeId, financialYear }) {
     const { name } = assertFound(
         await selectFrom(context, 'employees').where({ id: employeeId }).first('name'),
@@ -81,20 +109,7 @@ export async function createTaxComputation(context, { id: employeeId, financialY
             `No locked payroll of ${financialYear} has worked out ${name}’s tax yet`,
         );
     }
-    if (
-        await hasRows(
-            selectFrom(context, 'taxYears').where({
-                employeeId,
-                financialYear,
-                isOpeningAssumed: true,
-            }),
-        )
-    ) {
-        throw new RuleError(
-            'opening_assumed',
-            `${name}’s earlier pay and tax for ${financialYear} are still assumed. Confirm them first.`,
-        );
-    }
+    await assertOpeningConfirmed(context, lastLine);
     const { rates } = await getRun(context, lastLine.runId);
     recordAudit(context, {
         action: 'download',

@@ -19,7 +19,10 @@ function listPayments(lines) {
     const { opening, previousEmployer } = lines.at(-1).tax;
     return [
         previousEmployer && { label: 'Previous employer', ...previousEmployer },
-        opening?.salaryPaise > 0 && { label: 'Earlier months of the year', ...opening },
+        opening?.salaryPaise > 0 && {
+            label: `Earlier months of the year${opening.isProjected ? ' (estimated)' : ''}`,
+            ...opening,
+        },
         ...lines.map(({ month, taxablePaise, tdsPaise }) => ({
             label: formatMonth(month),
             salaryPaise: taxablePaise,
