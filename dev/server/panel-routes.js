@@ -1,7 +1,8 @@
 import { ROLE_LABELS } from '@mohar/core/roles.js';
 import { Router } from 'express';
+import { createEmployeeAppRouter } from './employee-app-routes.js';
 
-const SHOWN_MESSAGE_COUNT = 3;
+const SHOWN_MESSAGE_COUNT = 20;
 
 export async function listAccounts({ db }) {
     const users = await db('users')
@@ -30,5 +31,6 @@ export function createPanelRouter(server) {
     router.get('/accounts', async (_request, response) =>
         response.json(await listAccounts(server)),
     );
+    router.use('/employee-app', createEmployeeAppRouter(server));
     return router;
 }

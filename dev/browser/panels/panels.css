@@ -48,6 +48,8 @@ ul {
     margin: 0;
     padding: 0;
     list-style: none;
+    max-height: 140px;
+    overflow-y: auto;
 }
 li {
     padding: 8px 0;
@@ -62,4 +64,36 @@ code {
     color: #4f46e5;
     font: inherit;
     user-select: all;
+}
+.fields {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    align-items: end;
+    gap: 8px;
+    margin-bottom: 8px;
+}
+input,
+select,
+button {
+    box-sizing: border-box;
+    width: 100%;
+    height: 36px;
+    padding: 0 8px;
+    border: 1px solid #8a909c;
+    border-radius: 8px;
+    background: #fff;
+    font: inherit;
+}
+button {
+    border: 0;
+    background: #4f46e5;
+    color: #fff;
+    font-family: Inter-Bold;
+    cursor: pointer;
+}
+.accepted {
+    color: #0b7d57;
+}
+.refused {
+    color: #d11212;
 }
