@@ -15,13 +15,12 @@ import { createPip, editPip, queryPip } from '../../services/pips.service.js';
 
 const DEFAULT_PLAN_DAYS = 60;
 
-function PipForm({ pip, employeeId }) {
+function PipForm({ pip }) {
     const navigation = useNavigation();
     const today = useToday();
     const form = useSchemaForm({
         schema: pipSchema,
         defaultValues: {
-            employeeId,
             start: today,
             end: shiftDate(today, DEFAULT_PLAN_DAYS),
             goals: '',
@@ -56,9 +55,9 @@ function PipForm({ pip, employeeId }) {
 }
 
 export function PipFormScreen({ route }) {
-    const { id, employeeId } = route.params ?? {};
+    const id = route.params?.id;
     if (!id) {
-        return <PipForm employeeId={employeeId} />;
+        return <PipForm />;
     }
     return (
         <RecordLoader query={queryPip(id)} title="Edit plan">

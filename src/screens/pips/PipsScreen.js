@@ -12,16 +12,15 @@ const TABS = [
     { value: 'ended', label: 'Ended' },
 ];
 
-export function PipsScreen({ navigation, route }) {
+export function PipsScreen({ navigation }) {
     const [tab, setTab] = useState('running');
     const [searchText, setSearchText] = useState('');
     const isRunning = tab === 'running';
-    const employeeId = route.params?.employeeId;
-    const list = usePagedList(queryPips({ q: searchText, isRunning, employeeId }));
+    const list = usePagedList(queryPips({ q: searchText, isRunning }));
     const canStart = HR_AND_MANAGERS.includes(useCurrentUser().role);
     const addAction = {
         label: 'Start a plan',
-        onPress: () => navigation.navigate('PipForm', { employeeId }),
+        onPress: () => navigation.navigate('PipForm'),
     };
     return (
         <Screen
