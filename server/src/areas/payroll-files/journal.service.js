@@ -31,10 +31,10 @@ const SUMMED_FIELDS = [
 
 async function loadJournalTotals(context, run) {
     const totals = await sumLineFields(selectRunLines(context, run), SUMMED_FIELDS);
-    const borrowerDetails = await selectRunLines(context, run)
+    const borrowerLines = await selectRunLines(context, run)
         .where('loanEmiPaise', '>', 0)
-        .pluck('details');
-    const emis = borrowerDetails.flatMap((details) => details.loans ?? []);
+        .select(context.db.raw(`details -> 'loans' as emis`));
+    const emis = borrowerLines.flatMap((line) => line.emis ?? []);
     const challans = await computeChallans(context, run);
     const sumCharges = (parts) =>
         sumBy(parts ?? [], (part) => (part.isCharge ? part.amountPaise : 0));

@@ -24,7 +24,7 @@ export function selectRunLines(context, run) {
 }
 
 /** Adds the employee's row as it stands now, for the PAN, UAN and ESI number. */
-export function selectLinesWithEmployees(context, run) {
+function selectLinesWithEmployees(context, run) {
     return selectRunLines(context, run)
         .leftJoin(...onForeignKey('employees', 'payslipLines.employeeId'))
         .select('employeeId', 'employeeCode', 'employeeName');
