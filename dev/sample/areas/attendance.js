@@ -4,19 +4,18 @@ import { createRandom } from '../../random.js';
 const MIN_DAY_COUNT = 7;
 const METRES_PER_DEGREE = 111_195;
 
-// On the latest working day these people show each kind of record. Times are minutes after 09:00.
-const SCRIPTED_DAYS = {
-    'Nikhil Patil': { inMinutes: 52, distanceMetres: 340, bearing: 0.94 },
-    'Pooja Kamath': { inMinutes: 102, distanceMetres: 840_000, bearing: -0.63 },
-    'Sneha Patil': { inMinutes: 81 },
-    'Revathi Prabhu': { inMinutes: 25, distanceMetres: 45 },
-    'Imran Shaikh': { inMinutes: 12, distanceMetres: null },
-    'Farhan Shaikh': { inMinutes: 108 },
-    'Manjunath Gowda': { isAbsent: true },
-};
+// The latest working day has each kind of record. Times are minutes after 09:00.
+const SCRIPTED_DAYS = [
+    { inMinutes: 25, distanceMetres: 45, bearing: 2.4 },
+    { inMinutes: 108 },
+    { inMinutes: 52, distanceMetres: 340, bearing: 0.94 },
+    { inMinutes: 102, distanceMetres: 840_000, bearing: -0.63 },
+    { isAbsent: true },
+    { inMinutes: 81 },
+    { inMinutes: 12, distanceMetres: null },
+];
 
-function inventDay(random, employeeName, isScripted) {
-    const script = isScripted && SCRIPTED_DAYS[employeeName];
+function inventDay(random, script) {
     return {
         isAbsent: !script && random.nextBoolean(0.025),
         inMinutes: random.nextBoolean(0.05)
@@ -65,12 +64,18 @@ async function addPunches(sample) {
         ),
     );
     const records = days.flat().filter(({ status }) => status === 'absent' || status === 'notDue');
-    const scriptedDate = records.findLast(
-        ({ date }) => toInstant(date, '11:00') < sample.server.clock.now(),
-    ).date;
+    const headOfficeRecords = records.filter(
+        ({ date, officeId }) =>
+            officeId === sample.offices.KA.id &&
+            toInstant(date, '11:00') < sample.server.clock.now(),
+    );
+    const scriptedDate = headOfficeRecords.at(-1).date;
+    const scriptedRecords = headOfficeRecords.filter(
+        ({ date }, index) => date === scriptedDate && index % 4 === 0,
+    );
     const requests = records.flatMap((record) => {
         const office = Object.values(sample.offices).find(({ id }) => id === record.officeId);
-        const day = inventDay(random, record.employeeName, record.date === scriptedDate);
+        const day = inventDay(random, SCRIPTED_DAYS[scriptedRecords.indexOf(record)]);
         return day.isAbsent || !office ? [] : toPunchRequests(record, office, day);
     });
     await sample.sendEmployeeRequests(
@@ -79,11 +84,11 @@ async function addPunches(sample) {
 
     const [record] = await sample.hr.listAll('/attendance', {
         date: scriptedDate,
-        q: 'Farhan Shaikh',
+        filter: 'late',
     });
     await sample.hr.postVerb('/attendance', record, 'correct', {
         inAt: toInstant(scriptedDate, '09:20'),
-        reason: 'No signal in the dye house. The gate register shows 09:20.',
+        reason: 'Their phone had no signal. The gate register shows 09:20.',
     });
 }
 

@@ -6,7 +6,7 @@ export const CITIES = [
     ['Chennai', 13.08, 80.27, 4],
     ['Hyderabad', 17.39, 78.49, 4],
     ['Ahmedabad', 23.02, 72.57, 4],
-    ['Guwahati', 26.14, 91.74, 4],
+    ['Guwahati', 26.14, 91.74, 5],
     ['Bengaluru', 12.97, 77.59, 5],
     ['Jaipur', 26.91, 75.79, 5],
     ['Lucknow', 26.85, 80.95, 5],

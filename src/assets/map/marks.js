@@ -14,8 +14,12 @@ const OFFICE_SVG = `<svg viewBox="0 0 36 36" aria-hidden="true">
 const PIN_SVG = `<svg viewBox="0 0 32 48" aria-hidden="true">
     <path class="pin-body" d="M16 40C10 31 1 25 1 16a15 15 0 0 1 30 0c0 9-9 15-15 24z"/>
     <circle class="pin-body" cx="16" cy="44" r="4"/>
-    <circle cx="16" cy="12" r="3.5"/><path d="M10 22.5c0-8 12-8 12 0z"/>
+    <g class="pin-person"><circle cx="16" cy="12" r="3.5"/><path d="M10 22.5c0-8 12-8 12 0z"/></g>
 </svg>`;
+
+function getPixelDistance(map, from, to) {
+    return map.project(from).distanceTo(map.project(to));
+}
 
 function createMarker(point, icon, zIndexOffset) {
     return L.marker(point, {
@@ -33,15 +37,14 @@ function createLabel(point, text, className) {
     return createMarker(point, { html: label, className: '', iconSize: [0, 0] }, 1000);
 }
 
-function createOfficeMarks(map, office) {
+function createOfficeMarks(map, office, isFlipped) {
     const southEdge = {
         lat: L.latLng(office)
             .toBounds(2 * office.radiusMetres)
             .getSouth(),
         lng: office.lng,
     };
-    const isRingLabelled =
-        map.project(office).distanceTo(map.project(southEdge)) >= MIN_LABELLED_RADIUS;
+    const isRingLabelled = getPixelDistance(map, office, southEdge) >= MIN_LABELLED_RADIUS;
     return [
         L.circle(office, {
             radius: office.radiusMetres,
@@ -49,25 +52,32 @@ function createOfficeMarks(map, office) {
             interactive: false,
         }),
         createMarker(office, { html: OFFICE_SVG, className: 'office', iconSize: [36, 36] }, 2000),
-        office.label && createLabel(office, office.label, 'office-label'),
+        office.label &&
+            createLabel(office, office.label, `office-label ${isFlipped ? 'is-flipped' : ''}`),
         isRingLabelled && createLabel(southEdge, office.radiusLabel, 'pill geofence-label'),
     ];
 }
 
-function createPinMarks(pin, office) {
+function createPinMarks(pin, office, isFlipped) {
+    const orientation = isFlipped ? 'is-flipped' : '';
     const side = office && pin.lng < office.lng ? 'on-left' : 'on-right';
     return [
         createMarker(
             pin,
-            { html: PIN_SVG, className: 'pin', iconSize: [32, 48], iconAnchor: [16, 44] },
+            {
+                html: PIN_SVG,
+                className: `pin ${orientation}`,
+                iconSize: [32, 48],
+                iconAnchor: [16, isFlipped ? 4 : 44],
+            },
             4000,
         ),
-        createLabel(pin, pin.label, `pill pin-label ${side}`),
+        createLabel(pin, pin.label, `pill pin-label ${side} ${orientation}`),
     ];
 }
 
 function createDistanceMarks(map, office, pin) {
-    const isLabelled = map.project(office).distanceTo(map.project(pin)) >= MIN_LABELLED_DISTANCE;
+    const isLabelled = getPixelDistance(map, office, pin) >= MIN_LABELLED_DISTANCE;
     return [
         L.polyline([office, pin], { className: 'distance', interactive: false }),
         isLabelled && createLabel(pin, pin.distanceLabel, 'pill distance-label'),
@@ -92,11 +102,17 @@ function createCityMarks(map, occupiedPoints) {
 
 /** Returns the Leaflet layers of a scene at the map's current zoom. */
 export function createMarks(map, { office, pin, device }) {
+    // A pin just south of the office points upwards, so that it does not cover the office.
+    const isFlipped =
+        office &&
+        pin &&
+        pin.lat < office.lat &&
+        getPixelDistance(map, office, pin) < MIN_LABELLED_DISTANCE;
     return [
         map.getZoom() <= MAX_GEOGRAPHY_ZOOM && createCityMarks(map, [office, pin].filter(Boolean)),
-        office && createOfficeMarks(map, office),
+        office && createOfficeMarks(map, office, isFlipped),
         office && pin && createDistanceMarks(map, office, pin),
-        pin && createPinMarks(pin, office),
+        pin && createPinMarks(pin, office, isFlipped),
         device && [
             createMarker(device, { className: 'device', iconSize: [16, 16] }, 3000),
             createLabel(device, 'You', 'device-label'),

@@ -147,3 +147,20 @@ body,
 .on-left {
     right: 19px;
 }
+.is-flipped .pin-body {
+    transform: rotate(180deg);
+    transform-origin: 16px 24px;
+}
+.is-flipped .pin-person {
+    transform: translateY(16px);
+}
+.is-flipped.pin-label {
+    top: 16px;
+}
+.is-flipped.office-label {
+    transform: translate(-50%, -38px);
+}
+/* Tiles are drawn synchronously, so they need not stay hidden until the next frame. */
+#map .leaflet-tile {
+    visibility: inherit;
+}

@@ -19,7 +19,7 @@ const MAX_ZOOM_WITHOUT_OFFICE = 6;
 const map = L.map('map', {
     minZoom: 1,
     maxZoom: MAX_ZOOM,
-    zoomSnap: 0.25,
+    zoomSnap: 0.1,
     zoomControl: false,
     attributionControl: false,
     fadeAnimation: false,
@@ -49,9 +49,10 @@ function frameScene() {
     // The padding, in pixels, leaves room for the labels of whatever lies at the edge.
     const isPinAtEdge = pin && !bounds.pad(-0.15).contains(pin);
     const isOfficeAtEdge = office && !bounds.pad(-0.15).contains(office);
+    const sidePadding = isPinAtEdge ? 72 : 24;
     map.fitBounds(bounds, {
-        paddingTopLeft: [72, isPinAtEdge ? 52 : 16],
-        paddingBottomRight: [72, isOfficeAtEdge ? 76 : 40],
+        paddingTopLeft: [sidePadding, isPinAtEdge ? 52 : 16],
+        paddingBottomRight: [sidePadding, isOfficeAtEdge ? 76 : 40],
         maxZoom: pin && !office ? MAX_ZOOM_WITHOUT_OFFICE : MAX_FITTED_ZOOM,
         animate: false,
     });
@@ -85,6 +86,4 @@ map.on('click', ({ latlng }) => {
     }
 });
 
-// A canvas does not redraw its text when a font arrives.
-const fontLoading = document.fonts.load('10px Inter');
-window.addEventListener('message', ({ data }) => fontLoading.then(() => showScene(data)));
+window.addEventListener('message', ({ data }) => showScene(data));

@@ -11,6 +11,7 @@ import { queryAttendanceDay } from '../../services/punches.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { DayRow } from './DayRow.js';
 import { DaySummary } from './DaySummary.js';
+import { NoPunchesNotice } from './NoPunchesNotice.js';
 
 const EMPTY_TITLES = {
     flagged: 'Nobody is flagged',
@@ -78,6 +79,7 @@ export function AttendanceDayScreen({ navigation, route }) {
                             onDateChange={setDate}
                             onFilterChange={changeFilter}
                         />
+                        <NoPunchesNotice counts={list.data?.counts} />
                         {filter ? null : (
                             <SearchBar
                                 placeholder="Search by name or code"
@@ -89,7 +91,7 @@ export function AttendanceDayScreen({ navigation, route }) {
                 getSection={getDepartmentSection}
                 renderRow={(day) => <DayRow day={day} />}
                 isFiltered={Boolean(searchText)}
-                empty={filter ? emptyFilter : NO_EMPLOYEES}
+                empty={filter && list.data?.counts.employedCount ? emptyFilter : NO_EMPLOYEES}
                 footer={
                     <Button
                         label="See the month"

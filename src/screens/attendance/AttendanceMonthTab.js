@@ -16,6 +16,7 @@ import { queryAttendanceMonth } from '../../services/punches.service.js';
 import { CountTiles } from './CountTiles.js';
 import { DAY_BADGES, getDayBadges } from './day-labels.js';
 import { DayRow } from './DayRow.js';
+import { NoPunchesNotice } from './NoPunchesNotice.js';
 
 const LISTED_STATUSES = ['present', 'absent', 'onLeave'];
 
@@ -91,6 +92,7 @@ export function AttendanceMonthTab({ employee }) {
                     renderDay={renderDay}
                 />
             </Card>
+            <NoPunchesNotice counts={counts} />
             <CountTiles tiles={listTiles(counts)} value={selection} onChange={setSelection} />
             {query.data ? null : <QueryStatus query={query} />}
             {query.data && listedDays.length === 0 ? (

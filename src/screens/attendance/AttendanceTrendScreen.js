@@ -9,6 +9,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { MUSTER_ROLL_PATH, queryAttendanceTrend } from '../../services/punches.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { formatRate } from './day-labels.js';
+import { NoPunchesNotice } from './NoPunchesNotice.js';
 import { TrendCard } from './TrendCard.js';
 
 const DEPARTMENTS_PER_PAGE = 10;
@@ -29,6 +30,7 @@ export function AttendanceTrendScreen({ navigation, route }) {
                 <ExportButton
                     label="Export muster roll"
                     title={`Muster roll, ${formatMonth(month)}`}
+                    disabled={list.items.length === 0}
                     path={MUSTER_ROLL_PATH}
                     params={scope}
                 />
@@ -46,6 +48,7 @@ export function AttendanceTrendScreen({ navigation, route }) {
                         />
                         {list.items.length > 0 ? (
                             <>
+                                <NoPunchesNotice counts={list.data.counts} />
                                 <TrendCard trend={list.data} />
                                 <RowCard>
                                     <Row

@@ -27,10 +27,10 @@ export function formatRate(ratePct) {
 /** 340 → '340 m'; 2430 → '2.4 km'; 735120 → '735 km' */
 export function formatDistance(metres) {
     if (metres < 1000) {
-        return `${metres} m`;
+        return `${metres}\u00A0m`;
     }
     const decimalCount = metres < 100_000 ? 1 : 0;
-    return `${formatNumber(Number((metres / 1000).toFixed(decimalCount)))} km`;
+    return `${formatNumber(Number((metres / 1000).toFixed(decimalCount)))}\u00A0km`;
 }
 
 /** 27 → '27 min'; 480 → '8 h'; 485 → '8 h 5 min' */

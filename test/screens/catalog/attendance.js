@@ -1,16 +1,16 @@
 import { getWeekday, shiftDate, toMonth } from '@mohar/core/dates.js';
 
 /** The sample's scripted day is the one that has a correction. */
-async function findScriptedRecord(sample, employeeName, date = sample.today) {
+async function findScriptedRecord(sample, isMatch, date = sample.today) {
     const records = await sample.hr.listAll('/attendance', { date });
     return records.some((record) => record.correctedBy)
-        ? records.find((record) => record.employeeName === employeeName)
-        : findScriptedRecord(sample, employeeName, shiftDate(date, -1));
+        ? records.find(isMatch)
+        : findScriptedRecord(sample, isMatch, shiftDate(date, -1));
 }
 
-function defineDetailView(name, employeeName, options) {
+function defineDetailView(name, isMatch, options) {
     const getParams = async (sample) => ({
-        id: (await findScriptedRecord(sample, employeeName)).id,
+        id: (await findScriptedRecord(sample, isMatch)).id,
     });
     return { name, screen: 'PunchDetail', getParams, ...options };
 }
@@ -35,16 +35,16 @@ export const views = [
         screen: 'Attendance',
         getParams: ({ today }) => ({ date: shiftDate(today, -getWeekday(today)) }),
     },
-    defineDetailView('punch-outside', 'Nikhil Patil', { prepare: waitForMap }),
-    defineDetailView('punch-far', 'Pooja Kamath', { prepare: waitForMap }),
-    defineDetailView('punch-inside', 'Revathi Prabhu', {
+    defineDetailView('punch-outside', (day) => day.distanceMetres === 340, { prepare: waitForMap }),
+    defineDetailView('punch-far', (day) => day.distanceMetres > 100_000, { prepare: waitForMap }),
+    defineDetailView('punch-inside', (day) => day.distanceMetres === 45, {
         user: 'leader',
         prepare: (app) => waitForMap(app).then(() => app.tapButton('Show my position')),
     }),
-    defineDetailView('punch-no-location', 'Imran Shaikh'),
-    defineDetailView('punch-corrected', 'Farhan Shaikh', { prepare: waitForMap }),
-    defineDetailView('absent', 'Manjunath Gowda'),
-    defineDetailView('correction', 'Farhan Shaikh', {
+    defineDetailView('punch-no-location', (day) => day.inAt && day.lat === null),
+    defineDetailView('punch-corrected', (day) => day.correctedBy, { prepare: waitForMap }),
+    defineDetailView('absent', (day) => day.status === 'absent'),
+    defineDetailView('correction', (day) => day.correctedBy, {
         prepare: (app) => app.tapButton('Correct punch'),
     }),
     {

@@ -2,13 +2,13 @@ import { feedbackAnswerSchema, goalProgressSchema } from '@mohar/core/schemas/pe
 import { getPerformanceSummary } from './cycles.service.js';
 import { submitFeedback } from './feedback-answers.service.js';
 import { reportGoalProgress } from './goals.service.js';
-import { refreshParticipants } from './participants.queries.js';
+import { refreshChangedEmployees } from './participants.queries.js';
 import { performanceRoutes } from './performance.routes.js';
 import { eraseReviews } from './reviews.service.js';
 
 export const performanceArea = {
     routes: performanceRoutes,
-    listeners: { employeesChanged: refreshParticipants, employeeErased: eraseReviews },
+    listeners: { employeesChanged: refreshChangedEmployees, employeeErased: eraseReviews },
     getHomeSummary: getPerformanceSummary,
     employeeRequests: {
         goalProgress: { payload: goalProgressSchema, handle: reportGoalProgress },

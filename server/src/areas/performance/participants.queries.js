@@ -1,3 +1,5 @@
+import { selectFrom } from '#platform/database/queries.js';
+
 /**
  * Rebuilds cycle_participants for `cycleId` or for `employeeIds`. An open cycle has the active
  * employees who joined by its end, and anyone whose appraisal is final. A closed cycle keeps its people.
@@ -46,4 +48,13 @@ export function refreshParticipants(context, { cycleId = null, employeeIds = nul
         where cycle_participants is distinct from excluded`,
         { companyId: context.companyId, cycleId, employeeIds },
     );
+}
+
+/** Locks first, so that the rebuild sees a goal or an appraisal that is being saved concurrently. */
+export async function refreshChangedEmployees(context, { employeeIds }) {
+    await selectFrom(context, 'cycleParticipants')
+        .whereRaw('employee_id = any(?)', [employeeIds])
+        .select('cycleId')
+        .forUpdate();
+    await refreshParticipants(context, { employeeIds });
 }
