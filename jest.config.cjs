@@ -1,12 +1,12 @@
 // Packages that are published as ES modules or with JSX.
 const TRANSFORMED_PACKAGES = [
     '@react-native[^/]*',
-    'react-native[^/]*',
+    'react-native',
+    'react-native-(calendars|markdown-display|swipe-gestures|toast-message)',
+    'react-native-(gesture-handler/src|safe-area-context/jest)',
     '@react-navigation',
     '@notifee',
-    '@openspacelabs',
     'nanoid',
-    'recoil',
     'standard-navigation',
 ];
 

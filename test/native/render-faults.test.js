@@ -10,6 +10,8 @@ test.each([
     ['bare text "0"', () => <View>{0}</View>],
     ['unsupported style whiteSpace', () => <Text style={{ whiteSpace: 'nowrap' }} />],
     ['unsupported style width: 10px', () => <View style={{ width: '10px' }} />],
+    ['still loading', () => <View aria-label="Loading" />],
+    ['stopped working', () => <Text>This screen stopped working</Text>],
     ['HTML element', () => <div />],
     [
         'nested',
