@@ -1,6 +1,5 @@
 // A whole run's payslips: a job writes them into a ZIP that is stored, and later sent, in parts.
 import { Readable } from 'node:stream';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { formatMonth } from '@mohar/core/format.js';
 import { ZipFile } from 'yazl';
 import { recordAudit } from '#platform/audit/record.js';
@@ -12,7 +11,7 @@ import { RuleError } from '#platform/errors.js';
 import { FileResponse } from '#platform/http/responses.js';
 import { enqueueJob } from '#platform/jobs.js';
 import { createPdfBaseName, loadLetterhead, selectPayslipLines } from './payslips.service.js';
-import { renderPayslip } from './pdf/payslip.js';
+import { startPayslipRenderer } from './pdf/payslip-renderer.js';
 import { LINE_SORT_COLUMNS } from './run-lines.service.js';
 import { getRun, getRunForFile, recordDownload } from './runs.queries.js';
 
@@ -76,31 +75,40 @@ export async function startArchive(context, runId) {
     return findArchive(context, runId);
 }
 
-/** Throws if the archive has been replaced, which ends its job. */
+/** Throws if the archive has failed or been replaced, which ends its job. */
 async function updateArchive(context, id, changes) {
     const [archive] = await selectArchives(context)
-        .where({ id })
+        .where({ id, status: 'running' })
         .update({ ...changes, updatedAt: context.clock.now() })
         .returning('*');
     return assertFound(archive);
 }
 
 async function addPayslips(context, { id, runId }, zip) {
-    const source = { ...(await loadLetterhead(context)), run: await getRun(context, runId) };
-    const query = selectPayslipLines(context, source.run);
+    const run = await getRun(context, runId);
+    const lineBatches = fetchInBatches(
+        selectPayslipLines(context, run),
+        LINE_SORT_COLUMNS,
+        PAYSLIPS_PER_BATCH,
+    );
+    const renderer = startPayslipRenderer({ ...(await loadLetterhead(context)), run });
+    // addBuffer would keep every PDF in memory until the archive is complete.
+    const pendingPdfs = [];
+    const openNextPdf = (callback) => callback(null, Readable.from(pendingPdfs.shift()));
     let doneCount = 0;
-    for await (const lines of fetchInBatches(query, LINE_SORT_COLUMNS, PAYSLIPS_PER_BATCH)) {
-        for (const line of lines) {
-            doneCount += 1;
-            // The serial number keeps apart codes that differ only in punctuation.
-            const fileName = `${createPdfBaseName(`payslip ${line.month}`, line)}-${doneCount}.pdf`;
-            zip.addBuffer(await renderPayslip(source, line), fileName, {
-                compress: false,
-                mtime: context.now,
-            });
-            await yieldToEventLoop();
+    try {
+        for await (const lines of lineBatches) {
+            for (const line of lines) {
+                doneCount += 1;
+                // The serial number keeps apart codes that differ only in punctuation.
+                const fileName = `${createPdfBaseName(`payslip ${line.month}`, line)}-${doneCount}.pdf`;
+                pendingPdfs.push(await renderer.renderLine(line));
+                zip.addReadStreamLazy(fileName, { mtime: context.now }, openNextPdf);
+            }
+            await updateArchive(context, id, { doneCount });
         }
-        await updateArchive(context, id, { doneCount });
+    } finally {
+        await renderer.stop();
     }
 }
 
