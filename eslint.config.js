@@ -14,6 +14,12 @@ const NO_TOOLING = {
 };
 const NO_SERVER = { regex: '^(@mohar/server|node:)', message: 'This code runs on the phone.' };
 
+const NO_CAMEL_CASE_PLUCK = {
+    selector:
+        'CallExpression[callee.property.name="pluck"]:not([arguments.0.value=/(^|\\.)[a-z_]+$/])',
+    message: 'Knex plucks before rows are converted to camelCase: pass a snake_case literal.',
+};
+
 function restrictImports(files, patterns) {
     return {
         files,
@@ -65,6 +71,7 @@ export default [
             'max-lines': ['error', { max: 400, skipBlankLines: true, skipComments: true }],
             'no-console': 'error',
             'no-nested-ternary': 'error',
+            'no-restricted-syntax': ['error', NO_CAMEL_CASE_PLUCK],
             'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
             'no-var': 'error',
             'prefer-const': 'error',

@@ -5,6 +5,9 @@ import { formatNumber, formatRupees } from '../format.js';
 import { IDENTIFIER_FORMATS, normalizeIdentifier } from '../identifiers.js';
 import { toPaise, toRupees } from '../money.js';
 import { STATE_CODES } from '../states.js';
+import { getDefaultMessage } from './default-messages.js';
+
+z.config({ customError: getDefaultMessage });
 
 export const MAX_RUPEES = 10_000_000_000;
 export const MAX_PAGE_SIZE = 200;

@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import http from 'node:http';
-import https from 'node:https';
+import { assertSigningKeysPresent } from '#platform/audit/signing-keys.js';
 import { systemClock } from '#platform/clock.js';
 import { connectDatabase } from '#platform/database/connection.js';
 import { countPendingMigrations } from '#platform/database/migrate.js';
+import { drainListener, startListener } from '#platform/http/listener.js';
 import { createLogger } from '#platform/logger.js';
 import { createSmtpMailer } from '#platform/mail.js';
 import { enqueueScheduledTasks, HOURLY_CRONTAB } from '#platform/schedule.js';
@@ -12,41 +10,52 @@ import { readServerSettings } from '#platform/settings.js';
 import { databaseStorage } from '#platform/storage.js';
 import { createApp, createServices, startWorkers } from './server.js';
 
-function createListener({ tlsCertFile, tlsKeyFile }, app) {
-    if (!tlsCertFile) {
-        return http.createServer(app);
+const STOP_TIMEOUT_MS = 25_000;
+
+async function assertDatabaseReady(services) {
+    try {
+        await services.db.raw('select 1');
+    } catch (error) {
+        throw new Error(`DATABASE_URL cannot be reached (${error.message || error.code})`);
     }
-    return https.createServer(
-        { cert: readFileSync(tlsCertFile), key: readFileSync(tlsKeyFile) },
-        app,
-    );
+    if ((await countPendingMigrations(services.settings.databaseUrl)) > 0) {
+        throw new Error('the database has pending migrations; run `npm run admin -- migrate`');
+    }
+    await assertSigningKeysPresent(services);
 }
 
 async function startServer() {
     const settings = readServerSettings(process.env);
-    if ((await countPendingMigrations(settings.databaseUrl)) > 0) {
-        throw new Error('the database has pending migrations; run `npm run admin -- migrate`');
-    }
+    const logger = createLogger();
     const services = createServices({
         settings,
+        logger,
         db: connectDatabase(settings.databaseUrl),
         mailer: createSmtpMailer(settings),
         storage: databaseStorage,
         clock: systemClock,
-        logger: createLogger(),
     });
+    await assertDatabaseReady(services);
     const stopWorkers = await startWorkers(services, { crontab: HOURLY_CRONTAB });
     await enqueueScheduledTasks(services);
-    const listener = createListener(settings, createApp(services));
-    await once(listener.listen(settings.port, settings.host), 'listening');
-    services.logger.info({ port: listener.address().port }, 'listening');
+    const listener = await startListener(settings, createApp(services));
 
     async function stopServer() {
-        services.logger.info('stopping');
-        await Promise.all([once(listener.close(), 'close'), stopWorkers()]);
+        logger.info('stopping');
+        setTimeout(() => {
+            logger.error('stop timed out');
+            process.exit(1);
+        }, STOP_TIMEOUT_MS).unref();
+        await Promise.all([drainListener(listener), stopWorkers()]);
         await services.db.destroy();
     }
     process.once('SIGTERM', stopServer).once('SIGINT', stopServer);
+    // Node's own report prints the error's message, which may quote personal data.
+    process.on('uncaughtException', (error) => {
+        logger.fatal({ error }, 'uncaught exception');
+        process.exit(1);
+    });
+    logger.info({ port: listener.address().port }, 'listening');
 }
 
 try {

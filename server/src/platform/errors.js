@@ -46,7 +46,7 @@ export class RuleError extends ApiError {
 
 /** One or more input fields are invalid. `fields` maps each field path to its message. */
 export class FieldError extends ApiError {
-    constructor(fields) {
-        super(422, 'invalid_fields', Object.values(fields)[0], { fields });
+    constructor(fields, message = Object.values(fields)[0]) {
+        super(422, 'invalid_fields', message, { fields });
     }
 }

@@ -27,7 +27,8 @@ export function createKeyring(secretKeys) {
     const secretKeysById = new Map(
         secretKeys.map((key) => [deriveBytes(key, 'key-id', KEY_ID_BYTES).toString('hex'), key]),
     );
-    const [currentKeyId] = secretKeysById.keys();
+    const keyIds = [...secretKeysById.keys()];
+    const [currentKeyId] = keyIds;
     const derivedKeys = new Map();
 
     function getKey(purpose, keyId = currentKeyId) {
@@ -73,6 +74,7 @@ export function createKeyring(secretKeys) {
     }
 
     return {
+        keyIds,
         currentKeyId,
         getKey,
         signText,

@@ -25,9 +25,23 @@ function listSchema(itemSchema) {
     return z
         .string()
         .default('')
-        .transform((items) => items.split(',').filter(Boolean))
+        .transform((items) => items.split(/[\s,]+/).filter(Boolean))
         .pipe(z.array(itemSchema));
 }
+
+const proxyAddressSchema = z.union([
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+]);
+
+// Express also accepts `true`, with which any caller could choose the address that is rate-limited.
+const trustProxySchema = z.union(
+    [z.coerce.number().int().min(1), listSchema(proxyAddressSchema)],
+    'must be the proxies’ addresses or subnets, or the number of proxies',
+);
 
 const databaseEnvironmentSchema = z.object({
     DATABASE_URL: z.string('is missing').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -35,15 +49,15 @@ const databaseEnvironmentSchema = z.object({
     PREVIOUS_SECRET_KEYS: listSchema(secretKeySchema),
 });
 
-const serverEnvironmentSchema = z.object({
+const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     PUBLIC_URL: urlSchema(/^https?$/, 'must be an https:// URL'),
     SMTP_URL: urlSchema(/^smtps?$/, 'must be an smtp:// or smtps:// URL'),
     MAIL_FROM: z.string('is missing').includes('@', 'must be an e-mail address'),
-    PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
+    PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: trustProxySchema.optional(),
     APP_ID: z.string().default('com.mohar.app'),
     IOS_TEAM_ID: z
         .string()
@@ -52,7 +66,6 @@ const serverEnvironmentSchema = z.object({
     ANDROID_CERT_FINGERPRINTS: listSchema(
         z
             .string()
-            .trim()
             .toUpperCase()
             .regex(
                 /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
@@ -62,7 +75,8 @@ const serverEnvironmentSchema = z.object({
 });
 
 function parseEnvironment(schema, environment) {
-    const result = schema.safeParse(environment);
+    const setEntries = Object.entries(environment).filter(([, value]) => value !== '');
+    const result = schema.safeParse(Object.fromEntries(setEntries));
     if (!result.success) {
         const problems = result.error.issues.map(({ path, message }) => `${path[0]} ${message}`);
         throw new SettingsError(problems.join('; '));
@@ -95,11 +109,10 @@ export function readDatabaseSettings(environment) {
 }
 
 export function readServerSettings(environment) {
-    const databaseSettings = readDatabaseSettings(environment);
     const values = parseEnvironment(serverEnvironmentSchema, environment);
     assertEncryptedTransport(values);
     return {
-        ...databaseSettings,
+        ...readDatabaseSettings(environment),
         publicUrl: values.PUBLIC_URL,
         smtpUrl: values.SMTP_URL,
         mailFrom: values.MAIL_FROM,

@@ -5,11 +5,15 @@ const NETWORK_ERROR_CODES = [
     'ECONNRESET',
     'EPIPE',
     'ETIMEDOUT',
+    'EHOSTUNREACH',
+    'ENETUNREACH',
     'ENOTFOUND',
     'EAI_AGAIN',
 ];
-// SQLSTATE classes: connection, rollback after a deadlock, resources, operator intervention.
-const RETRYABLE_SQL_STATE = /^(08|40|53|57)...$/;
+// SQLSTATE classes: connection, resources, operator intervention.
+const UNAVAILABLE_SQL_STATE = /^(08|53|57)...$/;
+// A rollback after a deadlock or a serialization failure, or a lock timeout.
+const CONTENTION_SQL_STATE = /^(40...|55P03)$/;
 const LOST_CONNECTION_MESSAGE = /Connection terminated|not queryable|timeout expired/;
 const DATA_EXCEPTION_SQL_STATE = /^22...$/;
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -19,7 +23,8 @@ export function isTemporaryFailure(error) {
     return (
         error.name === 'KnexTimeoutError' ||
         NETWORK_ERROR_CODES.includes(error.code) ||
-        RETRYABLE_SQL_STATE.test(error.code) ||
+        UNAVAILABLE_SQL_STATE.test(error.code) ||
+        CONTENTION_SQL_STATE.test(error.code) ||
         LOST_CONNECTION_MESSAGE.test(error.message)
     );
 }
@@ -56,6 +61,13 @@ export function translateError(areas, error) {
             400,
             'unreadable',
             'A value in the request is malformed or out of range',
+        );
+    }
+    if (CONTENTION_SQL_STATE.test(error.code)) {
+        return new ApiError(
+            503,
+            'busy',
+            'Other work is using these records. Nothing was changed. Try again shortly.',
         );
     }
     if (isTemporaryFailure(error)) {

@@ -1,11 +1,24 @@
 import { ApiError, FieldError } from './errors.js';
+import { getFieldLabel } from './field-labels.js';
 
 const MAX_INPUT_DEPTH = 10;
+const MAX_REPORTED_ISSUE_COUNT = 100;
+
+/** A schema's messages are written to stand beside a field, so the error's own adds its label. */
+function createFieldError(issues) {
+    const fields = {};
+    for (const { path, message } of issues.slice(0, MAX_REPORTED_ISSUE_COUNT)) {
+        fields[path.join('.') || 'body'] ??= message;
+    }
+    const [{ path, message }] = issues;
+    const field = path.findLast((key) => typeof key === 'string') ?? 'body';
+    return new FieldError(fields, `${getFieldLabel(field)}: ${message}`);
+}
 
 // PostgreSQL stores neither NUL characters nor unpaired surrogates.
 function assertStorable(value, path) {
     if (typeof value === 'string' && (value.includes('\0') || !value.isWellFormed())) {
-        throw new FieldError({ [path.join('.')]: 'Remove the hidden character from this text' });
+        throw createFieldError([{ path, message: 'Remove the hidden character from this text' }]);
     }
     if (value === null || typeof value !== 'object') {
         return;
@@ -19,7 +32,7 @@ function assertStorable(value, path) {
     }
     for (const [key, child] of Object.entries(value)) {
         assertStorable(key, path);
-        assertStorable(child, [...path, key]);
+        assertStorable(child, [...path, Array.isArray(value) ? Number(key) : key]);
     }
 }
 
@@ -30,9 +43,5 @@ export function parseInput(schema, input) {
     if (result.success) {
         return result.data;
     }
-    const fields = {};
-    for (const issue of result.error.issues) {
-        fields[issue.path.join('.') || 'body'] ??= issue.message;
-    }
-    throw new FieldError(fields);
+    throw createFieldError(result.error.issues);
 }

@@ -4,9 +4,10 @@ import { isManager } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { fetchInBatches } from '#platform/database/batches.js';
 import { fetchPage } from '#platform/database/queries.js';
+import { toWords } from '#platform/field-labels.js';
 import { createCsvResponse } from '#platform/spreadsheets/csv.js';
 import { listLoggedEntities, loadNames, RESTRICTED, selectEntries } from './audit-log.queries.js';
-import { collectIds, describeChanges, toWords } from './changes.js';
+import { collectIds, describeChanges } from './changes.js';
 
 const ACTOR_KIND_NAMES = {
     system: 'Mohar',

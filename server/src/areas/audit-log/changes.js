@@ -10,12 +10,11 @@ import {
 import { ROLE_LABELS } from '@mohar/core/roles.js';
 import { dateField, instantField, monthField } from '@mohar/core/schemas/fields.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
-import { sentenceCase } from 'change-case';
+import { getFieldLabel, toWords } from '#platform/field-labels.js';
 
 const MAX_TEXT_LENGTH = 400;
 const ID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const YEAR_PREFIX = /^\d{4}-/;
-const ABBREVIATIONS = /\b(bsr|ctc|edli|emi|eps|esi|hra|ifsc|nps|pan|pf|pip|pt|rca|tan|tds|uan)\b/gi;
 const ENUM_FIELD =
     /(accrual|basis|category|city|direction|flag|gender|kind|outcome|progress|regime|relation|roleInCommittee|severity|status|type)$/i;
 const INTERNAL_FIELD = /(hash|key|mime)$/i;
@@ -29,28 +28,6 @@ const WEEKDAY_NAMES = [
     'Sunday',
 ];
 
-const FIELD_LABELS = {
-    allowanceMonthlyPaise: 'Special allowance a month',
-    basicMonthlyPaise: 'Basic a month',
-    birthDate: 'Date of birth',
-    bodyMd: 'Text',
-    ctcAnnualPaise: 'CTC a year',
-    ctcIncludesEmployerContributions: 'CTC includes employer’s PF and ESI',
-    designation: 'Job title',
-    draftBodyMd: 'Draft text',
-    email: 'E-mail',
-    esicNo: 'ESI number',
-    exitKind: 'Why they left',
-    hraMonthlyPaise: 'HRA a month',
-    inAt: 'In',
-    lat: 'Latitude',
-    lng: 'Longitude',
-    managerId: 'Reports to',
-    outAt: 'Out',
-    ratePct: 'Interest, %',
-    sizeBytes: 'Size in bytes',
-};
-
 const NUMBER_FORMATS = [
     [/Paise$/, formatPaise],
     [/^(year|lat|lng)$|(Year|Lat|Lng)$/, String],
@@ -63,16 +40,6 @@ const TEXT_FORMATS = [
     [dateField, formatFullDate],
     [monthField, formatMonth],
 ];
-
-/** 'isPfMember' → 'Is PF member' */
-export function toWords(identifier) {
-    return sentenceCase(identifier).replace(ABBREVIATIONS, (word) => word.toUpperCase());
-}
-
-function getFieldLabel(field) {
-    const stem = field.replace(/^is(?=[A-Z])|(?<=.)(Paise|UserId|Id)$|Id(?=s$)/g, '');
-    return FIELD_LABELS[field] ?? toWords(stem).replace(/ pct$/, ', %');
-}
 
 function formatText(field, text, namesById) {
     if (ID_PATTERN.test(text)) {

@@ -8,6 +8,7 @@ import { getThresholdSummary } from './threshold-requests.service.js';
 const createCompanyCommand = {
     name: 'create-company',
     description: 'create an empty company and its first HR user',
+    isAudited: true,
     requiredOptions: {
         '--name <name>': 'the company’s name',
         '--state <code>': 'its state, such as KA',

@@ -11,9 +11,15 @@ export { MAX_FILE_BYTES };
 const KEY_PURPOSE = 'files';
 const UNATTACHED_LIFETIME_MS = 24 * 3_600_000;
 
-function hashContent(context, bytes) {
+/** Content that was stored under a previous key keeps that key's hash, so duplicates still match. */
+async function hashContent(context, bytes) {
+    const { keyring } = context;
     const digest = createHash('sha256').update(context.companyId).update(bytes).digest('hex');
-    return context.keyring.signText('file-hash', digest);
+    const hashes = keyring.keyIds.map((keyId) => keyring.signText('file-hash', digest, keyId));
+    const duplicate = await selectFrom(context, 'files')
+        .whereIn('contentHash', hashes)
+        .first('contentHash');
+    return duplicate?.contentHash ?? hashes[0];
 }
 
 /** Checks and stores `bytes`, encrypted. The caller records the audit entry. */
@@ -27,7 +33,7 @@ export async function storeFile(context, bytes) {
         ...file,
         companyId: context.companyId,
         id: fileKey,
-        contentHash: hashContent(context, bytes),
+        contentHash: await hashContent(context, bytes),
         uploadedBy: context.actor.id,
         createdAt: context.now,
         updatedAt: context.now,

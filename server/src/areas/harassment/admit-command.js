@@ -64,6 +64,7 @@ async function admitToCase(context, options) {
 export const admitToCaseCommand = {
     name: 'admit-to-case',
     description: 'let a committee member into a case whose members are all gone',
+    isAudited: true,
     requiredOptions: { '--company <id>': 'the company’s id' },
     options: {
         '--case <id>': 'the case; without it, lists the cases that have no member left',

@@ -24,6 +24,9 @@ function findProblem(context, entry, previous) {
     if (entry.sequence !== previous.sequence + 1) {
         return 'is missing';
     }
+    if (!context.keyring.keyIds.some((keyId) => entry.mac.startsWith(keyId))) {
+        return 'was edited, or signed with a key that this server lacks';
+    }
     const link = serializeLink(context.companyId, entry, previous.mac);
     if (!context.keyring.verifySignature(CHAIN_KEY_PURPOSE, link, entry.mac)) {
         return 'was edited or moved';

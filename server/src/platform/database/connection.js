@@ -2,9 +2,10 @@ import { camelCase, snakeCase } from 'change-case';
 import knex from 'knex';
 import pg from 'pg';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5_000;
 const ACQUIRE_TIMEOUT_MS = 20_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -47,11 +48,21 @@ function convertResult(result) {
     return Array.isArray(result) ? convertRows(result) : convertRows([result])[0];
 }
 
+export function toConnectionOptions(databaseUrl) {
+    return {
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        // Without TCP keep-alive, a query to a host that has vanished waits forever.
+        keepAlive: true,
+        keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    };
+}
+
 /** Identifiers are camelCase in JavaScript and snake_case in SQL, including the rows of `raw`. */
 export function connectDatabase(databaseUrl) {
     return knex({
         client: 'pg',
-        connection: { connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+        connection: toConnectionOptions(databaseUrl),
         pool: { min: 0, max: POOL_SIZE },
         acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,
         compileSqlOnError: false,

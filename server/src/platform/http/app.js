@@ -16,13 +16,11 @@ function createRequestLogger(logger) {
         const requestId = randomUUID();
         request.logger = logger.child({ requestId });
         response.set({ 'X-Request-Id': requestId, 'Cache-Control': 'no-store' });
-        response.on('finish', () => {
+        response.on('close', () => {
             const durationMs = Math.round(performance.now() - startedAt);
             const { method, route } = request;
-            request.logger.info(
-                { method, route: route?.path, status: response.statusCode, durationMs },
-                'request',
-            );
+            const status = response.writableFinished ? response.statusCode : 'aborted';
+            request.logger.info({ method, route: route?.path, status, durationMs }, 'request');
         });
         next();
     };
