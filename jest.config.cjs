@@ -3,7 +3,7 @@ const TRANSFORMED_PACKAGES = [
     '@react-native[^/]*',
     'react-native',
     'react-native-(calendars|markdown-display|swipe-gestures|toast-message)',
-    'react-native-(gesture-handler/src|safe-area-context/jest)',
+    'react-native-(gesture-handler|safe-area-context/jest)',
     '@react-navigation',
     '@notifee',
     'nanoid',

@@ -25,6 +25,8 @@ beforeAll(() => {
     }
 });
 
+afterAll(() => jest.useRealTimers());
+
 test('every registered screen has a view in the catalog', () => {
     const screenNames = areas.flatMap((area) => Object.keys(area.screens ?? {}));
     const namesWithoutView = screenNames.filter(

@@ -50,7 +50,7 @@ export function DocumentRow({ document, showsOwner, onOpenMenu }) {
 function DocumentCard({ document, onOpenMenu }) {
     return (
         <Card gap={0} style={styles.card}>
-            <Touchable onPress={useOpenDocument(document)}>
+            <Touchable onPress={useOpenDocument(document)} style={styles.cardTarget}>
                 <FileThumbnail
                     fileKey={document.fileKey}
                     width="100%"
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     grid: { rowGap: SPACE.gap },
     card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
     thumbnail: { borderRadius: 0 },
-    cardText: { padding: 10 },
+    cardTarget: { flexGrow: 1 },
+    cardText: { flexGrow: 1, justifyContent: 'space-between', padding: 10 },
     cardMenu: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -6,7 +6,12 @@ import { matchPrefix } from '../../support/match-prefix.js';
 import { createTestDevice } from './test-device.js';
 
 // A reply takes a few turns of the event loop to reach the screen and cause the next request.
-const IDLE_TURN_COUNT = 4;
+const IDLE_TURN_COUNT = 6;
+const MAX_LOADING_TURN_COUNT = 200;
+
+function isLoading() {
+    return screen.UNSAFE_queryAllByProps({ 'aria-label': 'Loading' }).length > 0;
+}
 
 /** Wraps the global fetch, and returns a function that counts its unfinished calls. */
 function trackRequests() {
@@ -53,7 +58,10 @@ export function createNativeDriver(serverUrl) {
 
     async function waitForIdle() {
         let idleTurnCount = 0;
-        while (idleTurnCount < IDLE_TURN_COUNT) {
+        while (
+            idleTurnCount < IDLE_TURN_COUNT ||
+            (idleTurnCount < MAX_LOADING_TURN_COUNT && isLoading())
+        ) {
             await act(() => delay(1));
             idleTurnCount = countPendingRequests() > 0 ? 0 : idleTurnCount + 1;
         }
