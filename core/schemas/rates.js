@@ -71,7 +71,7 @@ const wageComponentsField = z
     );
 
 /** The `parameters` of each kind of table. Amounts are rupees. */
-export const RATE_PARAMETER_SCHEMAS = {
+const RATE_PARAMETER_SCHEMAS = {
     pf: z
         .object({
             ceiling: rupeesField,

@@ -1,7 +1,6 @@
 export {
     approveMonth,
     computeMonth,
-    declineOpenRateUpdates,
     lockMonth,
     prepareMonth,
     sendRunVerb,

@@ -25,14 +25,13 @@ import { getRun } from './run-view.js';
 
 const MAX_EMPLOYEES_IN_REQUEST = 2_000;
 
-async function replaceLines(context, run, onProgress) {
+/** `calculateLines(calculation, writer)` gives every line to the writer and returns their summary. */
+async function replaceLines(context, run, calculateLines) {
     const calculation = await prepareCalculation(context, run.month);
     await selectFrom(context, 'payslipLines').where({ runId: run.id }).delete();
     const writer = createLineWriter(context, run);
-    const summary = await calculateRun(context, calculation, {
-        onLine: writer.addLine,
-        saveBatch: (doneCount) => Promise.all([writer.flushLines(), onProgress?.(doneCount)]),
-    });
+    const summary = await calculateLines(calculation, writer);
+    await writer.flushLines();
     const { period, revisedRates } = calculation;
     await saveRun(
         context,
@@ -55,13 +54,22 @@ function saveProgress(context, id, progress) {
         .update({ progress });
 }
 
-/** The lines change in one transaction. Progress is written outside it, so that others see it. */
+/**
+ * The lines change in one transaction. Progress is written outside it, so that others see it, and
+ * inputs are read outside it, so that reading and writing overlap.
+ */
 export async function computeRunInBackground(context, { id, totalCount }) {
     const reportProgress = (doneCount) =>
         saveProgress(context, id, {
             doneCount,
             totalCount,
             reportedAt: Number(context.clock.now()),
+        });
+    const calculateLines = (calculation, writer) =>
+        calculateRun(context, calculation, {
+            onLine: writer.addLine,
+            onBatchStart: (doneCount) =>
+                Promise.all([writer.flushLines(), reportProgress(doneCount)]),
         });
     try {
         await runInTransaction(context, async (transactionContext) => {
@@ -72,7 +80,7 @@ export async function computeRunInBackground(context, { id, totalCount }) {
                 .whereNotNull('progress')
                 .first();
             if (run) {
-                await replaceLines(transactionContext, run, reportProgress);
+                await replaceLines(transactionContext, run, calculateLines);
             }
         });
     } catch (error) {
@@ -89,7 +97,9 @@ export async function computeRun(context, { id, version }) {
     assertVersion(run, version);
     assertRunOpen(run);
     if (isInRequest) {
-        await replaceLines(context, run);
+        await replaceLines(context, run, (calculation, writer) =>
+            calculateRun(context, calculation, { onLine: writer.addLine }),
+        );
     } else {
         await saveProgress(context, id, {
             doneCount: 0,

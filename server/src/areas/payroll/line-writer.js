@@ -7,6 +7,8 @@ import { toColumnName } from '#platform/database/connection.js';
 const ESCAPES = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 const SPECIAL_CHARACTERS = /[\\\t\n\r]/g;
 
+const escapeCharacter = (character) => ESCAPES[character];
+
 function toCopyValue(value) {
     if (typeof value === 'number' || typeof value === 'boolean') {
         return value;
@@ -18,8 +20,10 @@ function toCopyValue(value) {
     if (Array.isArray(value)) {
         return `{${value}}`;
     }
-    const text = typeof value === 'string' ? value : JSON.stringify(value);
-    return text.replace(SPECIAL_CHARACTERS, (character) => ESCAPES[character]);
+    // JSON text has no raw tab or line break.
+    return typeof value === 'string'
+        ? value.replace(SPECIAL_CHARACTERS, escapeCharacter)
+        : JSON.stringify(value).replaceAll('\\', '\\\\');
 }
 
 /** Returns a computed line's fields as COPY text, and adds their `checksum` as its last field. */

@@ -77,28 +77,22 @@ async function computeBatch(period, inputs, collector, onLine) {
 }
 
 /**
- * Computes every line of a run and returns their summary. The database works while a batch is
- * computed: `saveBatch(doneCount)` stores the lines so far, and then the next batch loads.
+ * Computes every line of a run and returns their summary. While a batch is computed, the next one
+ * loads and `onBatchStart(doneCount)` runs, so that must not use the connection of `context`.
  */
-export async function calculateRun(context, calculation, { onLine, saveBatch } = {}) {
+export async function calculateRun(context, calculation, { onLine, onBatchStart } = {}) {
     const collector = createSummaryCollector(calculation);
     const readNextInputs = await createInputReader(context, calculation);
     let doneCount = 0;
-
-    async function saveThenRead() {
-        await saveBatch?.(doneCount);
-        return readNextInputs();
-    }
-
     let inputs = await readNextInputs();
     while (inputs.length > 0) {
         const [nextInputs] = await Promise.all([
-            saveThenRead(),
+            readNextInputs(),
+            onBatchStart?.(doneCount),
             computeBatch(calculation.period, inputs, collector, onLine),
         ]);
         doneCount += inputs.length;
         inputs = nextInputs;
     }
-    await saveBatch?.(doneCount);
     return collector.getSummary();
 }

@@ -11,7 +11,7 @@ import { getRecord } from '#platform/database/records.js';
 import { fetchLinePage } from './line-list.js';
 import { listReviewItems } from './review-items.js';
 import { listRunBlockers } from './run-blockers.js';
-import { isComputing, RUN } from './run-records.service.js';
+import { isComputing, isRunOpen, RUN } from './run-records.service.js';
 
 const BLOCKED_LINE_COUNT = 5;
 const MAX_TIMELINE_LENGTH = 200;
@@ -76,46 +76,61 @@ function presentSummary({ counts, totals, tags, causes, banks }) {
     };
 }
 
-async function listBlockers(context, run) {
-    const blockers = run.status === 'computed' ? await listRunBlockers(context, run) : [];
-    return run.progress && !isComputing(context, run)
-        ? [INTERRUPTED_BLOCKER, ...blockers]
-        : blockers;
+async function loadFindings(context, run) {
+    const { status, summary, month, progress } = run;
+    const blockers = status === 'computed' ? await listRunBlockers(context, run) : [];
+    const blockedPage =
+        summary?.counts.blocked > 0
+            ? await fetchLinePage(context, run, { flag: 'blocked', limit: BLOCKED_LINE_COUNT })
+            : null;
+    return {
+        blockedLines: blockedPage?.items ?? [],
+        runBlockers: progress ? [INTERRUPTED_BLOCKER, ...blockers] : blockers,
+        reviewItems: summary ? await listReviewItems(context, run) : [],
+        unexplainedAbsenceCount:
+            status === 'locked' ? 0 : await countUnexplainedAbsences(context, month),
+    };
+}
+
+/** A run that is being computed is polled, and its findings are about to be replaced. */
+async function loadCurrentState(context, run) {
+    if (!isComputing(context, run)) {
+        return {
+            progress: null,
+            actions: listActions(context, run),
+            ...(await loadFindings(context, run)),
+        };
+    }
+    const { doneCount, totalCount } = run.progress;
+    return {
+        progress: { doneCount, totalCount },
+        actions: [],
+        blockedLines: [],
+        runBlockers: [],
+        reviewItems: [],
+        unexplainedAbsenceCount: 0,
+    };
 }
 
 async function presentRun(context, run) {
-    const { companyId, summary, rates, revisedRates, progress, ...fields } = run;
+    const { companyId, summary, rates, revisedRates, ...fields } = run;
     const { approvalThresholdPaise } = context.company;
     const timeline = await listTimeline(context, run.id);
-    const isSubmitted = ['submitted', 'approved', 'locked'].includes(run.status);
     const previous = await selectFrom(context, 'payrollRuns')
         .where({
             month: summary ? summary.previousMonth : shiftMonth(run.month, -1),
             status: 'locked',
         })
         .first('id', 'month', 'totalNetPaise');
-    const blockedPage =
-        summary?.counts.blocked > 0
-            ? await fetchLinePage(context, run, { flag: 'blocked', limit: BLOCKED_LINE_COUNT })
-            : null;
-    const isBusy = isComputing(context, run);
     return {
         ...fields,
         ...presentSummary(summary ?? createSummary()),
+        ...(await loadCurrentState(context, run)),
         lockDate: getLockDate(context.company, run.month),
-        progress: isBusy
-            ? { doneCount: progress.doneCount, totalCount: progress.totalCount }
-            : null,
-        actions: isBusy ? [] : listActions(context, run),
         approvalThresholdPaise,
         needsLeader: run.totalNetPaise > approvalThresholdPaise,
-        submitted: isSubmitted ? timeline.findLast(({ action }) => action === 'submit') : null,
+        submitted: isRunOpen(run) ? null : timeline.findLast(({ action }) => action === 'submit'),
         previous: previous ?? null,
-        blockedLines: blockedPage?.items ?? [],
-        runBlockers: await listBlockers(context, run),
-        reviewItems: summary ? await listReviewItems(context, run) : [],
-        unexplainedAbsenceCount:
-            run.status === 'locked' ? 0 : await countUnexplainedAbsences(context, run.month),
         timeline,
     };
 }
