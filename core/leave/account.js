@@ -59,14 +59,37 @@ export function settleAccount(account, extraYears = []) {
     return [...new Set([currentYear, ...postedYears, ...extraYears])].reduce(grantYear, settled);
 }
 
+/** Returns the days of the current `year` that next year's leave has already drawn in advance. */
+function countReservedDays(account, year) {
+    const deficitDays = Math.max(0, -getClosingBalance(account, year + 1));
+    return Math.min(deficitDays, getTerms(account.leaveType, year).carryForwardMax);
+}
+
+/**
+ * Returns the part of the current `year`'s carry-forward that counts for next year's leave already:
+ * a negative balance, or the days of a monthly type, which has no grant for next year yet.
+ */
+function countAdvanceDays(account, year) {
+    const { accrual, carryForwardMax } = getTerms(account.leaveType, year);
+    return Math.min(getClosingBalance(account, year), accrual === 'monthly' ? carryForwardMax : 0);
+}
+
 /**
  * Returns the days that leave dated in `year` can draw from a settled account. For a closed year
  * those are its lapsed days, and its carried days as far as they are still unspent.
  */
 export function getAvailableDays(account, year) {
+    const currentYear = toYear(account.today);
+    const balance = getClosingBalance(account, year);
+    if (year === currentYear) {
+        return roundDays(balance - countReservedDays(account, year));
+    }
+    if (year > currentYear) {
+        return roundDays(balance + countAdvanceDays(account, currentYear));
+    }
     const carriedDays = -sumEntries(account, year, 'carriedOut');
     if (carriedDays <= 0) {
-        return getClosingBalance(account, year);
+        return balance;
     }
     const unspentDays = Math.min(carriedDays, Math.max(0, getAvailableDays(account, year + 1)));
     return roundDays(unspentDays - sumEntries(account, year, 'lapsed'));

@@ -65,6 +65,24 @@ test('a closed year cannot draw on carried days that the new year has spent', ()
     expect(getAvailableDays(createAccount({ entries }), 2026)).toBe(4);
 });
 
+describe('in December', () => {
+    const monthly = { today: '2026-12-10', leaveType: { accrual: 'monthly' } };
+
+    test('January’s leave of a monthly type can draw on the days that will carry', () => {
+        expect(getAvailableDays(createAccount(monthly), 2027)).toBe(5);
+    });
+
+    test('days drawn for January cannot be taken again', () => {
+        const account = createAccount({ ...monthly, entries: [createTakenEntry(2027, 4)] });
+        expect(getAvailableDays(account, 2026)).toBe(8);
+    });
+
+    test('a negative balance already comes off next year’s grant', () => {
+        const entries = [createTakenEntry(2026, 14), createTakenEntry(2027, 1)];
+        expect(getAvailableDays(createAccount({ today: '2026-12-10', entries }), 2027)).toBe(9);
+    });
+});
+
 describe('for any sequence of covered requests around New Year', () => {
     const histories = fc.record({
         leaveType: fc.record({

@@ -49,15 +49,28 @@ export function describeShortBalance({ employeeName, leaveTypeName, impact }) {
     );
 }
 
+/** Returns the `paidLimits` that pay a request only as far as its balance covers it. */
+export function toPaidLimits(impact) {
+    return Object.fromEntries(impact.map(({ year, coveredDays }) => [year, coveredDays]));
+}
+
+function getPaidLimit({ paid, paidLimits }, year) {
+    if (paidLimits) {
+        return paidLimits[year] ?? 0;
+    }
+    return paid ? Infinity : 0;
+}
+
 /**
- * Returns `{ date, days, unpaidDays }` for each working date of `request`. In each year the first
- * `getPaidLimit(year)` days are paid, and the rest are unpaid.
+ * Returns `{ date, days, unpaidDays }` for each working date of `request`. With `paidLimits`, the
+ * first `paidLimits[year]` days of each year are paid. Without, `paid` applies to every day.
  */
-export function listLeaveDays({ workingDates, halfDay }, getPaidLimit) {
+export function listLeaveDays(request) {
+    const { workingDates, halfDay } = request;
     const days = halfDay ? 0.5 : 1;
     return [...groupBy(workingDates, toYear)].flatMap(([year, dates]) =>
         dates.map((date, index) => {
-            const excessDays = (index + 1) * days - getPaidLimit(year);
+            const excessDays = (index + 1) * days - getPaidLimit(request, year);
             return { date, days, unpaidDays: Math.min(days, Math.max(0, excessDays)) };
         }),
     );

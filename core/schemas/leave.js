@@ -65,6 +65,8 @@ export const leaveOverrideSchema = z.object({
 export const leaveApprovalSchema = versionSchema.extend({
     ...leaveOverrideSchema.shape,
     overrideReason: optionalField(reasonField),
+    // The override is refused if the request has become short by more than this.
+    seenShortDays: daysField.optional(),
 });
 
 export const leaveRequestListQuerySchema = listQuerySchema.extend({

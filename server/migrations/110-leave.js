@@ -27,6 +27,8 @@ export function up(knex) {
             "to" date not null check ("to" >= "from"),
             half_day boolean not null,
             working_dates jsonb not null,
+            -- Working dates outside the employment. They count again if an exit is withdrawn.
+            dropped_dates jsonb not null default '[]',
             days numeric(5, 1) not null check (days >= 0),
             unpaid_days numeric(5, 1) not null default 0 check (unpaid_days between 0 and days),
             note text,
@@ -40,6 +42,8 @@ export function up(knex) {
             reason text,
             override_reason text,
             override_mode text check (override_mode in ('negative', 'unpaid')),
+            -- For an 'unpaid' override, the paid days that were approved in each year: { year: days }.
+            paid_limits jsonb,
             foreign key (company_id, employee_id) references employees,
             foreign key (company_id, leave_type_id) references leave_types
         );

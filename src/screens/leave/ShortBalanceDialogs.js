@@ -69,7 +69,11 @@ export function OverrideDialog({ request, onClose }) {
     const form = useSchemaForm({
         schema: leaveOverrideSchema,
         defaultValues: { overrideMode: 'negative', overrideReason: '' },
-        onSubmit: (values) => queueLeaveDecision([request], 'approve', values),
+        onSubmit: (values) =>
+            queueLeaveDecision([request], 'approve', {
+                ...values,
+                seenShortDays: request.shortDays,
+            }),
     });
     const sumShortYears = (getDays) => roundDays(sumBy(listShortYears(request), getDays));
     const balance = sumShortYears((part) => part.balanceBefore);

@@ -118,6 +118,29 @@ test('a bad row is refused with a message and does not hold up the next', async 
     expect(await waitForResult(goodKey)).toMatchObject({ status: 'accepted' });
 });
 
+test('an oversized payload is refused', async () => {
+    const key = await insertRequest('taxDeclaration', {
+        regime: 'new',
+        padding: 'x'.repeat(300_000),
+    });
+    expect(await waitForResult(key)).toMatchObject({ status: 'refused' });
+});
+
+test('an incomplete complaint is refused in the same words as incomplete leave', async () => {
+    const complaint = await waitForResult(await insertRequest('complaint', { summary: ' ' }));
+    const leave = await waitForResult(await insertRequest('leave', { from: '2027-02-01' }));
+    expect(complaint).toEqual({ ...leave, key: complaint.key });
+});
+
+test.each([
+    ['complaint', { summary: 'Remarks in the canteen' }],
+    ['taxDeclaration', { regime: 'new' }],
+])('each accepted %s gets a new opaque record id', async (kind, payload) => {
+    const first = await waitForResult(await insertRequest(kind, payload));
+    const second = await waitForResult(await insertRequest(kind, payload));
+    expect(second.record_id).not.toBe(first.record_id);
+});
+
 test('a row added while every server was down is answered after a start', async () => {
     await server.stopWorkers();
     const key = await insertLeaveRequest('2027-02-03');

@@ -1,4 +1,22 @@
+import { MAX_FILE_BYTES } from '@mohar/core/files.js';
+
 const BATCH_SIZE = 100;
+const MAX_PAYLOAD_BYTES = 200_000;
+
+// An oversized payload or attachment is cut down to one that is refused, and never loaded whole.
+function selectContent(query, db) {
+    query.select(
+        'key',
+        'position',
+        'employeeId',
+        'kind',
+        db.raw(
+            `case when octet_length(cast(payload as text)) <= ? then payload end as payload,
+             substring(attachment from 1 for cast(? as integer)) as attachment`,
+            [MAX_PAYLOAD_BYTES, MAX_FILE_BYTES + 1],
+        ),
+    );
+}
 
 function selectPending(db) {
     return db('employeeApp.requests').where({ status: 'pending' }).orderBy('position');
@@ -19,7 +37,12 @@ export async function claimNextRequest(db, limitToQueue) {
         return undefined;
     }
     const oldestKey = selectPending(db).where(firstInQueue).select('key').limit(1);
-    return selectPending(db).where({ key: oldestKey }).forUpdate().skipLocked().first();
+    return selectPending(db)
+        .modify(selectContent, db)
+        .where({ key: oldestKey })
+        .forUpdate()
+        .skipLocked()
+        .first();
 }
 
 /**
@@ -30,6 +53,7 @@ export async function claimBatch(db, first) {
     const selectCompanyId = (employeeId) =>
         db('employees').where({ id: employeeId }).whereNot({ status: 'draft' }).select('companyId');
     const followers = await selectPending(db)
+        .modify(selectContent, db)
         .where({ kind: first.kind })
         .where('position', '>', first.position)
         .whereRaw('? = ?', [

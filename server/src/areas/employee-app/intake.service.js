@@ -1,20 +1,38 @@
 // Answers the rows that the employee app adds to employee_app.requests. An area declares each kind:
 //   employeeRequests: { leave: { payload: zodSchema, handle(context, request) => recordId } }
 // where `request` is `{ employee, payload, attachment }` and the context's actor is the employee.
+// `handle` returns an id only if the sender cannot know it. Other requests get an opaque id, so that
+// a complaint is not the only one whose id matches no record.
 //
 // A kind that arrives in bulk declares `handleBatch(context, requests)` in place of `handle`. It
 // receives requests of one company, each with its `actor` for the audit entry, and returns a record
-// id or an ApiError for each. A kind with `isConfidential` is refused without giving the cause.
+// id or an ApiError for each. A kind with `isConfidential` is refused only with messages that
+// other kinds also get.
 import { setTimeout as delay } from 'node:timers/promises';
 import { indexBy } from '@mohar/core/collections.js';
 import { loadContext, runInTransaction } from '#platform/context.js';
+import { createId } from '#platform/database/records.js';
 import { RuleError } from '#platform/errors.js';
 import { isTemporaryFailure, translateError } from '#platform/translate-error.js';
 import { parseInput } from '#platform/validation.js';
 import { claimBatch, claimNextRequest, saveResults } from './intake.queries.js';
 
 const POLL_INTERVAL_MS = 200;
-const GENERIC_REFUSAL = 'Something went wrong. Please send it again.';
+const DEFECT_MESSAGE = 'Something went wrong. Please send it again.';
+const INCOMPLETE_MESSAGE =
+    'A detail is missing, too long or not valid. Check the request and send it again.';
+
+function isMissingOrTooLong({ code, origin }) {
+    return code === 'invalid_type' || (origin === 'string' && code !== 'invalid_format');
+}
+
+/** The faults that a complaint can have get one message, whatever the kind. */
+function parsePayload(schema, payload) {
+    if (schema.safeParse(payload).error?.issues.some(isMissingOrTooLong)) {
+        throw new RuleError('incomplete', INCOMPLETE_MESSAGE);
+    }
+    return parseInput(schema, payload);
+}
 
 async function readRequests(db, kind, rows) {
     if (!kind) {
@@ -31,22 +49,24 @@ async function readRequests(db, kind, rows) {
         return {
             employee: employeesById.get(employeeId),
             actor: { kind: 'employee', id: employeeId },
-            payload: parseInput(kind.payload, payload ?? {}),
+            payload: parsePayload(kind.payload, payload),
             attachment,
         };
     });
 }
 
-/** `outcome` is a record id or an error. */
+/** `outcome` is an error, a record id or nothing. */
 function toResult(services, kind, { key }, outcome) {
     if (!(outcome instanceof Error)) {
-        return { key, status: 'accepted', recordId: outcome };
+        return { key, status: 'accepted', recordId: outcome ?? createId() };
     }
     const apiError = translateError(services.areas, outcome);
     if (!apiError) {
         services.logger.error({ error: outcome }, 'employee request failed');
+        return { key, status: 'refused', message: DEFECT_MESSAGE };
     }
-    const message = apiError && !kind?.isConfidential ? apiError.message : GENERIC_REFUSAL;
+    const revealsKind = apiError.status === 422 && apiError.code !== 'unknown_employee';
+    const message = kind?.isConfidential && revealsKind ? INCOMPLETE_MESSAGE : apiError.message;
     return { key, status: 'refused', message };
 }
 

@@ -1,6 +1,5 @@
 import { storeFile } from '#areas/files/files.service.js';
 import { SYSTEM_ACTOR } from '#platform/context.js';
-import { createId } from '#platform/database/records.js';
 import { insertCase, updateCase } from './case-access.js';
 import { buildNewCase, createCode } from './cases.service.js';
 import { attachEvidence } from './evidence.service.js';
@@ -9,8 +8,8 @@ const REFERENCE_CODE_LENGTH = 3;
 
 /**
  * Turns the employee app's `complaint` request into a case. It acts as the system, so that no
- * unencrypted column names the complainant, and returns an id that belongs to no record, so that
- * the request's result neither links to the case nor stands out by lacking an id.
+ * unencrypted column names the complainant, and returns no id, so that the request's result does not
+ * link to the case.
  */
 export async function receiveComplaint(employeeContext, { employee, payload, attachment }) {
     const context = { ...employeeContext, actor: SYSTEM_ACTOR };
@@ -32,5 +31,4 @@ export async function receiveComplaint(employeeContext, { employee, payload, att
         const audit = { action: 'addEvidence', phrase: 'added evidence to' };
         await updateCase(context, harassmentCase, changes, audit);
     }
-    return createId();
 }

@@ -52,6 +52,16 @@ test('a leaver’s share can be encashed only once', async () => {
     await expect(encashLeave()).rejects.toMatchObject({ code: 'insufficient_balance' });
 });
 
+test.each([
+    ['monthly grants', { accrual: 'monthly' }, '2027-03-31', 3],
+    ['the carry-forward', { accrual: 'yearly' }, '2028-01-15', 5.5],
+])('encashment counts %s up to a future last day', async (_name, terms, lastDay, days) => {
+    const { company, hr, employee } = await createFixture(terms);
+    const leaver = await hr.postVerb('/employees', employee, 'exit', { lastDay });
+    const encashments = await company.runAsSystem((context) => listEncashableDays(context, leaver));
+    expect(encashments).toMatchObject([{ days }]);
+});
+
 describe('with a quota of 12, a carry-forward maximum of 5 and 8 left on 31 December', () => {
     async function createClosedYear() {
         server.clock.setTime('2026-11-02T06:00:00Z');

@@ -1,10 +1,11 @@
 import { groupBy, sumBy } from '@mohar/core/collections.js';
 import { countDaysInMonth, toMonth } from '@mohar/core/dates.js';
-import { formatDateRange } from '@mohar/core/format.js';
+import { formatCount, formatDateRange } from '@mohar/core/format.js';
 import {
     countUnpaidDays,
     describeShortBalance,
     listLeaveDays,
+    toPaidLimits,
 } from '@mohar/core/leave/requests.js';
 import { toPaise, toRupees } from '@mohar/core/money.js';
 import { describeDecision } from '#areas/approvals/approvals.service.js';
@@ -50,35 +51,43 @@ async function saveDecision(context, request, action, changes) {
     return getLeaveRequest(context, request.id);
 }
 
-/** Returns the request's days, paid only as far as the balance covers them. */
-function listCoveredLeaveDays(request) {
-    return listLeaveDays(
-        request,
-        (year) => request.impact.find((part) => part.year === year)?.coveredDays ?? 0,
-    );
+/** `seenShortDays` keeps a queued override from covering more days than HR agreed to. */
+function assertCanOverride(context, request, { overrideReason, seenShortDays = Infinity }) {
+    const { shortDays } = request;
+    if (context.actor.role !== 'hr' || !overrideReason) {
+        throw new RuleError('insufficient_balance', describeShortBalance(request), { shortDays });
+    }
+    if (shortDays > seenShortDays) {
+        throw new RuleError(
+            'insufficient_balance',
+            `The balance has changed: this is now short by ${formatCount(shortDays, 'day')}, not ${seenShortDays}. Review it again.`,
+            { shortDays },
+        );
+    }
 }
 
-export async function approveLeaveRequest(context, { overrideReason, overrideMode, ...target }) {
+function getOverrideFields({ impact }, { overrideReason, overrideMode }) {
+    const paidLimits = overrideMode === 'unpaid' ? toPaidLimits(impact) : undefined;
+    return { overrideReason, overrideMode, paidLimits };
+}
+
+export async function approveLeaveRequest(context, { id, version, ...override }) {
     const [request] = await addBalanceImpact(context, [
-        await getRequestToDecide(context, target, ['pending']),
+        await getRequestToDecide(context, { id, version }, ['pending']),
     ]);
     const isShort = request.shortDays > 0;
-    if (isShort && !(context.actor.role === 'hr' && overrideReason)) {
-        throw new RuleError('insufficient_balance', describeShortBalance(request), {
-            shortDays: request.shortDays,
-        });
+    if (isShort) {
+        assertCanOverride(context, request, override);
     }
-    const leaveDays =
-        isShort && overrideMode === 'negative'
-            ? listLeaveDays(request, () => Infinity)
-            : listCoveredLeaveDays(request);
+    const overrideFields = isShort ? getOverrideFields(request, override) : {};
+    const leaveDays = listLeaveDays({ ...request, ...overrideFields });
     await replaceLeaveDays(context, [{ request, leaveDays }]);
     return saveDecision(context, request, 'approve', {
         status: 'approved',
         decidedBy: context.actor.id,
         decidedAt: context.now,
         unpaidDays: countUnpaidDays(leaveDays),
-        ...(isShort && { overrideReason, overrideMode }),
+        ...overrideFields,
     });
 }
 
@@ -148,7 +157,8 @@ export async function estimateUnpaidCost(context, id) {
         return (grossPaise * unpaidDays) / countDaysInMonth(toMonth(date));
     }
 
-    const unpaidLeaveDays = listCoveredLeaveDays(request).filter((day) => day.unpaidDays > 0);
+    const leaveDays = listLeaveDays({ ...request, paidLimits: toPaidLimits(request.impact) });
+    const unpaidLeaveDays = leaveDays.filter((day) => day.unpaidDays > 0);
     const months = [...groupBy(unpaidLeaveDays, ({ date }) => toMonth(date))].map(
         ([month, days]) => ({
             month,

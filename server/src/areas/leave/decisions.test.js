@@ -99,6 +99,14 @@ describe('3 days against a balance of 2', () => {
         });
     });
 
+    test('is not overridden once it is shorter than HR saw', async () => {
+        const { approveLeave, takeLeave, request } = await createShortRequest();
+        await takeLeave('2027-01-25', '2027-01-25');
+        await expect(
+            approveLeave(request, { overrideReason: 'Wedding', seenShortDays: 1 }),
+        ).rejects.toThrow('now short by 2 days, not 1');
+    });
+
     test('leaves a negative balance when HR overrides', async () => {
         const { approveLeave, request, getBalance } = await createShortRequest();
         await approveLeave(request, { overrideReason: 'Wedding' });

@@ -1,7 +1,7 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { toYear } from '@mohar/core/dates.js';
 import { formatCount } from '@mohar/core/format.js';
-import { getAvailableDays } from '@mohar/core/leave/account.js';
+import { getAvailableDays, settleAccount } from '@mohar/core/leave/account.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { RuleError } from '#platform/errors.js';
 import { loadAccounts, lockLeave, postEntries } from './ledger.service.js';
@@ -13,13 +13,15 @@ function getFinalYear(context, employee) {
 /** Returns `[{ leaveTypeId, leaveTypeName, days }]`: what is left to encash on the last day. */
 export async function listEncashableDays(context, employee) {
     const year = getFinalYear(context, employee);
+    // During a notice period, the grants and the carry-forward up to the last day count too.
+    const today = employee.lastDay > context.today ? employee.lastDay : context.today;
     const { listAccounts } = await loadAccounts(context, [employee.id]);
     return listAccounts(employee.id, [year])
         .filter((account) => account.leaveType.encashable)
         .map((account) => ({
             leaveTypeId: account.leaveType.id,
             leaveTypeName: account.leaveType.name,
-            days: getAvailableDays(account, year),
+            days: getAvailableDays(settleAccount({ ...account, today }), year),
         }))
         .filter(({ days }) => days > 0);
 }

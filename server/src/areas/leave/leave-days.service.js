@@ -5,7 +5,7 @@ import { insertRows, selectFrom } from '#platform/database/queries.js';
 import { emitEvent } from '#platform/events.js';
 import { postEntries } from './ledger.service.js';
 
-export function selectLeaveDays(context, requests) {
+function selectLeaveDays(context, requests) {
     return selectFrom(context, 'leaveDays').whereRaw('request_id = any(?)', [
         requests.map(({ id }) => id),
     ]);

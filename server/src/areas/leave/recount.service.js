@@ -1,17 +1,13 @@
 // Keeps pending and approved requests in step with the calendar and with employment dates.
-import { groupBy } from '@mohar/core/collections.js';
+import { isDeepStrictEqual } from 'node:util';
+import { pickFields } from '@mohar/core/collections.js';
 import { listDates } from '@mohar/core/dates.js';
 import { formatCount } from '@mohar/core/format.js';
 import { isEmployedOn } from '@mohar/core/leave/entitlement.js';
-import {
-    countLeaveDays,
-    countPaidDays,
-    countUnpaidDays,
-    listLeaveDays,
-} from '@mohar/core/leave/requests.js';
+import { countLeaveDays, countUnpaidDays, listLeaveDays } from '@mohar/core/leave/requests.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { recordChange } from '#platform/database/records.js';
-import { replaceLeaveDays, selectLeaveDays } from './leave-days.service.js';
+import { replaceLeaveDays } from './leave-days.service.js';
 import { lockLeave, postDueEntries } from './ledger.service.js';
 import {
     ACTIVE_STATUSES,
@@ -26,22 +22,28 @@ function selectActiveRequests(context) {
         .select('employees.joinDate', 'employees.lastDay', 'employees.pastEmployments');
 }
 
-// Leave with unpaid days gives those back first, and never gains paid ones.
-function recountLeaveDays(request, workingDates, oldLeaveDays) {
-    const isFullyPaid = request.paid && request.overrideMode !== 'unpaid';
-    return listLeaveDays({ ...request, workingDates }, (year) =>
-        isFullyPaid ? Infinity : countPaidDays(oldLeaveDays, year),
-    );
+/** Splits the dates that the office works into those within the employment and those outside it. */
+function recountDates(request, { calendar, isAffected }) {
+    const isWorkingDay = (date) =>
+        isAffected(date)
+            ? calendar.isWorkingDay(date, request.officeId)
+            : request.workingDates.includes(date) || request.droppedDates.includes(date);
+    const dates = listDates(request.from, request.to).filter(isWorkingDay);
+    return {
+        workingDates: dates.filter((date) => isEmployedOn(request, date)),
+        droppedDates: dates.filter((date) => !isEmployedOn(request, date)),
+    };
 }
 
 // An approved request with no day left stays approved, so that deleting a mistaken holiday restores it.
-function recountRequest(context, request, workingDates, oldLeaveDays = []) {
+function recountRequest(context, request, { workingDates, droppedDates }) {
     const leaveDays =
-        request.status === 'approved' ? recountLeaveDays(request, workingDates, oldLeaveDays) : [];
+        request.status === 'approved' ? listLeaveDays({ ...request, workingDates }) : [];
     const isVoid = request.status === 'pending' && workingDates.length === 0;
     const recounted = {
         ...request,
         workingDates,
+        droppedDates,
         days: countLeaveDays({ ...request, workingDates }),
         unpaidDays: countUnpaidDays(leaveDays),
         ...(isVoid && {
@@ -56,12 +58,13 @@ function recountRequest(context, request, workingDates, oldLeaveDays = []) {
 async function saveRecounts(context, recounts, note) {
     await context.db.raw(
         `update leave_requests
-         set working_dates = recount."workingDates", days = recount.days,
-             unpaid_days = recount."unpaidDays", status = recount.status, reason = recount.reason,
-             cancelled_at = recount."cancelledAt", version = version + 1, updated_at = :now
+         set working_dates = recount."workingDates", dropped_dates = recount."droppedDates",
+             days = recount.days, unpaid_days = recount."unpaidDays", status = recount.status,
+             reason = recount.reason, cancelled_at = recount."cancelledAt",
+             version = version + 1, updated_at = :now
          from json_to_recordset(:rows) as recount(
-             id uuid, "workingDates" jsonb, days numeric, "unpaidDays" numeric, status text,
-             reason text, "cancelledAt" timestamptz
+             id uuid, "workingDates" jsonb, "droppedDates" jsonb, days numeric,
+             "unpaidDays" numeric, status text, reason text, "cancelledAt" timestamptz
          )
          where company_id = :companyId and leave_requests.id = recount.id`,
         {
@@ -95,21 +98,10 @@ async function recountRequests(context, query, { isAffected, note }) {
     }
     const bounds = requests.flatMap(({ from, to }) => [from, to]).sort();
     const calendar = await loadWorkCalendar(context, { from: bounds[0], to: bounds.at(-1) });
-    const oldDaysByRequest = groupBy(
-        await selectLeaveDays(context, requests),
-        (day) => day.requestId,
-    );
     const recounts = requests.flatMap((request) => {
-        const isWorkingDay = (date) =>
-            isAffected(date)
-                ? calendar.isWorkingDay(date, request.officeId)
-                : request.workingDates.includes(date);
-        const workingDates = listDates(request.from, request.to).filter(
-            (date) => isWorkingDay(date) && isEmployedOn(request, date),
-        );
-        return workingDates.join() === request.workingDates.join()
-            ? []
-            : [recountRequest(context, request, workingDates, oldDaysByRequest.get(request.id))];
+        const dates = recountDates(request, { calendar, isAffected });
+        const isUnchanged = isDeepStrictEqual(dates, pickFields(request, Object.keys(dates)));
+        return isUnchanged ? [] : [recountRequest(context, request, dates)];
     });
     await saveRecounts(context, recounts, note);
 }

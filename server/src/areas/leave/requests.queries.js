@@ -16,7 +16,7 @@ export const ACTIVE_STATUSES = ['pending', 'approved'];
 export const LEAVE_REQUEST = {
     table: 'leaveRequests',
     name: 'leaveRequest',
-    jsonFields: ['workingDates'],
+    jsonFields: ['workingDates', 'paidLimits'],
     teamFields: [
         'from',
         'to',

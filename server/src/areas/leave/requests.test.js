@@ -82,6 +82,14 @@ describe('a new request', () => {
     });
 });
 
+test('the team calendar counts joiners and leavers only while they are employed', async () => {
+    const { company, hr, employee } = await createFixture();
+    await company.addEmployee({ joinDate: '2027-02-02' });
+    await hr.postVerb('/employees', employee, 'exit', { lastDay: '2027-02-03' });
+    const { days } = await hr.get('/leave-calendar', { month: '2027-02' });
+    expect(days.slice(0, 4).map((day) => day.scheduledCount)).toEqual([1, 2, 2, 1]);
+});
+
 describe('recounting', () => {
     test('a holiday declared later gives the day back', async () => {
         const { hr, takeLeave, getBalance } = await createFixture();
@@ -121,6 +129,25 @@ describe('recounting', () => {
         const request = await requestLeave('2027-02-10', '2027-02-11');
         await hr.postVerb('/employees', employee, 'exit', { lastDay: '2027-01-31' });
         expect((await reloadRequest(request)).status).toBe('cancelled');
+    });
+
+    test('withdrawing an exit counts past days again', async () => {
+        const { hr, employee, takeLeave, getBalance } = await createFixture();
+        await takeLeave('2027-01-11', '2027-01-15');
+        const leaver = await hr.postVerb('/employees', employee, 'exit', { lastDay: '2027-01-12' });
+        await hr.postVerb('/employees', leaver, 'withdraw-exit', { reason: 'Wrong person' });
+        expect(await getBalance()).toBe(7);
+    });
+
+    test('withdrawing an exit restores the paid part of partly unpaid leave', async () => {
+        const { hr, employee, requestLeave, approveLeave, reloadRequest } = await createFixture({
+            annualQuota: 2,
+        });
+        const request = await requestLeave('2027-02-01', '2027-02-03');
+        await approveLeave(request, { overrideReason: 'Wedding', overrideMode: 'unpaid' });
+        const leaver = await hr.postVerb('/employees', employee, 'exit', { lastDay: '2027-01-31' });
+        await hr.postVerb('/employees', leaver, 'withdraw-exit', { reason: 'Staying on' });
+        expect(await reloadRequest(request)).toMatchObject({ days: 3, unpaidDays: 1 });
     });
 
     test('a transfer moves the request to the new department’s inbox', async () => {

@@ -35,33 +35,50 @@ function countAwayByDate(context, { from, to, departmentId }) {
         );
 }
 
-/** Returns the team's `headcount`, and for each day of `month` how many are due at work and away. */
+/** Counts the team by office, and by the part of the period for which they are employed. */
+function countEmployed(context, { from, to, departmentId }) {
+    return selectTeamRows(context, 'employees', departmentId)
+        .whereNot({ status: 'draft' })
+        .where('joinDate', '<=', to)
+        .whereRaw('coalesce(last_day >= ?, true)', [from])
+        .select(
+            'officeId',
+            context.db.raw('greatest(join_date, ?) as first_day, least(last_day, ?) as last_day', [
+                from,
+                to,
+            ]),
+        )
+        .count()
+        .groupByRaw('1, 2, 3');
+}
+
+/** Returns, for each day of `month`, how many of the team are due at work and how many are away. */
 export async function getTeamCalendar(context, { month, departmentId }) {
     const period = { from: getMonthStart(month), to: getMonthEnd(month) };
-    const [calendar, awayCounts, offices] = await Promise.all([
+    const [calendar, awayCounts, groups] = await Promise.all([
         loadWorkCalendar(context, period),
         countAwayByDate(context, { ...period, departmentId }),
-        selectTeamRows(context, 'employees', departmentId)
-            .where({ status: 'active' })
-            .groupBy('officeId')
-            .select('officeId')
-            .count(),
+        countEmployed(context, { ...period, departmentId }),
     ]);
     const countsByDate = indexBy(awayCounts, ({ date }) => date);
-    const officeIds = [null, ...offices.map(({ officeId }) => officeId)];
-    const countPeople = (selectedOffices) => sumBy(selectedOffices, ({ count }) => count);
+    const officeIds = [null, ...new Set(groups.map(({ officeId }) => officeId))];
+
+    function countScheduled(date) {
+        const isScheduled = ({ officeId, firstDay, lastDay }) =>
+            firstDay <= date && date <= lastDay && calendar.isWorkingDay(date, officeId);
+        return sumBy(groups.filter(isScheduled), ({ count }) => count);
+    }
+
     const days = listDates(period.from, period.to).map((date) => ({
         date,
         holidayName:
             officeIds.map((officeId) => calendar.getHolidayName(date, officeId)).find(Boolean) ??
             null,
-        scheduledCount: countPeople(
-            offices.filter(({ officeId }) => calendar.isWorkingDay(date, officeId)),
-        ),
+        scheduledCount: countScheduled(date),
         approvedCount: 0,
         pendingCount: 0,
         hasOverlap: false,
         ...countsByDate.get(date),
     }));
-    return { month, headcount: countPeople(offices), days };
+    return { month, days };
 }

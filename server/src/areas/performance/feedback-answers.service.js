@@ -44,5 +44,4 @@ export async function submitFeedback(context, { employee: reviewer, payload }) {
         teamFields: [],
         summary: `received a 360° answer about ${subject.name}`,
     });
-    return requestId;
 }

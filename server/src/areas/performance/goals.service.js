@@ -87,5 +87,4 @@ export async function reportGoalProgress(context, { employee, payload }) {
     const keyResults = goal.keyResults.with(keyResultIndex, { ...keyResult, progressPct });
     const summary = `reported ${progressPct}% on “${keyResult.text}”`;
     await updateRecord(context, GOAL, goal, { keyResults }, { summary });
-    return goalId;
 }

@@ -60,7 +60,7 @@ export async function acknowledgePolicies(context, requests) {
             summary: `acknowledged version ${edition} of “${policiesById.get(policyId).title}”`,
         });
     }
-    return requests.map((request) => getRefusal(request) ?? request.payload.policyId);
+    return requests.map(getRefusal);
 }
 
 export async function listUnacknowledged(context, policyId, { q, ...page }) {

@@ -137,6 +137,5 @@ export async function saveTaxYear(context, request) {
 
 export async function acceptTaxDeclaration(context, { employee, payload }) {
     const financialYear = payload.financialYear ?? getFinancialYear(context.today);
-    const row = await writeTaxYear(context, { ...payload, id: employee.id, financialYear });
-    return row.id;
+    await writeTaxYear(context, { ...payload, id: employee.id, financialYear });
 }
