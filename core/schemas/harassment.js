@@ -46,18 +46,23 @@ export const caseListQuerySchema = listQuerySchema.extend({
 
 export const caseSchema = z.object({
     filedOn: dateField,
-    complainantRef: textField('Enter a reference for the complainant'),
-    respondentRef: textField('Enter a reference for the respondent'),
+    complainantRef: optionalField(textField('Enter a reference')),
+    respondentRef: optionalField(textField('Enter a reference')),
     summary: statementField('Describe the complaint'),
     complainantEmployeeId: optionalField(idField()),
     respondentEmployeeId: optionalField(idField()),
+    complainantName: optionalField(textField('Enter a name')),
+    respondentName: optionalField(textField('Enter a name')),
     occurredOn: optionalField(dateField),
 });
 
 /** The payload of the employee app's `complaint` request. */
-export const complaintSchema = caseSchema
-    .pick({ summary: true, respondentEmployeeId: true, occurredOn: true })
-    .extend({ respondentName: optionalField(textField('Enter a name')) });
+export const complaintSchema = caseSchema.pick({
+    summary: true,
+    respondentEmployeeId: true,
+    respondentName: true,
+    occurredOn: true,
+});
 
 export const inquiryStartSchema = z.object({ noticeSentOn: dateField });
 

@@ -29,6 +29,7 @@ export function createEmployeeAppRouter({ db }) {
                 .where({ employeeId })
                 .orderBy('createdAt', 'desc'),
             policies: await selectView('policies').where({ companyId }).select('id', 'title'),
+            complaintNotices: await selectView('complaintNotices').where({ companyId }),
             goals: await selectView('goals')
                 .where({ employeeId })
                 .whereNot({ cycleStatus: 'closed' }),

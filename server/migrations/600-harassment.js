@@ -62,10 +62,22 @@ export function up(knex) {
         );
 
         create view employee_app.committee_members as
-            select seats.company_id, users.name, users.email, seats.role_in_committee
+            select seats.company_id, users.name, users.email, seats.role_in_committee,
+                seats.appointed_employee_id as member_employee_id
             from committee_members seats
             join users on users.company_id = seats.company_id and users.id = seats.user_id
             where seats.status in ('active', 'leaving') and users.status = 'active'
                 and users.is_committee_member;
+
+        -- It depends on the roster alone, so it reveals no complaint.
+        create view employee_app.complaint_notices as
+            select id as company_id,
+                'Your company has no Internal Committee at present. A complaint sent here stays '
+                || 'sealed and unread until there is one. To be heard now, write to your district’s '
+                || 'Local Committee within three months of the incident.' as notice
+            from companies
+            where not exists (
+                select from employee_app.committee_members where company_id = companies.id
+            );
     `);
 }

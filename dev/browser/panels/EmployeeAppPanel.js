@@ -63,6 +63,7 @@ function RequestForm({ employeeId, kind }) {
     const [latestLeave] = views.leaveRequests;
     return (
         <>
+            {kind === 'complaint' ? <small>{views.complaintNotices[0]?.notice}</small> : null}
             <form className="fields" onSubmit={sendRequest}>
                 {Object.entries(REQUEST_KINDS[kind].fields).map(
                     ([name, { getOptions, ...field }]) => (

@@ -87,7 +87,7 @@ export function EntrySheet({ entry, onClose }) {
                     message="Its details were erased after a deletion request."
                 />
             ) : null}
-            {entry.note ? <Fact label="Reason" value={entry.note} /> : null}
+            {entry.note ? <Fact label="Reason or note" value={entry.note} /> : null}
             {entry.changes.length > 0 ? <ChangesCard entry={entry} /> : null}
         </Sheet>
     );

@@ -51,8 +51,8 @@ export function FindingCard({ finding }) {
                         onPress={() => setIsAssigning(true)}
                     />
                     <Button
-                        label="Fix now"
-                        icon="wrench"
+                        label={link.label ?? 'Fix now'}
+                        icon={link.label ? undefined : 'wrench'}
                         variant="tinted"
                         isCompact
                         onPress={() => navigation.navigate(link.screen, link.params)}

@@ -1,9 +1,44 @@
 import { caseSchema } from '@mohar/core/schemas/harassment.js';
 import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import { DateField, FormSection, RecordField, useSchemaForm } from '../../components/form/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import { createCase, editCase } from '../../services/harassment.service.js';
+import { PARTY_LABELS } from './case-step-forms.js';
 import { CaseLoader, ConfidentialFormScreen, ConfidentialTextField } from './Confidential.js';
+
+/** `party` is a key of PARTY_LABELS. */
+function PartySection({ form, party, harassmentCase }) {
+    const label = PARTY_LABELS[party];
+    const employeeId = useWatch({ control: form.control, name: `${party}EmployeeId` });
+    return (
+        <FormSection>
+            <RecordField
+                kind="party"
+                isOptional
+                name={`${party}EmployeeId`}
+                label={label}
+                knownRecord={harassmentCase?.[party]}
+                hint="A committee member chosen here can never open this case."
+            />
+            {employeeId ? null : (
+                <ConfidentialTextField
+                    name={`${party}Name`}
+                    label={`${label}’s name`}
+                    isOptional
+                    hint="For someone who isn’t an employee."
+                />
+            )}
+            <ConfidentialTextField
+                name={`${party}Ref`}
+                label={`${label}’s reference`}
+                isOptional
+                autoCapitalize="characters"
+                hint="Shown in place of the name. Mohar makes one if you don’t."
+            />
+        </FormSection>
+    );
+}
 
 function CaseForm({ harassmentCase }) {
     const navigation = useNavigation();
@@ -11,7 +46,7 @@ function CaseForm({ harassmentCase }) {
     const isFromEmployeeApp = harassmentCase?.isFromEmployeeApp;
     const form = useSchemaForm({
         schema: caseSchema,
-        defaultValues: { filedOn: today, complainantRef: '', respondentRef: '', summary: '' },
+        defaultValues: { filedOn: today, summary: '' },
         record: harassmentCase,
         onSubmit: (values, changedValues) =>
             harassmentCase ? editCase(harassmentCase, changedValues) : createCase(values),
@@ -45,36 +80,10 @@ function CaseForm({ harassmentCase }) {
                     <DateField name="occurredOn" label="Last incident" maxDate={today} isOptional />
                 </FormSection>
             )}
-            <FormSection title="Parties" aside="References stand in for names">
-                <ConfidentialTextField
-                    name="complainantRef"
-                    label="Complainant’s reference"
-                    placeholder="C-7Q4"
-                    autoCapitalize="characters"
-                />
-                <RecordField
-                    kind="party"
-                    isOptional
-                    name="complainantEmployeeId"
-                    label="Complainant"
-                    knownRecord={harassmentCase?.complainant}
-                    disabled={isFromEmployeeApp}
-                />
-                <ConfidentialTextField
-                    name="respondentRef"
-                    label="Respondent’s reference"
-                    placeholder="R-2M9"
-                    autoCapitalize="characters"
-                />
-                <RecordField
-                    kind="party"
-                    isOptional
-                    name="respondentEmployeeId"
-                    label="Respondent"
-                    knownRecord={harassmentCase?.respondent}
-                    hint="A committee member chosen as a party can never open this case."
-                />
-            </FormSection>
+            {isFromEmployeeApp ? null : (
+                <PartySection form={form} party="complainant" harassmentCase={harassmentCase} />
+            )}
+            <PartySection form={form} party="respondent" harassmentCase={harassmentCase} />
         </ConfidentialFormScreen>
     );
 }

@@ -19,12 +19,12 @@ const ADMIT = {
     successMessage: 'Member admitted',
 };
 
-const TAKE_OFF = {
+const REMOVE = {
     verb: 'recuse',
-    title: 'Take this member off the case?',
+    title: 'Remove this member from the case?',
     message: 'Do this for a conflict of interest. They can’t be admitted again.',
-    submitLabel: 'Take off',
-    successMessage: 'Member taken off the case',
+    submitLabel: 'Remove',
+    successMessage: 'Member removed from the case',
     tone: 'bad',
 };
 
@@ -41,7 +41,8 @@ function MemberRow({ harassmentCase, member, decision }) {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
     const [isDeciding, setIsDeciding] = useState(false);
-    const { userId, name, email, roleInCommittee } = member;
+    const { userId, name, email, roleInCommittee, isWithheld } = member;
+    const roleLabel = COMMITTEE_ROLE_LABELS[roleInCommittee];
     const { verb, ...dialog } = decision ?? {};
     const button = (
         <Button
@@ -59,7 +60,7 @@ function MemberRow({ harassmentCase, member, decision }) {
             <Row
                 personName={name}
                 title={name}
-                subtitle={COMMITTEE_ROLE_LABELS[roleInCommittee]}
+                subtitle={isWithheld ? `${roleLabel} · admit only if not a party` : roleLabel}
                 action={decision ? button : null}
             />
             {isDeciding ? (
@@ -83,7 +84,7 @@ function MemberCards({ harassmentCase }) {
     const user = useCurrentUser();
     const { members, admissibleMembers } = harassmentCase;
     const presidingMember = members.find((member) => member.roleInCommittee === 'presiding');
-    const decisionOnOthers = presidingMember?.userId === user.id ? TAKE_OFF : null;
+    const decisionOnOthers = presidingMember?.userId === user.id ? REMOVE : null;
     const renderMember = (member, decision) => (
         <MemberRow
             key={member.userId}
@@ -108,7 +109,7 @@ function MemberCards({ harassmentCase }) {
                 )}
             </RowCard>
             {admissibleMembers.length > 0 ? (
-                <RowCard title="Joined the committee later">
+                <RowCard title="Not admitted yet">
                     {admissibleMembers.map((member) => renderMember(member, ADMIT))}
                 </RowCard>
             ) : null}

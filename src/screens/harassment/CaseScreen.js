@@ -4,7 +4,7 @@ import { countByRole } from '@mohar/core/harassment/committee.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { LinkRow, ScrollBody } from '../../components/common/index.js';
-import { Button, ButtonRow, MenuSheet, RowCard } from '../../components/ui/index.js';
+import { Button, ButtonRow, MenuSheet, Notice, RowCard } from '../../components/ui/index.js';
 import { useIsOffline } from '../../state/connection.js';
 import { useCurrentUser } from '../../state/session.js';
 import { CASE_STEP_FORMS } from './case-step-forms.js';
@@ -44,6 +44,26 @@ function MembersLink({ harassmentCase: { id, members } }) {
         <RowCard>
             <LinkRow link={link} />
         </RowCard>
+    );
+}
+
+function WithheldNotice({ harassmentCase: { id, admissibleMembers } }) {
+    const navigation = useNavigation();
+    const withheldCount = admissibleMembers.filter((member) => member.isWithheld).length;
+    if (withheldCount === 0) {
+        return null;
+    }
+    return (
+        <Notice
+            tone="waiting"
+            icon="user-lock"
+            title={`${formatCount(withheldCount, 'member')} can’t see this yet`}
+            message="They could be a party. Edit the complaint to choose the parties, or admit each member who isn’t one."
+            action={{
+                label: 'Members',
+                onPress: () => navigation.navigate('HarassmentCaseMembers', { id }),
+            }}
+        />
     );
 }
 
@@ -95,6 +115,7 @@ function CaseDetail({ harassmentCase }) {
         >
             <ScrollBody>
                 <CaseTimerCard harassmentCase={harassmentCase} />
+                {status === 'closed' ? null : <WithheldNotice harassmentCase={harassmentCase} />}
                 {outcome ? <OutcomeCard harassmentCase={harassmentCase} /> : null}
                 {status === 'inquiry' || hearings.length > 0 ? (
                     <HearingsCard harassmentCase={harassmentCase} />

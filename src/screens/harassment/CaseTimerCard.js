@@ -81,7 +81,7 @@ export function CaseTimerCard({ harassmentCase }) {
                 <PartyTile
                     label="Complainant"
                     reference={harassmentCase.complainantRef}
-                    name={complainant?.name}
+                    name={complainant?.name ?? harassmentCase.complainantName}
                 />
                 <PartyTile
                     label="Respondent"

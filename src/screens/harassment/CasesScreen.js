@@ -81,7 +81,7 @@ function CaseList({ navigation }) {
                     icon: 'user-shield',
                     title: 'No cases for you',
                     message:
-                        'Complaints filed during your term appear here. To see an earlier one, ask one of its members to admit you.',
+                        'Complaints filed during your term appear here. To see an earlier one, ask one of its members to admit you, or whoever runs your server if it has none.',
                 }}
                 renderRow={(harassmentCase) => (
                     <CaseRow

@@ -1,5 +1,6 @@
 import { COMMITTEE_ROLE_LABELS, getLatestTermEnd } from '@mohar/core/harassment/committee.js';
 import { committeeMemberSchema } from '@mohar/core/schemas/harassment.js';
+import { useWatch } from 'react-hook-form';
 import {
     DateField,
     FormScreen,
@@ -37,8 +38,14 @@ export function CommitteeMemberFormScreen({ navigation, route }) {
             termEnd: latestTermEnd,
             ...route.params,
         },
-        onSubmit: (values) => proposeMember(values),
+        onSubmit: (values) =>
+            proposeMember({
+                ...values,
+                isWoman: values.isWoman || values.roleInCommittee === 'presiding',
+            }),
     });
+    const isPresiding =
+        useWatch({ control: form.control, name: 'roleInCommittee' }) === 'presiding';
     return (
         <FormScreen
             form={form}
@@ -56,11 +63,13 @@ export function CommitteeMemberFormScreen({ navigation, route }) {
                     onPress={() => navigation.navigate('UserForm')}
                 />
                 <RadioField name="roleInCommittee" label="Seat" options={ROLE_OPTIONS} />
-                <SwitchField
-                    name="isWoman"
-                    label="This member is a woman"
-                    hint="Used only when no employee record gives their gender."
-                />
+                {isPresiding ? null : (
+                    <SwitchField
+                        name="isWoman"
+                        label="This member is a woman"
+                        hint="Used only when no employee record gives their gender."
+                    />
+                )}
                 <DateField
                     name="termEnd"
                     label="Term ends"

@@ -4,6 +4,7 @@ import { HR_AND_MANAGERS } from '@mohar/core/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
+import { DecisionDialog } from '../../components/form/index.js';
 import {
     Button,
     ButtonRow,
@@ -17,7 +18,7 @@ import {
     Timeline,
 } from '../../components/ui/index.js';
 import { useToday } from '../../hooks/useToday.js';
-import { queryPip } from '../../services/pips.service.js';
+import { deletePip, queryPip } from '../../services/pips.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { CheckInDialog, ExtensionDialog, OutcomeDialog } from './PipDialogs.js';
 import { getPipIdentity, PIP_BADGES, PipPeriod } from './PipStatus.js';
@@ -73,6 +74,12 @@ function PipDetail({ pip }) {
             title: 'Edit goals and dates',
             onPress: () => navigation.navigate('PipForm', { id: pip.id }),
         },
+        pip.events.length === 0 && {
+            icon: 'trash-alt',
+            tone: 'bad',
+            title: 'Delete the plan',
+            onPress: () => setOverlay('deletion'),
+        },
     ];
     const controls = {
         action: { icon: 'ellipsis-h', label: 'More actions', onPress: () => setOverlay('menu') },
@@ -120,6 +127,18 @@ function PipDetail({ pip }) {
             {overlay === 'checkIn' ? <CheckInDialog pip={pip} onClose={closeOverlay} /> : null}
             {overlay === 'extension' ? <ExtensionDialog pip={pip} onClose={closeOverlay} /> : null}
             {overlay === 'outcome' ? <OutcomeDialog pip={pip} onClose={closeOverlay} /> : null}
+            {overlay === 'deletion' ? (
+                <DecisionDialog
+                    title={`Delete ${pip.employeeName}’s plan?`}
+                    message="Do this for a plan that was started by mistake."
+                    submitLabel="Delete plan"
+                    tone="bad"
+                    successMessage="Plan deleted"
+                    onConfirm={() => deletePip(pip)}
+                    onSaved={() => navigation.goBack()}
+                    onClose={closeOverlay}
+                />
+            ) : null}
         </Screen>
     );
 }

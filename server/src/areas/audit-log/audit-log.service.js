@@ -15,6 +15,22 @@ const ACTOR_KIND_NAMES = {
     employee: 'An employee',
 };
 
+const ENTITY_LABELS = {
+    feedback: '360° answer',
+    feedbackRequest: '360° request',
+    filingSettings: 'Statutory settings',
+    pip: 'Improvement plan',
+    rca: 'Root-cause analysis',
+    rcaAction: 'Corrective action',
+    session: 'Sign-in',
+    thresholdRequest: 'Approval threshold',
+    user: 'Account',
+};
+
+function getEntityLabel(entity) {
+    return ENTITY_LABELS[entity] ?? toWords(entity);
+}
+
 function describeSide(entry, side) {
     return entry.changes
         .filter((change) => change[side] !== null)
@@ -63,7 +79,7 @@ function parseEntry({ body, ...columns }) {
 
 function getSummary({ summary, isErased, entity }) {
     if (isErased) {
-        return `acted on a record whose details were erased (${toWords(entity)})`;
+        return `acted on a record whose details were erased (${getEntityLabel(entity)})`;
     }
     return summary ?? RESTRICTED;
 }
@@ -100,7 +116,7 @@ async function presentEntries(context, entries) {
             note: entry.note ?? null,
             before,
             after,
-            changes: describeChanges({ before, after }, namesById),
+            changes: describeChanges({ before, after, note: entry.note }, namesById),
             isRestricted,
             isErased,
         };
@@ -121,7 +137,9 @@ export async function listEntries(context, { limit, cursor, ...filters }) {
 export async function listEntities(context) {
     const entities = await listLoggedEntities(context);
     return {
-        items: entities.map((entity) => ({ value: entity, label: toWords(entity) })),
+        items: entities
+            .map((entity) => ({ value: entity, label: getEntityLabel(entity) }))
+            .sort((first, second) => first.label.localeCompare(second.label)),
         nextCursor: null,
     };
 }

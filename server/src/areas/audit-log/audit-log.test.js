@@ -134,9 +134,25 @@ test.each([
     [{ year: 2027 }, 'Year', '2027'],
     [{ state: 'KA' }, 'State', 'Karnataka'],
     [{ headUserId: CASE_ID }, 'Head', 'Rahul Menon'],
+    [{ ratePct: 8.33 }, 'Rate', '8.33%'],
+    [{ ptRegistrations: { KA: '3720' } }, 'PT registrations', 'Karnataka: 3720'],
+    [{ declarations: { rentAnnual: 360_000 } }, 'Declarations', 'Rent a year: ₹3,60,000'],
+    [
+        { keyResults: [{ text: 'Sign dealers', progressPct: 5 }] },
+        'Key results',
+        'Sign dealers (Progress: 5%)',
+    ],
     [{ reason: '2027-13-45' }, 'Reason', '2027-13-45'],
 ])('%j reads as “%s: %s”', (after, label, text) => {
     expect(describeChanges({ after }, new Map([[CASE_ID, 'Rahul Menon']]))).toEqual([
         { label, before: null, after: text },
+    ]);
+});
+
+test('a change at the end of a long text shows in its excerpt', () => {
+    const opening = 'Keep every receipt. '.repeat(40);
+    const entry = { before: { bodyMd: `${opening}₹10` }, after: { bodyMd: `${opening}₹12` } };
+    expect(describeChanges(entry, new Map())).toMatchObject([
+        { before: expect.stringMatching(/^….*₹10$/), after: expect.stringMatching(/^….*₹12$/) },
     ]);
 });

@@ -1,10 +1,6 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { beforeEach, expect, test } from 'vitest';
+import { runAdminCommand } from '../../../../test/support/admin-command.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
-
-const ADMIN_ENTRY = fileURLToPath(new URL('../../admin.js', import.meta.url));
 
 // These tests leave broken chains behind, so they share their database with no other file.
 const server = setUpTestServer({ hasOwnDatabase: true });
@@ -102,14 +98,7 @@ test('a checkpoint detects an end that was cut off and then written over', async
 test('verify-log exits 1 and names the first entry cut off since a checkpoint', async () => {
     const { checkpoint } = await verifyLog();
     await cutOffAfter(2);
-    const { databaseUrl, secretKeys } = server.services.settings;
-    const command = promisify(execFile)(
-        process.execPath,
-        [ADMIN_ENTRY, 'verify-log', '--checkpoint', checkpoint],
-        {
-            env: { ...process.env, DATABASE_URL: databaseUrl, SECRET_KEY: secretKeys[0] },
-        },
-    );
+    const command = runAdminCommand(server, ['verify-log', '--checkpoint', checkpoint]);
     await expect(command).rejects.toMatchObject({
         code: 1,
         stderr: expect.stringContaining(`(${company.id}): entry 3 is missing`),

@@ -57,13 +57,17 @@ async function getAssignee(context, { assigneeId, due }) {
     return assignee;
 }
 
+function describeAssignment({ actor }, assignee) {
+    return assignee.id === actor.id ? 'undertook to fix' : `asked ${assignee.name} to fix`;
+}
+
 export async function assignFinding(context, { id, version, ...assignment }) {
     const finding = await lockRecordAtVersion(context, FINDING, { id, version });
     if (finding.fixed) {
         throw new RuleError('wrong_status', 'This finding is already fixed');
     }
     const assignee = await getAssignee(context, assignment);
-    const summary = `asked ${assignee.name} to fix “${getRuleTitle(finding.ruleId)}” for ${finding.subject}`;
+    const summary = `${describeAssignment(context, assignee)} “${getRuleTitle(finding.ruleId)}” for ${finding.subject}`;
     return updateRecord(context, FINDING, finding, assignment, { action: 'assign', summary });
 }
 
@@ -79,7 +83,7 @@ export async function assignRuleFindings(context, { ruleId, ...assignment }) {
         action: 'assign',
         entity: FINDING.name,
         entityId: ruleId,
-        summary: `asked ${assignee.name} to fix ${formatCount(assignedCount, 'finding')} of “${getRuleTitle(ruleId)}”`,
+        summary: `${describeAssignment(context, assignee)} ${formatCount(assignedCount, 'finding')} of “${getRuleTitle(ruleId)}”`,
         after: assignment,
     });
     return { assignedCount };

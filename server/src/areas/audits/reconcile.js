@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { indexBy } from '@mohar/core/collections.js';
 import { insertRows, selectFrom } from '#platform/database/queries.js';
 import { createId } from '#platform/database/records.js';
 
-function updateTexts(context, findings) {
+const DETAIL_FIELDS = ['subject', 'message', 'link'];
+
+function updateDetails(context, findings) {
     return context.db.raw(
         `update audit_findings set subject = found.subject, message = found.message, link = found.link
          from json_to_recordset(?) as found(id uuid, subject text, message text, link json)
@@ -21,7 +24,7 @@ function markFixed(context, findings, runNumber) {
 export async function reconcileFindings(context, { kind, runNumber }, rule, found) {
     const openFindings = await selectFrom(context, 'auditFindings')
         .where({ ruleId: rule.id, fixed: false })
-        .select('id', 'recordRef', 'subject', 'message');
+        .select('id', 'recordRef', ...DETAIL_FIELDS);
     const unmatchedByRef = indexBy(openFindings, (finding) => finding.recordRef);
     const runFields = {
         kind,
@@ -30,19 +33,21 @@ export async function reconcileFindings(context, { kind, runNumber }, rule, foun
         updatedAt: context.now.toISOString(),
     };
     const newFindings = [];
-    const rewordedFindings = [];
+    const changedFindings = [];
     for (const finding of found) {
         const stored = unmatchedByRef.get(finding.recordRef);
         unmatchedByRef.delete(finding.recordRef);
         if (!stored) {
             newFindings.push({ id: createId(), ...runFields, ...finding });
-        } else if (stored.subject !== finding.subject || stored.message !== finding.message) {
-            rewordedFindings.push({ id: stored.id, ...finding });
+        } else if (
+            DETAIL_FIELDS.some((field) => !isDeepStrictEqual(stored[field], finding[field]))
+        ) {
+            changedFindings.push({ id: stored.id, ...finding });
         }
     }
     await insertRows(context, 'auditFindings', newFindings);
-    if (rewordedFindings.length > 0) {
-        await updateTexts(context, rewordedFindings);
+    if (changedFindings.length > 0) {
+        await updateDetails(context, changedFindings);
     }
     if (unmatchedByRef.size > 0) {
         await markFixed(context, [...unmatchedByRef.values()], runNumber);

@@ -1,57 +1,57 @@
 import { emailField, idField } from '@mohar/core/schemas/fields.js';
 import { z } from 'zod';
-import { loadContext, OPERATOR_ACTOR, runInTransaction } from '#platform/context.js';
+import { createContext, OPERATOR_ACTOR, runInTransaction } from '#platform/context.js';
 import { FieldError } from '#platform/errors.js';
 import { parseInput } from '#platform/validation.js';
-import {
-    admitSeats,
-    listAllCases,
-    listCaseMembers,
-    listEligibleSeats,
-    recordCaseAudit,
-} from './case-access.js';
+import { admitSeats, listEligibleSeats, recordCaseAudit } from './case-access.js';
 import { listAdmissibleSeats } from './case-members.service.js';
+import { listOrphanedCases } from './orphaned-cases.service.js';
+import { listWithheldUserIds } from './screening.service.js';
 
-const optionsSchema = z.object({
-    company: idField('must be a company id'),
-    case: idField('must be a case id').optional(),
-    email: emailField.optional(),
-});
+const admissionSchema = z.object({ case: idField('must be a case id'), email: emailField });
 
-async function listCasesWithoutMembers(context) {
-    const cases = [];
-    for (const harassmentCase of await listAllCases(context)) {
-        if ((await listCaseMembers(context, harassmentCase)).length === 0) {
-            cases.push(harassmentCase);
-        }
+/** Returns `[{ context, harassmentCase }]` for every company. */
+async function listAllOrphans(services) {
+    const orphans = [];
+    for (const company of await services.db('companies').orderBy('id')) {
+        const context = createContext(services, { company, actor: OPERATOR_ACTOR });
+        const cases = await listOrphanedCases(context);
+        orphans.push(...cases.map((harassmentCase) => ({ context, harassmentCase })));
     }
-    return cases;
+    return orphans;
 }
 
-// Suspensions are counted because HR can suspend members in order to ask for an admission.
-async function describeCases(context, cases) {
-    const lines = [`Cases with no member left: ${cases.length}`];
-    for (const harassmentCase of cases) {
+/** The operator cannot read the case, so whoever it may describe as a party is left out. */
+async function listCandidateSeats(context, harassmentCase) {
+    const withheldUserIds = await listWithheldUserIds(context, harassmentCase);
+    const seats = await listAdmissibleSeats(context, harassmentCase);
+    return seats.filter((seat) => !withheldUserIds.includes(seat.userId));
+}
+
+function describeSeats(seats) {
+    return seats.map((seat) => `${seat.email} (${seat.roleInCommittee})`).join(', ') || 'none';
+}
+
+// Suspended members are listed because HR can suspend them in order to ask for an admission.
+async function describeOrphans(orphans) {
+    const lines = [`Cases that no member can open: ${orphans.length}`];
+    for (const { context, harassmentCase } of orphans) {
+        const { id, filedOn, status } = harassmentCase;
         const seats = await listEligibleSeats(context, harassmentCase);
-        const suspendedCount = seats.filter((seat) => seat.isAdmitted).length;
-        lines.push(`${harassmentCase.id} (suspended members: ${suspendedCount})`);
+        lines.push(
+            `${id}: ${context.company.name}, filed ${filedOn}, ${status}`,
+            `  Can be admitted: ${describeSeats(await listCandidateSeats(context, harassmentCase))}`,
+            `  Suspended members: ${describeSeats(seats.filter((seat) => seat.isAdmitted))}`,
+        );
     }
     return lines;
 }
 
-async function admitToCase(context, options) {
-    const cases = await listCasesWithoutMembers(context);
-    if (!options.case) {
-        return describeCases(context, cases);
-    }
-    const harassmentCase = cases.find(({ id }) => id === options.case);
-    if (!harassmentCase) {
-        throw new FieldError({ case: 'is unknown, or still has a member who can admit others' });
-    }
-    const seats = await listAdmissibleSeats(context, harassmentCase);
-    const seat = seats.find(({ email }) => email === options.email);
+async function admitToCase(context, harassmentCase, email) {
+    const seats = await listCandidateSeats(context, harassmentCase);
+    const seat = seats.find((each) => each.email === email);
     if (!seat) {
-        throw new FieldError({ email: 'must belong to a sitting member who is not a party' });
+        throw new FieldError({ email: 'must be one of those listed as “Can be admitted”' });
     }
     await admitSeats(context, harassmentCase, [seat]);
     recordCaseAudit(context, harassmentCase, {
@@ -63,22 +63,26 @@ async function admitToCase(context, options) {
 
 export const admitToCaseCommand = {
     name: 'admit-to-case',
-    description: 'let a committee member into a case whose members are all gone',
+    description: 'list the cases that no committee member can open, or admit a member to one',
     isAudited: true,
-    requiredOptions: { '--company <id>': 'the company’s id' },
     options: {
-        '--case <id>': 'the case; without it, lists the cases that have no member left',
+        '--case <id>': 'the case, as listed without options',
         '--email <email>': 'the e-mail of the sitting member to admit',
     },
     async run(services, values) {
-        const options = parseInput(optionsSchema, values);
-        const companyContext = await loadContext(services, {
-            companyId: options.company,
-            actor: OPERATOR_ACTOR,
-        });
-        if (!companyContext.company) {
-            throw new FieldError({ company: 'is not the id of a company' });
+        const orphans = await listAllOrphans(services);
+        if (!values.case && !values.email) {
+            return describeOrphans(orphans);
         }
-        return runInTransaction(companyContext, (context) => admitToCase(context, options));
+        const options = parseInput(admissionSchema, values);
+        const orphan = orphans.find(({ harassmentCase }) => harassmentCase.id === options.case);
+        if (!orphan) {
+            throw new FieldError({
+                case: 'is unknown, or still has a member who can admit others',
+            });
+        }
+        return runInTransaction(orphan.context, (context) =>
+            admitToCase(context, orphan.harassmentCase, options.email),
+        );
     },
 };

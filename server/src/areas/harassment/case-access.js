@@ -3,6 +3,7 @@
 import { recordAudit } from '#platform/audit/record.js';
 import { insertRows, selectFrom } from '#platform/database/queries.js';
 import { assertFound, assertVersion, createId } from '#platform/database/records.js';
+import { listWithheldUserIds } from './screening.service.js';
 import { findActorSeat, listSeatsInTerm } from './seats.service.js';
 
 export const CASE_RECORD_TYPE = 'harassmentCase';
@@ -53,13 +54,13 @@ export async function lockAccessibleCase(context, { id, version }) {
     return harassmentCase;
 }
 
-/** Has no access check: it serves the operator's command only. */
+/** Has no access check: it serves the operator only. */
 export async function listAllCases(context) {
     const rows = await selectFrom(context, 'harassmentCases').orderBy('createdAt');
     return rows.map((row) => decryptCase(context, row));
 }
 
-/** Returns the eligible seats, each with `isAdmitted`. Suspended users are included. */
+/** Returns the eligible seats, each with `isAdmitted` and `isWithheld`, suspended ones included. */
 export async function listEligibleSeats(context, harassmentCase) {
     const admissions = await selectFrom(context, 'caseMembers')
         .where({ caseId: harassmentCase.id })
@@ -67,10 +68,11 @@ export async function listEligibleSeats(context, harassmentCase) {
     const seats = await listSeatsInTerm(context);
     return seats
         .filter((seat) => isEligible(seat, harassmentCase))
-        .map((seat) => ({
-            ...seat,
-            isAdmitted: admissions.some(({ userId }) => userId === seat.userId),
-        }));
+        .map((seat) => {
+            const isAdmitted = admissions.some(({ userId }) => userId === seat.userId);
+            const isWithheld = !isAdmitted && harassmentCase.withheldUserIds.includes(seat.userId);
+            return { ...seat, isAdmitted, isWithheld };
+        });
 }
 
 /** Returns the members who can open the case today. */
@@ -103,8 +105,8 @@ export async function filterRestrictedEntries(context, entries) {
 }
 
 /** A complaint may give a party's name without choosing their employee record. */
-function isNamedAsParty(seat, { respondentName, respondentRef, complainantRef }) {
-    const names = [respondentName, respondentRef, complainantRef];
+function isNamedAsParty(seat, { respondentName, respondentRef, complainantName, complainantRef }) {
+    const names = [respondentName, respondentRef, complainantName, complainantRef];
     return names.some((name) => name?.toLowerCase() === seat.name.toLowerCase());
 }
 
@@ -117,10 +119,14 @@ export async function listRecusedUserIds(context, harassmentCase) {
     return [...new Set([...harassmentCase.recusedUserIds, ...partyUserIds])];
 }
 
-/** Stores a case and admits every eligible member. Suspending a member does not keep them out. */
+/** Admits every eligible member who is not withheld. Suspending one does not keep them out. */
 export async function insertCase(context, values) {
     const id = createId();
-    const document = { ...values, recusedUserIds: await listRecusedUserIds(context, values) };
+    const document = {
+        ...values,
+        recusedUserIds: await listRecusedUserIds(context, values),
+        withheldUserIds: await listWithheldUserIds(context, values),
+    };
     await context.db('harassmentCases').insert({
         companyId: context.companyId,
         id,
@@ -130,7 +136,8 @@ export async function insertCase(context, values) {
     });
     const harassmentCase = { ...document, id, version: 1 };
     const seats = await listEligibleSeats(context, harassmentCase);
-    await admitSeats(context, harassmentCase, seats);
+    const admittedSeats = seats.filter((seat) => !seat.isWithheld);
+    await admitSeats(context, harassmentCase, admittedSeats);
     recordCaseAudit(context, harassmentCase, { action: 'create', phrase: 'entered' });
     return harassmentCase;
 }

@@ -7,9 +7,16 @@ import {
 } from '@mohar/core/harassment/cases.js';
 import { createId } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
-import { listRecusedUserIds, lockAccessibleCase, updateCase } from './case-access.js';
+import {
+    admitSeats,
+    listEligibleSeats,
+    listRecusedUserIds,
+    lockAccessibleCase,
+    updateCase,
+} from './case-access.js';
 import { assertValidComplaint, presentCase } from './cases.service.js';
 import { recordOpening } from './openings.service.js';
+import { listWithheldUserIds } from './screening.service.js';
 
 const MAX_LIST_LENGTH = 100;
 
@@ -60,11 +67,25 @@ function buildInquiryEnd(harassmentCase, date) {
     };
 }
 
+/** Admits the withheld members whom the edit has ruled out as parties. */
+async function admitClearedMembers(context, editedCase) {
+    const stillWithheldIds = await listWithheldUserIds(context, editedCase);
+    const clearedSeats = (await listEligibleSeats(context, editedCase)).filter(
+        (seat) => seat.isWithheld && !stillWithheldIds.includes(seat.userId),
+    );
+    await admitSeats(context, editedCase, clearedSeats);
+}
+
 export const editCase = defineCaseStep(
     'edit',
     'edited',
     async (context, harassmentCase, values) => {
-        const editedCase = { ...harassmentCase, ...values };
+        const editedCase = {
+            ...harassmentCase,
+            ...values,
+            complainantRef: values.complainantRef ?? harassmentCase.complainantRef,
+            respondentRef: values.respondentRef ?? harassmentCase.respondentRef,
+        };
         await assertValidComplaint(context, editedCase);
         const isRewritten = ['summary', 'filedOn', 'complainantEmployeeId'].some(
             (field) => editedCase[field] !== harassmentCase[field],
@@ -75,11 +96,9 @@ export const editCase = defineCaseStep(
                 'What the complainant sent can’t be changed',
             );
         }
-        return {
-            ...values,
-            dueBy: getInquiryDueDate(editedCase.filedOn),
-            recusedUserIds: await listRecusedUserIds(context, editedCase),
-        };
+        const recusedUserIds = await listRecusedUserIds(context, editedCase);
+        await admitClearedMembers(context, { ...editedCase, recusedUserIds });
+        return { ...editedCase, recusedUserIds, dueBy: getInquiryDueDate(editedCase.filedOn) };
     },
 );
 

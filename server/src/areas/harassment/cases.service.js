@@ -17,12 +17,13 @@ import { getActorSeat } from './seats.service.js';
 
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CASE_CODE_LENGTH = 4;
+const REFERENCE_CODE_LENGTH = 3;
 const MAX_PARTY_MATCHES = 20;
 // Ten working days end within this many days, even in a one-day work week.
 const CALENDAR_HORIZON_DAYS = 90;
 const PARTY_FIELDS = ['complainantEmployeeId', 'respondentEmployeeId'];
 const SEARCHED_FIELDS = ['number', 'complainantRef', 'respondentRef', 'summary'];
-const MEMBER_FIELDS = ['userId', 'name', 'email', 'roleInCommittee'];
+const MEMBER_FIELDS = ['userId', 'name', 'email', 'roleInCommittee', 'isWithheld'];
 // A list gives no case text, so that every reading of the text is recorded as an opening.
 const LIST_FIELDS = [
     'id',
@@ -38,7 +39,7 @@ const LIST_FIELDS = [
 ];
 
 /** Codes are random: a gap in a sequence would tell a member of a case that is hidden from them. */
-export function createCode(length) {
+function createCode(length) {
     return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 }
 
@@ -52,6 +53,8 @@ export function buildNewCase(values) {
         reliefs: [],
         recusedUserIds: [],
         ...values,
+        complainantRef: values.complainantRef ?? `C-${createCode(REFERENCE_CODE_LENGTH)}`,
+        respondentRef: values.respondentRef ?? `R-${createCode(REFERENCE_CODE_LENGTH)}`,
     };
 }
 
@@ -85,6 +88,9 @@ export async function assertValidComplaint(context, values) {
     if (values.filedOn > context.today) {
         throw new FieldError({ filedOn: 'A complaint can’t be filed in the future' });
     }
+    if (values.noticeSentOn && values.filedOn > values.noticeSentOn) {
+        throw new FieldError({ filedOn: 'Choose a date on or before the start of the inquiry' });
+    }
     if (values.occurredOn && values.occurredOn > values.filedOn) {
         throw new FieldError({ occurredOn: 'Choose a date on or before the day it was filed' });
     }
@@ -99,7 +105,7 @@ export async function assertValidComplaint(context, values) {
 }
 
 export async function presentCase(context, harassmentCase) {
-    const { recusedUserIds, ...fields } = harassmentCase;
+    const { recusedUserIds, withheldUserIds, ...fields } = harassmentCase;
     const calendar = await loadWorkCalendar(context, {
         from: harassmentCase.filedOn,
         to: shiftDate(context.today, CALENDAR_HORIZON_DAYS),

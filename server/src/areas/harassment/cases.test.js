@@ -48,6 +48,12 @@ describe('an inquiry', () => {
         });
     });
 
+    test('cannot gain time by moving its filing past its start', async () => {
+        const { id, version } = await scheduleHearing();
+        const edit = presiding.patch(`${CASES_PATH}/${id}`, { version, filedOn: '2027-01-18' });
+        await expect(edit).rejects.toHaveProperty('fields.filedOn');
+    });
+
     test('cannot be entered by a non-member', async () => {
         await expect(enterCase(company.hr)).rejects.toMatchObject({ status: 403 });
     });
@@ -184,6 +190,25 @@ describe('a complaint from the employee app', () => {
         const payload = { summary: 'Named in words', respondentName: 'suresh gowda' };
         const { harassmentCase } = await sendComplaint(payload);
         await expect(getCase(maleMember, harassmentCase)).rejects.toMatchObject({ status: 404 });
+    });
+
+    test('is hidden from a member whom it only describes', async () => {
+        const payload = { summary: 'Only described', respondentName: 'The tall man in Quality' };
+        const { harassmentCase } = await sendComplaint(payload);
+        await expect(getCase(maleMember, harassmentCase)).rejects.toMatchObject({ status: 404 });
+    });
+
+    test('reaches the other members once its respondent is chosen', async () => {
+        const { harassmentCase } = await sendComplaint({ summary: 'Respondent chosen later' });
+        const { members } = await presiding.patch(`${CASES_PATH}/${harassmentCase.id}`, {
+            version: harassmentCase.version,
+            respondentEmployeeId: maleMember.employee.id,
+        });
+        expect(members.map(({ name }) => name)).toEqual([
+            'Lakshmi Narayan',
+            'Revathi Prabhu',
+            'Farida Khan',
+        ]);
     });
 
     test('leaves a request row that does not identify it', async () => {

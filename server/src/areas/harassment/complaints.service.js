@@ -1,10 +1,8 @@
 import { storeFile } from '#areas/files/files.service.js';
 import { SYSTEM_ACTOR } from '#platform/context.js';
 import { insertCase, updateCase } from './case-access.js';
-import { buildNewCase, createCode } from './cases.service.js';
+import { buildNewCase } from './cases.service.js';
 import { attachEvidence } from './evidence.service.js';
-
-const REFERENCE_CODE_LENGTH = 3;
 
 /**
  * Turns the employee app's `complaint` request into a case. It acts as the system, so that no
@@ -19,8 +17,6 @@ export async function receiveComplaint(employeeContext, { employee, payload, att
             ...payload,
             filedOn: context.today,
             complainantEmployeeId: employee.id,
-            complainantRef: `C-${createCode(REFERENCE_CODE_LENGTH)}`,
-            respondentRef: `R-${createCode(REFERENCE_CODE_LENGTH)}`,
             isFromEmployeeApp: true,
         }),
     );

@@ -5,13 +5,14 @@ import { caseRoutes } from './cases.routes.js';
 import { committeeRoutes } from './committee.routes.js';
 import { receiveComplaint } from './complaints.service.js';
 import { authorizeEvidenceRead } from './evidence.service.js';
+import { alertOperator } from './orphaned-cases.service.js';
 import { syncMemberFlags } from './roster-changes.service.js';
 import { getCommitteeSummary } from './roster.service.js';
 
 export const harassmentArea = {
     routes: [...committeeRoutes, ...caseRoutes],
     adminCommands: [admitToCaseCommand],
-    scheduledTasks: { syncMemberFlags },
+    scheduledTasks: { syncMemberFlags, alertOperator },
     getHomeSummary: getCommitteeSummary,
     fileReaders: { [CASE_RECORD_TYPE]: authorizeEvidenceRead },
     filterRestrictedEntries,

@@ -98,7 +98,19 @@ function setReferral(context, seat, isReferred) {
     return selectFrom(context, SEAT.table).where({ id: seat.id }).update({ isReferred });
 }
 
+/** The mail is sent whether or not a complaint is waiting, so it reveals none. */
+function briefFirstPresidingMember(context, { email }) {
+    return enqueueMail(context, {
+        to: email,
+        subject: `Your first task as presiding member at ${context.company.name}`,
+        text: 'Any complaint sent before the committee was formed is kept sealed, and only the operator of your Mohar server can hand it to you. Ask them to run “admit-to-case”, which shows whether there is one.\n\nEvery company’s first presiding member gets this message.',
+    });
+}
+
 async function applyChange(context, seat) {
+    if (seat.roleInCommittee === 'presiding' && !(await isConfirmationRequired(context))) {
+        await briefFirstPresidingMember(context, await loadSeat(context, seat.id));
+    }
     const changes =
         seat.status === 'proposed'
             ? { status: 'active', termStart: context.today }

@@ -94,11 +94,12 @@ export async function requestLoan(context, employee, { principal, ...terms }) {
     if (employee.status !== 'active') {
         throw new FieldError({ employeeId: 'Only an active employee can take a loan' });
     }
+    const beneficiary = context.actor.kind === 'employee' ? '' : ` for ${employee.name}`;
     const loan = await insertRecord(
         context,
         LOAN,
         { ...terms, employeeId: employee.id, principalPaise: toPaise(principal) },
-        { summary: `requested a loan for ${employee.name}` },
+        { summary: `requested a loan${beneficiary}` },
     );
     return loan.id;
 }

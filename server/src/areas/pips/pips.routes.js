@@ -16,6 +16,7 @@ export const pipRoutes = defineResourceRoutes({
         body: toPatchSchema(schemas.pipTermsSchema),
         call: pips.editPip,
     },
+    remove: { allow: HR_AND_MANAGERS, call: pips.deletePip },
     verbs: {
         'check-in': {
             summary: 'Record a check-in on a plan',

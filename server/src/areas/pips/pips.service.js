@@ -22,6 +22,7 @@ import {
 import {
     assertVersion,
     createId,
+    deleteRecord,
     getRecord,
     insertRecord,
     lockRecord,
@@ -98,22 +99,45 @@ export async function createPip(context, values) {
 }
 
 /** `description` is the object of a log sentence. */
-async function lockRunningPip(context, { id, version }) {
+async function lockPip(context, id) {
     const pip = await lockRecord(context, PIP, id);
     const employee = await getAccessibleEmployee(context, pip.employeeId);
     assertNotOwnPlan(context, employee);
+    return { pip, description: `${employee.name}’s improvement plan` };
+}
+
+async function lockRunningPip(context, { id, version }) {
+    const { pip, description } = await lockPip(context, id);
     assertVersion(pip, version);
     if (!isPipRunning(pip)) {
         throw new RuleError('wrong_status', 'This plan has ended');
     }
-    return { pip, description: `${employee.name}’s improvement plan` };
+    return { pip, description };
 }
 
 export async function editPip(context, { id, version, ...changes }) {
     const { pip, description } = await lockRunningPip(context, { id, version });
     assertValidPeriod({ ...pip, ...changes });
+    const [firstEvent] = await listEvents(context, id);
+    if (firstEvent && changes.end > pip.end) {
+        throw new FieldError({ end: 'To give more time, extend the plan with a reason' });
+    }
+    if (firstEvent && changes.start > pip.start) {
+        throw new FieldError({ start: 'This plan is under way, so it can’t start later' });
+    }
     await updateRecord(context, PIP, pip, changes, { summary: `changed ${description}` });
     return getPip(context, id);
+}
+
+export async function deletePip(context, id) {
+    const { pip, description } = await lockPip(context, id);
+    if ((await listEvents(context, id)).length > 0) {
+        throw new RuleError(
+            'wrong_status',
+            'A plan with a check-in, extension or outcome can’t be deleted',
+        );
+    }
+    await deleteRecord(context, PIP, pip, { summary: `deleted ${description}` });
 }
 
 export async function addCheckIn(context, { id, version, date, progress, note }) {

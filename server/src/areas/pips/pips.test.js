@@ -19,6 +19,8 @@ async function startPlan(values) {
     });
 }
 
+const addCheckIn = (pip, date, progress) =>
+    manager.postVerb('/pips', pip, 'check-in', { date, progress, note: 'Reviewed' });
 const concludePlan = (pip) =>
     manager.postVerb('/pips', pip, 'conclude', { outcome: 'passed', reason: 'Goals met' });
 
@@ -53,8 +55,6 @@ test('an employee has one running plan at a time', async () => {
 });
 
 test('progress follows the check-in with the latest date', async () => {
-    const addCheckIn = (pip, date, progress) =>
-        manager.postVerb('/pips', pip, 'check-in', { date, progress, note: 'Reviewed' });
     const pip = await addCheckIn(await startPlan(), '2027-01-15', 'onTrack');
     expect(await addCheckIn(pip, '2027-01-08', 'offTrack')).toMatchObject({ progress: 'onTrack' });
 });
@@ -70,4 +70,21 @@ test('an extension moves the end later', async () => {
 test('an ended plan cannot be changed', async () => {
     const endedPip = await concludePlan(await startPlan());
     await expect(concludePlan(endedPip)).rejects.toThrow('This plan has ended');
+});
+
+test('an edit cannot lengthen a plan that has a check-in', async () => {
+    const { id, version } = await addCheckIn(await startPlan(), '2027-01-15', 'atRisk');
+    const edit = manager.patch(`/pips/${id}`, { version, end: '2027-04-04' });
+    await expect(edit).rejects.toHaveProperty('fields.end');
+});
+
+test('a plan started by mistake can be deleted', async () => {
+    const { id, employeeId } = await startPlan();
+    await manager.delete(`/pips/${id}`);
+    expect(await manager.listAll('/pips', { employeeId })).toEqual([]);
+});
+
+test('a plan with a check-in cannot be deleted', async () => {
+    const { id } = await addCheckIn(await startPlan(), '2027-01-15', 'atRisk');
+    await expect(manager.delete(`/pips/${id}`)).rejects.toMatchObject({ code: 'wrong_status' });
 });

@@ -49,7 +49,12 @@ async function insertClaim(context, employee, { amount, receiptKey, ...details }
             amountPaise: toPaise(amount),
             ...(await attachReceipt(context, receiptKey, id)),
         },
-        { summary: `submitted a claim for ${employee.name}` },
+        {
+            summary:
+                context.actor.kind === 'employee'
+                    ? 'submitted a claim'
+                    : `submitted a claim for ${employee.name}`,
+        },
     );
     return id;
 }

@@ -14,7 +14,7 @@ const MIN_ACKNOWLEDGEMENT_PCT = 80;
 const ACKNOWLEDGEMENT_GRACE_DAYS = 14;
 
 /** `checkFiling(filing, today)` returns a message for a filing that breaks the rule. */
-function defineFilingRule(id, title, checkFiling) {
+function defineFilingRule(id, title, checkFiling, linkOptions) {
     async function listFindings(context) {
         const { filings } = await loadSchedule(context);
         return filings
@@ -22,7 +22,7 @@ function defineFilingRule(id, title, checkFiling) {
                 recordRef: filing.id,
                 subject: describeFiling(filing),
                 message: checkFiling(filing, context.today),
-                link: { screen: 'Filing', params: { id: filing.id } },
+                link: { screen: 'Filing', params: { id: filing.id }, ...linkOptions },
             }))
             .filter(({ message }) => message);
     }
@@ -60,6 +60,7 @@ const lateFiling = defineFilingRule(
         filedOn > dueDate &&
         filedOn >= shiftDate(today, -LATE_FILING_REPORT_DAYS) &&
         `Due ${formatFullDate(dueDate)}, and filed late on ${formatFullDate(filedOn)}`,
+    { label: 'Open filing' },
 );
 
 const shortPaidFiling = defineFilingRule(

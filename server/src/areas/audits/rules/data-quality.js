@@ -145,7 +145,7 @@ const expiredDocument = {
             employeeId,
             subject: `${title} · ${name ?? 'Company'}`,
             message: `Expired on ${formatFullDate(expiresOn)}`,
-            link: { screen: 'Documents', params: { employeeId } },
+            link: { screen: 'DocumentFolder', params: { employeeId } },
         }));
     },
 };

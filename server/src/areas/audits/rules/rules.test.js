@@ -233,6 +233,19 @@ describe('compliance', () => {
         expect(await listFlaggedRefs('heldPay')).toEqual([]);
     });
 
+    test('held pay links to its line in the run that can release it', async () => {
+        const held = await company.addEmployee();
+        await editLine(hr, await prepareMonth(hr, '2026-11'), held, { held: true });
+        await lockMonth(hr, '2026-11');
+        await hr.post('/audits', { kind: 'compliance' });
+        const december = await prepareMonth(hr, '2026-12');
+        const { findings } = await hr.post('/audits', { kind: 'compliance' });
+        expect(findings.find(({ ruleId }) => ruleId === 'heldPay').link).toEqual({
+            screen: 'Payslip',
+            params: { runId: december.id, lineId: held.id },
+        });
+    });
+
     test('a leaver unpaid after two working days', async () => {
         const overdue = await exitEmployee(await company.addEmployee(), '2027-01-13');
         await exitEmployee(await company.addEmployee(), '2027-01-14');

@@ -98,12 +98,17 @@ const heldPay = {
         const lines = await listLatestLines(context, ['locked'], (query) =>
             query.where('heldBalancePaise', '>', 0),
         );
-        return lines.map((line) =>
-            buildLineFinding(
-                line,
-                `${formatPaise(line.heldBalancePaise)} is held, to be paid in a later run`,
-            ),
-        );
+        // The locked line is read-only: the pay is released in the next run.
+        const nextRun = await selectFrom(context, 'payrollRuns')
+            .whereNotIn('status', ['draft', 'locked'])
+            .orderBy('month')
+            .first('id');
+        return lines.map((line) => {
+            const message = `${formatPaise(line.heldBalancePaise)} is held until a later run pays it and is locked`;
+            return nextRun
+                ? buildLineFinding({ ...line, runId: nextRun.id }, message)
+                : buildEmployeeFinding(line, message, { screen: 'PayrollRuns' });
+        });
     },
 };
 
