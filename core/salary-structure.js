@@ -1,5 +1,36 @@
-import { PAISE_PER_RUPEE, toPaise } from './money.js';
+import { PAISE_PER_RUPEE, toPaise, toRupees } from './money.js';
 import { estimateMonthlyPay } from './payroll/estimate.js';
+import { SALARY_FIELDS } from './schemas/employees.js';
+
+export function getGrossPaise(salary) {
+    return salary.basicMonthlyPaise + salary.hraMonthlyPaise + salary.allowanceMonthlyPaise;
+}
+
+/** Converts a salary row to the API's salary fields, in rupees. */
+export function toSalaryAmounts(salary) {
+    return Object.fromEntries(
+        SALARY_FIELDS.map((field) => [field, toRupees(salary[`${field}Paise`])]),
+    );
+}
+
+/**
+ * Applies salary fields that came without a date to the `current` row. They correct it, unless a
+ * locked run has paid it: then they start after the last locked month, so that they raise no arrears.
+ * Returns the amounts with their `effectiveFrom`, or null when nothing differs.
+ */
+export function planSalaryAmendment(current, changes, firstUnlockedDate) {
+    const amounts = toSalaryAmounts(current);
+    if (Object.keys(changes).every((field) => changes[field] === amounts[field])) {
+        return null;
+    }
+    const isPaid = firstUnlockedDate !== null && current.effectiveFrom < firstUnlockedDate;
+    return {
+        ...amounts,
+        allowanceMonthly: null,
+        ...changes,
+        effectiveFrom: isPaid ? firstUnlockedDate : current.effectiveFrom,
+    };
+}
 
 /** Estimates a whole month's pay on a stored salary row. `terms` is `{ month, rates, employee }`. */
 export function estimateSalary(salary, { month, rates, employee }) {

@@ -2,6 +2,7 @@ export { ExportActions, ExportButton, ExportSheet } from './ExportSheet.js';
 export { FileField } from './FileField.js';
 export { FileSourceButtons } from './FileSourceButtons.js';
 export { FileThumbnail } from './FileThumbnail.js';
+export { ListExportSheet, SpreadsheetExportSheet, useListExport } from './ListExportSheet.js';
 export { UploadStatus } from './UploadStatus.js';
 export { useFileExport } from './useFileExport.js';
 export { useUpload } from './useUpload.js';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { FilterSheet, useFilters } from '../../components/common/FilterSheet.js';
 import { PagedList, Screen } from '../../components/common/index.js';
+import { ListExportSheet } from '../../components/files/index.js';
 import { FieldFrame, RecordSelect } from '../../components/form/index.js';
-import { ChipBar, SearchBar } from '../../components/ui/index.js';
+import { ChipBar, MenuSheet, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryEmployees } from '../../services/employees.service.js';
@@ -54,22 +55,38 @@ export function EmployeesScreen({ navigation, route }) {
     const today = useToday();
     const [searchText, setSearchText] = useState('');
     const filters = useFilters(route.params);
-    const [isFiltering, setIsFiltering] = useState(false);
+    const [openSheet, setOpenSheet] = useState(null);
+    const closeSheet = () => setOpenSheet(null);
     const list = usePagedList(queryEmployees({ ...filters.values, q: searchText }));
     const isFiltered = Boolean(searchText) || filters.activeCount > 0;
     const addAction = {
         label: 'Add an employee',
         onPress: () => navigation.navigate('EmployeeForm'),
     };
-    const importAction = {
-        icon: 'file-import',
-        label: 'Import from a spreadsheet',
-        onPress: () => navigation.navigate('Import', { kind: 'employees' }),
+    const menuAction = {
+        icon: 'ellipsis-h',
+        label: 'Import or export',
+        onPress: () => setOpenSheet('menu'),
     };
+    const menuItems = [
+        {
+            icon: 'file-import',
+            tone: 'teal',
+            title: 'Import from a spreadsheet',
+            onPress: () => navigation.navigate('Import', { kind: 'employees' }),
+        },
+        {
+            icon: 'file-export',
+            tone: 'info',
+            title: 'Export everyone',
+            onPress: () => setOpenSheet('export'),
+        },
+    ];
+
     return (
         <Screen
             title="Employees"
-            action={isHr ? importAction : undefined}
+            action={isHr ? menuAction : undefined}
             addAction={isHr && (isFiltered || list.items.length > 0) ? addAction : undefined}
         >
             <PagedList
@@ -79,7 +96,7 @@ export function EmployeesScreen({ navigation, route }) {
                     <SearchBar
                         placeholder="Search by name, code or e-mail"
                         onSearch={setSearchText}
-                        onOpenFilters={() => setIsFiltering(true)}
+                        onOpenFilters={() => setOpenSheet('filters')}
                         filterCount={filters.activeCount}
                     />
                 }
@@ -94,11 +111,17 @@ export function EmployeesScreen({ navigation, route }) {
                 }}
                 renderRow={(employee) => <EmployeeRow employee={employee} today={today} />}
             />
-            {isFiltering ? (
+            {openSheet === 'menu' ? (
+                <MenuSheet title="Employees" items={menuItems} onClose={closeSheet} />
+            ) : null}
+            {openSheet === 'export' ? (
+                <ListExportSheet listName="employees" onClose={closeSheet} />
+            ) : null}
+            {openSheet === 'filters' ? (
                 <EmployeeFilterSheet
                     filters={filters}
 
-                    onClose={() => setIsFiltering(false)}
+                    onClose={closeSheet}
                 />
             ) : null}
         </Screen>

@@ -1,15 +1,8 @@
-import { formatCount, formatFullDate } from '@mohar/core/format.js';
-import { recordAudit } from '#platform/audit/record.js';
-import {
-    fetchPage,
-    insertRows,
-    onForeignKey,
-    selectFrom,
-    whereContains,
-} from '#platform/database/queries.js';
+import { formatFullDate } from '@mohar/core/format.js';
+import { saveRecords } from '#platform/database/bulk-records.js';
+import { fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
 import {
     assertFound,
-    createId,
     deleteRecord,
     insertRecord,
     lockRecord,
@@ -56,22 +49,13 @@ export async function createHoliday(context, values) {
     return getHoliday(context, holiday.id);
 }
 
-/** Bulk-adds `holidays`, each `{ date, name, officeId? }`, under one audit entry. */
+/** Bulk-adds `holidays`, each `{ date, name, officeId }`. */
 export async function addHolidays(context, holidays) {
-    const timestamps = { createdAt: context.now, updatedAt: context.now };
-    const rows = holidays.map(({ date, name, officeId = null }) => ({
-        id: createId(),
-        date,
-        name,
-        officeId,
-        ...timestamps,
+    const writes = holidays.map((values) => ({
+        values,
+        summary: `added ${HOLIDAY.describe(values)}`,
     }));
-    await insertRows(context, 'holidays', rows);
-    recordAudit(context, {
-        action: 'create',
-        entity: HOLIDAY.name,
-        summary: `added ${formatCount(rows.length, 'holiday')}`,
-    });
+    await saveRecords(context, HOLIDAY, writes);
     await emitHolidaysChanged(context, holidays);
 }
 

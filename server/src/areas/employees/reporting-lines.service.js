@@ -1,11 +1,15 @@
 import { acquireLock } from '#platform/database/queries.js';
 
+export function lockReportingLines(context) {
+    return acquireLock(context, 'reporting-lines');
+}
+
 /**
  * Returns those of `employeeIds` who report to themselves, directly or through others. Call it after
  * writing their managers: the lock makes concurrent writers see each other's committed lines.
  */
 export async function findReportingLoops(context, employeeIds) {
-    await acquireLock(context, 'reporting-lines');
+    await lockReportingLines(context);
     const { rows } = await context.db.raw(
         `with recursive superiors (employee_id, superior_id) as (
             select id, manager_id from employees

@@ -4,10 +4,17 @@ import { clampToEmployment } from '@mohar/core/employees.js';
 import { formatFullDate } from '@mohar/core/format.js';
 import { toRupees } from '@mohar/core/money.js';
 import { getPfRate } from '@mohar/core/payroll/contributions.js';
-import { completeSalary, estimateSalary } from '@mohar/core/salary-structure.js';
+import { resolveRates } from '@mohar/core/rates/resolve.js';
+import {
+    completeSalary,
+    estimateSalary,
+    getGrossPaise,
+    planSalaryAmendment,
+} from '@mohar/core/salary-structure.js';
 import { SALARY_FIELDS } from '@mohar/core/schemas/employees.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
-import { loadRates } from '#areas/rates/rates.service.js';
+import { loadRateTables } from '#areas/rates/rates.service.js';
+import { saveRecords } from '#platform/database/bulk-records.js';
 import { selectFrom } from '#platform/database/queries.js';
 import {
     assertFound,
@@ -27,10 +34,6 @@ function describeSalary(employee, { effectiveFrom }) {
     return `${employee.name}’s salary from ${formatFullDate(effectiveFrom)}`;
 }
 
-function getGrossPaise(salary) {
-    return salary.basicMonthlyPaise + salary.hraMonthlyPaise + salary.allowanceMonthlyPaise;
-}
-
 function selectSalaries(context, employee) {
     return selectFrom(context, 'salaries')
         .where({ employeeId: employee.id })
@@ -41,16 +44,22 @@ function getSalaryOn(context, employee, date) {
     return selectSalaries(context, employee).where('effectiveFrom', '<=', date).first();
 }
 
-/** A salary that began in the past is judged on today's rates, because those are what it is paid on. */
-async function loadTerms(context, employee, effectiveFrom) {
-    const month = toMonth(effectiveFrom > context.today ? effectiveFrom : context.today);
-    return { month, rates: await loadRates(context, month), employee };
+/**
+ * Returns `getTerms(employee, effectiveFrom)`, which gives the terms of estimateSalary. A salary that
+ * began in the past is judged on today's rates, because those are what it is paid on.
+ */
+async function loadTerms(context) {
+    const tables = await loadRateTables(context);
+    const ratesByMonth = {};
+    return function getTerms(employee, effectiveFrom) {
+        const month = toMonth(effectiveFrom > context.today ? effectiveFrom : context.today);
+        ratesByMonth[month] ??= resolveRates(tables, month, context.company.enabledSchemes);
+        return { month, rates: ratesByMonth[month], employee };
+    };
 }
 
-async function resolveAmounts(context, employee, { effectiveFrom, ...amounts }) {
-    const contributionTerms = context.company.ctcIncludesEmployerContributions
-        ? await loadTerms(context, employee, effectiveFrom)
-        : undefined;
+function resolveAmounts({ company }, amounts, terms) {
+    const contributionTerms = company.ctcIncludesEmployerContributions ? terms : undefined;
     const { salary, fieldErrors } = completeSalary(amounts, contributionTerms);
     if (fieldErrors) {
         throw new FieldError(fieldErrors);
@@ -77,11 +86,31 @@ export async function getFirstUnlockedDate(context) {
     return month && getMonthStart(shiftMonth(month, 1));
 }
 
+/** Returns `buildSalaryRow(employee, salary)`, which checks and completes the API's salary fields. */
+export async function loadSalaryBuilder(context) {
+    const getTerms = await loadTerms(context);
+    return function buildSalaryRow(employee, salary) {
+        const { effectiveFrom } = salary;
+        assertWithinEmployment(employee, salary);
+        const amounts = resolveAmounts(context, salary, getTerms(employee, effectiveFrom));
+        return { employeeId: employee.id, effectiveFrom, ...amounts };
+    };
+}
+
+/** Bulk-saves `[{ employee, before?, values }]`, where `values` come from buildSalaryRow. */
+export function saveSalaryRows(context, writes) {
+    const addSummary = (write) => ({
+        ...write,
+        summary: `set ${describeSalary(write.employee, write.values)}`,
+    });
+    return saveRecords(context, SALARY, writes.map(addSummary));
+}
+
 /** Adds a dated salary row, or replaces the employee's row of the same date. */
 export async function saveSalary(context, employee, salary) {
-    assertWithinEmployment(employee, salary);
+    const buildSalaryRow = await loadSalaryBuilder(context);
+    const values = buildSalaryRow(employee, salary);
     const key = { employeeId: employee.id, effectiveFrom: salary.effectiveFrom };
-    const values = { ...key, ...(await resolveAmounts(context, employee, salary)) };
     const audit = { summary: `set ${describeSalary(employee, salary)}` };
     const existing = await selectFrom(context, 'salaries').where(key).first();
     return existing
@@ -107,30 +136,17 @@ export async function reviseSalary(context, { id, ...salary }) {
     return saveSalary(context, employee, salary);
 }
 
-/**
- * Applies salary fields that came without a date. They correct the current row, unless a locked run
- * has paid it: then they start after the last locked month, so that they raise no arrears.
- */
+/** Applies salary fields that came without a date; see planSalaryAmendment. */
 export async function amendSalary(context, employee, changes) {
     const current = await getSalaryOn(
         context,
         employee,
         clampToEmployment(employee, context.today),
     );
-    const amounts = Object.fromEntries(
-        SALARY_FIELDS.map((field) => [field, toRupees(current[`${field}Paise`])]),
-    );
-    if (Object.keys(changes).every((field) => changes[field] === amounts[field])) {
-        return;
+    const amendment = planSalaryAmendment(current, changes, await getFirstUnlockedDate(context));
+    if (amendment) {
+        await saveSalary(context, employee, amendment);
     }
-    const firstUnlockedDate = await getFirstUnlockedDate(context);
-    const isPaid = firstUnlockedDate !== null && current.effectiveFrom < firstUnlockedDate;
-    await saveSalary(context, employee, {
-        ...amounts,
-        allowanceMonthly: null,
-        ...changes,
-        effectiveFrom: isPaid ? firstUnlockedDate : current.effectiveFrom,
-    });
 }
 
 /** Makes the employment's first salary start on its changed join date. */
@@ -188,8 +204,9 @@ export async function deleteSalary(context, { id, salaryId }) {
 
 export async function previewSalary(context, values) {
     const employee = { ...values, state: values.state ?? context.company.state };
-    const salary = await resolveAmounts(context, employee, values);
-    const terms = await loadTerms(context, employee, values.effectiveFrom);
+    const getTerms = await loadTerms(context);
+    const terms = getTerms(employee, values.effectiveFrom);
+    const salary = resolveAmounts(context, values, terms);
     const { grossPaise, netPaise, ...contributions } = estimateSalary(salary, terms);
     const { rates } = terms;
     const warnings = [

@@ -108,11 +108,27 @@ export async function getLedger(context, { id, leaveTypeId, year = toYear(contex
     };
 }
 
-export async function adjustBalance(context, { change, days, reason, ...target }) {
-    const { id: employeeId, leaveTypeId, year } = target;
+function createAdjustmentEntry(employeeId, previousBalance, balance) {
+    return {
+        action: 'adjust',
+        entity: 'leaveBalance',
+        entityId: employeeId,
+        employeeId,
+        before: { balance: previousBalance },
+        after: { balance },
+        teamFields: ['balance'],
+    };
+}
+
+export function assertAdjustableYear(context, year) {
     if (Math.abs(year - toYear(context.today)) > 1) {
         throw new FieldError({ year: 'Choose last year, this year or next year' });
     }
+}
+
+export async function adjustBalance(context, { change, days, reason, ...target }) {
+    const { id: employeeId, leaveTypeId, year } = target;
+    assertAdjustableYear(context, year);
     await lockLeave(context);
     const account = await loadPaidAccount(context, target);
     const balance = getAvailableDays(account, year);
@@ -127,15 +143,9 @@ export async function adjustBalance(context, { change, days, reason, ...target }
         { employeeId, leaveTypeId, year, kind, days: sign * days, note: reason },
     ]);
     recordAudit(context, {
-        action: 'adjust',
-        entity: 'leaveBalance',
-        entityId: employeeId,
-        employeeId,
+        ...createAdjustmentEntry(employeeId, balance, roundDays(balance + sign * days)),
         summary: `${verb} ${formatCount(days, 'day')} ${preposition} ${account.employee.name}’s ${account.leaveType.name} for ${year}`,
         note: reason,
-        before: { balance },
-        after: { balance: roundDays(balance + sign * days) },
-        teamFields: ['balance'],
     });
     return getLedger(context, target);
 }
@@ -157,17 +167,16 @@ export async function setBalances(context, balances, note) {
             chunk.map(({ employeeId }) => employeeId),
         );
         const entries = chunk.map(({ employeeId, leaveTypeId, year, balance }) => {
-            const days = roundDays(
-                balance - getClosingBalance(getAccount(employeeId, leaveTypeId, [year]), year),
-            );
+            const account = getAccount(employeeId, leaveTypeId, [year]);
+            const previousBalance = getClosingBalance(account, year);
+            recordAudit(context, {
+                ...createAdjustmentEntry(employeeId, previousBalance, balance),
+                summary: `set ${account.employee.name}’s ${account.leaveType.name} for ${year} to ${formatCount(balance, 'day')}`,
+                note,
+            });
+            const days = roundDays(balance - previousBalance);
             return { employeeId, leaveTypeId, year, kind: 'adjusted', days, note };
         });
         await postEntries(context, entries);
     }
-    recordAudit(context, {
-        action: 'adjust',
-        entity: 'leaveBalance',
-        summary: `set ${formatCount(balances.length, 'leave balance')}`,
-        note,
-    });
 }

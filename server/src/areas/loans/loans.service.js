@@ -211,8 +211,8 @@ function estimatePaidEmiCount(loan) {
  */
 export function addRunningLoans(context, loans) {
     const rows = loans.map((loan) => ({
-        ...loan,
         id: createId(),
+        ...loan,
         status: 'active',
         emiPaise: loan.emiPaise ?? computeEmi(loan),
         paidEmiCount: estimatePaidEmiCount(loan),

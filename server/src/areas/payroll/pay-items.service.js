@@ -2,11 +2,11 @@
 import { formatMonth } from '@mohar/core/format.js';
 import { toPaise } from '@mohar/core/money.js';
 import { getReferencedEmployee, selectWithEmployee } from '#areas/employees/directory.service.js';
-import { fetchPage, insertRows, whereContains, whereDefined } from '#platform/database/queries.js';
+import { saveRecords } from '#platform/database/bulk-records.js';
+import { fetchPage, whereContains, whereDefined } from '#platform/database/queries.js';
 import {
     assertFound,
     assertVersion,
-    createId,
     deleteRecord,
     insertRecord,
     lockRecord,
@@ -102,18 +102,21 @@ export async function createPayItem(context, { amount, isRecurring, lastMonth, .
     return getPayItem(context, item.id);
 }
 
-/** Adds `[{ employeeId, kind, amountPaise, reason, month }]`. The caller records the audit entry. */
-export async function addOneOffPayItems(context, items) {
-    const rows = items.map(({ month, ...item }) => ({
-        ...item,
-        id: createId(),
-        firstMonth: month,
-        lastMonth: month,
-        createdAt: context.now,
-        updatedAt: context.now,
+/**
+ * Bulk-saves and logs `[{ employee, month, kind, amountPaise, reason, before? }]`, where `before` is
+ * the stored item that one replaces.
+ */
+export async function saveOneOffPayItems(context, items) {
+    const writes = items.map(({ employee, before, month, ...item }) => ({
+        before,
+        values: { ...item, employeeId: employee.id, firstMonth: month, lastMonth: month },
+        summary: `${before ? 'changed' : 'added'} ${describeItem(item, employee.name)}`,
     }));
-    await assertMonthsOpen(context, rows);
-    await insertRows(context, 'payItems', rows);
+    await assertMonthsOpen(
+        context,
+        writes.map(({ values }) => values),
+    );
+    await saveRecords(context, PAY_ITEM, writes);
 }
 
 export async function endPayItem(context, { id, version, lastMonth }) {

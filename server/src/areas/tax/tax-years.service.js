@@ -2,6 +2,7 @@ import { getFinancialYear, getFinancialYearRange } from '@mohar/core/dates.js';
 import { toPaise } from '@mohar/core/money.js';
 import { describeAnnualTax } from '@mohar/core/payroll/explanations/income-tax.js';
 import { EMPLOYEE, getAccessibleEmployee } from '#areas/employees/directory.service.js';
+import { saveRecords } from '#platform/database/bulk-records.js';
 import { hasRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
 import {
     assertVersion,
@@ -128,6 +129,25 @@ async function writeTaxYear(
               { ...values, employeeId, financialYear, version: UNSAVED_ROW.version + 1 },
               audit,
           );
+}
+
+/** Bulk-saves and logs `[{ employee, financialYear, salaryPaise, tdsPaise, taxYear? }]`; `taxYear` is the stored row. */
+export function saveConfirmedOpenings(context, openings) {
+    const writes = openings.map(({ employee, financialYear, taxYear, salaryPaise, tdsPaise }) => ({
+        before: taxYear,
+        values: {
+            ...(!taxYear && {
+                employeeId: employee.id,
+                financialYear,
+                version: UNSAVED_ROW.version + 1,
+            }),
+            openingSalaryPaise: salaryPaise,
+            openingTdsPaise: tdsPaise,
+            isOpeningAssumed: false,
+        },
+        summary: `set ${employee.name}’s tax details for ${financialYear}`,
+    }));
+    return saveRecords(context, TAX_YEAR, writes);
 }
 
 export async function saveTaxYear(context, request) {

@@ -1,9 +1,12 @@
 // Each company's log is a chain of HMACs. An entry's MAC covers its columns, the previous MAC and a
 // salted hash of its details, so the details can be erased without breaking the chain.
 import { createHash, randomUUID } from 'node:crypto';
+import { splitIntoChunks } from '@mohar/core/collections.js';
 import { insertRows, selectFrom } from '../database/queries.js';
 
 export const CHAIN_KEY_PURPOSE = 'audit-chain';
+// An import appends an entry for each row, and must let other requests run meanwhile.
+const ENTRIES_PER_TURN = 200;
 
 export function hashDetails({ salt, body }) {
     return createHash('sha256').update(salt).update(body).digest('hex');
@@ -55,15 +58,12 @@ function splitEntry(context, { actor = context.actor, ...entry }) {
     };
 }
 
-/** Appends `context.auditEntries`. `context.db` must be a transaction that is about to commit. */
-export async function appendAuditEntries(context) {
-    if (context.auditEntries.length === 0) {
-        return;
-    }
-    let { sequence, mac } = await selectFrom(context, 'auditHeads').forUpdate().first();
+/** Appends `entries` after `head` ({ sequence, mac }), and returns the new head. */
+async function appendToChain(context, head, entries) {
+    let { sequence, mac } = head;
     const entryRows = [];
     const detailRows = [];
-    for (const entry of context.auditEntries) {
+    for (const entry of entries) {
         sequence += 1;
         const { columns, details } = splitEntry(context, entry);
         const detailRow = { sequence, salt: randomUUID(), body: JSON.stringify(details) };
@@ -77,5 +77,17 @@ export async function appendAuditEntries(context) {
     }
     await insertRows(context, 'auditEntries', entryRows);
     await insertRows(context, 'auditDetails', detailRows);
-    await selectFrom(context, 'auditHeads').update({ sequence, mac });
+    return { sequence, mac };
+}
+
+/** Appends `context.auditEntries`. `context.db` must be a transaction that is about to commit. */
+export async function appendAuditEntries(context) {
+    if (context.auditEntries.length === 0) {
+        return;
+    }
+    let head = await selectFrom(context, 'auditHeads').forUpdate().first();
+    for (const entries of splitIntoChunks(context.auditEntries, ENTRIES_PER_TURN)) {
+        head = await appendToChain(context, head, entries);
+    }
+    await selectFrom(context, 'auditHeads').update(head);
 }

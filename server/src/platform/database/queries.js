@@ -82,18 +82,24 @@ export async function fetchPage(query, { limit, cursor }, sortColumns, direction
     return { items: rows.slice(0, limit).map(({ sortKey, ...row }) => row), nextCursor };
 }
 
+/** Returns the `fields` of `rows` as an argument of json_populate_recordset. */
+export function toRecordset(rows, fields) {
+    return JSON.stringify(
+        rows.map((row) =>
+            Object.fromEntries(fields.map((field) => [toColumnName(field), row[field]])),
+        ),
+    );
+}
+
 /** Bulk-inserts `rows`, which all have the same fields, for the context's company. */
 export async function insertRows(context, table, rows) {
     for (const chunk of splitIntoChunks(rows, INSERT_CHUNK_SIZE)) {
         const fields = Object.keys(chunk[0]);
-        const records = chunk.map((row) =>
-            Object.fromEntries(fields.map((field) => [toColumnName(field), row[field]])),
-        );
         await context.db.raw(
             `insert into :table: (company_id, :fields:)
              select :companyId, :fields:
              from json_populate_recordset(cast(null as :table:), :records)`,
-            { table, fields, companyId: context.companyId, records: JSON.stringify(records) },
+            { table, fields, companyId: context.companyId, records: toRecordset(chunk, fields) },
         );
     }
 }

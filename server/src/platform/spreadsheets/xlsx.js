@@ -7,13 +7,15 @@ const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.s
 const ROWS_PER_TURN = 100;
 const MIN_COLUMN_WIDTH = 12;
 const MONEY_STYLE = { numFmt: '#,##0.00' };
+const TEXT_STYLE = { numFmt: '@' };
 const PLAIN_STYLE = {};
 const HEADING_FONT = { name: 'Calibri', size: 11, bold: true };
 
 async function writeSheet(workbook, output, { name, columns, rowBatches, hasHeadingRow = true }) {
     const views = hasHeadingRow ? [{ state: 'frozen', ySplit: 1 }] : [];
     const sheet = workbook.addWorksheet(name, { views });
-    sheet.columns = columns.map(({ heading, width }) => ({
+    sheet.columns = columns.map(({ heading, width, isText }) => ({
+        ...(isText && { style: TEXT_STYLE }),
         width: width ?? Math.max(MIN_COLUMN_WIDTH, heading.length + 3),
     }));
     if (hasHeadingRow) {
@@ -59,7 +61,8 @@ async function writeWorkbook(output, sheets) {
  * Returns a streamed .xlsx download. A string is always a text cell, so it keeps its leading zeros
  * and is never a formula. Each of `sheets` has:
  *   name        at most 31 characters
- *   columns     [{ heading, getValue(row), width?, isMoney? }]; a value is a string, number or null
+ *   columns     [{ heading, getValue(row), width?, isMoney?, isText? }]; a value is a string, number or
+ *               null. What is later typed into an `isText` column stays text too.
  *   rowBatches  an iterable or async iterable of arrays of rows
  *   hasHeadingRow  optional; true by default
  */

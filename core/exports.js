@@ -1,0 +1,32 @@
+export const EXPORT_LIST_TITLES = {
+    employees: 'Employees',
+    departments: 'Departments',
+    offices: 'Offices',
+    users: 'Users',
+    documents: 'Documents',
+    policies: 'Policies',
+    policyAcks: 'Policy acknowledgements',
+    goals: 'Goals',
+    appraisals: 'Appraisals',
+    leaveRequests: 'Leave requests',
+    leaveBalances: 'Leave balances',
+    leaveTypes: 'Leave types',
+    holidays: 'Holidays',
+    attendance: 'Attendance',
+    salaries: 'Salary history',
+    payrollRuns: 'Payroll runs',
+    payslips: 'Payslips',
+    payItems: 'Earnings and deductions',
+    taxYears: 'Tax regimes and earlier pay',
+    loans: 'Loans',
+    reimbursements: 'Reimbursements',
+    settlements: 'Final settlements',
+    filings: 'Filings',
+    incidents: 'Incidents',
+    rcaActions: 'Corrective actions',
+    pips: 'Improvement plans',
+    auditFindings: 'Audit findings',
+};
+
+/** The lists that can be limited to one month. */
+export const MONTHLY_EXPORT_LISTS = ['attendance', 'payslips'];

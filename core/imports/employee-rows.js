@@ -1,0 +1,55 @@
+// Rules for one row of an employee sheet. `before` is the stored record, if there is one.
+const EXIT_MESSAGE = 'Record an exit or a rehire on this employee’s page, not in a sheet';
+
+/** Returns undefined when the row gives no name. */
+export function joinNameParts({ name, firstName, middleName, lastName = '' }) {
+    if (name?.toLowerCase().includes(lastName.toLowerCase())) {
+        return name;
+    }
+    const givenName = firstName ?? name;
+    return givenName && [givenName, middleName, lastName].filter(Boolean).join(' ');
+}
+
+/** Someone who is serving notice is active in most sheets, and exited with a later last day in Mohar. */
+export function resolveStatus({ status, lastDay }, today) {
+    const isLeaving =
+        lastDay && (status === undefined || (status === 'active' && lastDay >= today));
+    return isLeaving ? 'exited' : status;
+}
+
+export function stripLeadingZeros(text) {
+    return text.replace(/^0+(?=\d+$)/, '');
+}
+
+function findExitConflicts({ status, lastDay }) {
+    if (status === 'exited' && !lastDay) {
+        return { lastDay: 'Someone who has left needs a last working day' };
+    }
+    return status !== 'exited' && lastDay
+        ? { status: 'Someone with a last working day must be Exited. Change one of the two.' }
+        : {};
+}
+
+/** Returns a message by field for each part of the resulting `employee` that a sheet may not give. */
+export function findRowConflicts(employee, before) {
+    if (!before) {
+        return findExitConflicts(employee);
+    }
+    const conflicts = {};
+    const isActivation = before.status === 'draft' && employee.status === 'active';
+    const exitField = ['lastDay', 'exitKind', 'status'].find(
+        (field) => employee[field] !== before[field],
+    );
+    if (exitField && !(exitField === 'status' && isActivation)) {
+        conflicts[exitField] = EXIT_MESSAGE;
+    }
+    const { bankAccount } = employee;
+    if (
+        bankAccount !== before.bankAccount &&
+        bankAccount === stripLeadingZeros(before.bankAccount ?? '')
+    ) {
+        conflicts.bankAccount =
+            'Excel has dropped this account number’s leading zeros. Format the column as Text and type it again.';
+    }
+    return conflicts;
+}

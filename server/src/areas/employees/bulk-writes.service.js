@@ -1,0 +1,74 @@
+// The bulk form of createEmployee and editEmployee. The caller checks each record.
+import { splitIntoChunks } from '@mohar/core/collections.js';
+import { moveLinkedUser } from '#areas/users/employee-links.service.js';
+import { saveRecords } from '#platform/database/bulk-records.js';
+import { selectFrom } from '#platform/database/queries.js';
+import { emitEvent } from '#platform/events.js';
+import { EMPLOYEE } from './directory.service.js';
+import { lockReportingLines } from './reporting-lines.service.js';
+import { moveOpeningSalary, saveSalaryRows } from './salaries.service.js';
+
+const EVENT_CHUNK_SIZE = 500;
+const MIN_COUNT_TO_ANALYZE = 400;
+
+async function followChanges(context, changedWrites) {
+    const linkedUsers = await selectFrom(context, 'users')
+        .whereNotNull('employeeId')
+        .select('employeeId');
+    const linkedIds = new Set(linkedUsers.map(({ employeeId }) => employeeId));
+    for (const { before, employee } of changedWrites) {
+        if (employee.departmentId !== before.departmentId && linkedIds.has(employee.id)) {
+            await moveLinkedUser(context, employee, before.departmentId);
+        }
+        if (employee.joinDate !== before.joinDate) {
+            await moveOpeningSalary(context, employee, before.joinDate);
+        }
+    }
+}
+
+/**
+ * Call `saveBatch(writes)` any number of times, and then `finishWrites()`. A write has:
+ *   before    the locked record, unless the employee is new
+ *   values    a new employee's whole row, or the fields that change
+ *   employee  the record as it will be
+ *   salary    optional `{ before?, values }`; see saveSalaryRows
+ */
+export async function startBulkWrites(context) {
+    const employeeIds = [];
+    let isAnalyzed = false;
+    await lockReportingLines(context);
+    await context.db.raw('set constraints employees_manager_exists deferred');
+
+    async function saveBatch(writes) {
+        const profileWrites = writes
+            .filter(({ values }) => Object.keys(values).length > 0)
+            .map((write) => ({
+                ...write,
+                summary: `${write.before ? 'changed' : 'added'} ${EMPLOYEE.describe(write.employee)}`,
+            }));
+        await saveRecords(context, EMPLOYEE, profileWrites);
+        employeeIds.push(...writes.map(({ employee }) => employee.id));
+        // On the statistics of a near-empty table, each foreign key check scans the whole company.
+        if (!isAnalyzed && employeeIds.length >= MIN_COUNT_TO_ANALYZE) {
+            await context.db.raw('analyze (skip_locked) employees (company_id, id)');
+            isAnalyzed = true;
+        }
+        await saveSalaryRows(
+            context,
+            writes.flatMap(({ employee, salary }) => (salary ? [{ employee, ...salary }] : [])),
+        );
+        await followChanges(
+            context,
+            writes.filter(({ before }) => before),
+        );
+    }
+
+    async function finishWrites() {
+        await context.db.raw('set constraints employees_manager_exists immediate');
+        for (const ids of splitIntoChunks(employeeIds, EVENT_CHUNK_SIZE)) {
+            await emitEvent(context, 'employeesChanged', { employeeIds: ids });
+        }
+    }
+
+    return { saveBatch, finishWrites };
+}

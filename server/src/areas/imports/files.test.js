@@ -1,0 +1,176 @@
+import { utils, write as writeWorkbook } from '@e965/xlsx';
+import ExcelJS from 'exceljs';
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+    commitImport,
+    EMPLOYEE_HEADINGS,
+    getEmployeeByCode,
+    listErrorCells,
+    previewImport,
+} from '../../../../test/support/imports.js';
+import { setUpTestServer } from '../../../../test/support/test-server.js';
+
+const HEADINGS = [...EMPLOYEE_HEADINGS.split(','), 'A/c No'];
+const CELLS = ['007', 'René D’Souza', 'Sales', '05/04/2021', '480000', '20000', '000123456789'];
+const EXPECTED = {
+    code: '007',
+    name: 'René D’Souza',
+    joinDate: '2021-04-05',
+    ctcAnnual: 480_000,
+    bankAccount: '000123456789',
+};
+
+const server = setUpTestServer();
+let company;
+let hr;
+
+const formatText = (delimiter = ',') =>
+    [HEADINGS, CELLS].map((cells) => cells.join(delimiter)).join('\r\n');
+const previewSheet = (content = Buffer.from(formatText())) =>
+    previewImport(hr, 'employees', content);
+
+async function createWorkbook(cells, numberFormats = {}) {
+    const workbook = new ExcelJS.Workbook();
+    workbook.addWorksheet('Cover').addRow(['Staff list']);
+    const sheet = workbook.addWorksheet('Staff');
+    sheet.addRows([['Kaveri Looms'], [], HEADINGS, cells]);
+    Object.entries(numberFormats).forEach(([address, numFmt]) =>
+        Object.assign(sheet.getCell(address), { numFmt }),
+    );
+    return Buffer.from(await workbook.xlsx.writeBuffer());
+}
+
+beforeEach(async () => {
+    company = await server.createCompany();
+    hr = company.hr;
+});
+
+describe('files as people save them', () => {
+    test.each([
+        ['UTF-8 with a byte order mark', () => Buffer.from(`\uFEFF${formatText()}`)],
+        ['UTF-16 with tabs', () => Buffer.from(`\uFEFF${formatText('\t')}`, 'utf16le')],
+        ['Windows-1252', () => Buffer.from(formatText().replace('’', '\x92'), 'latin1')],
+        [
+            'semicolons under a title, with a total',
+            () => Buffer.from(`Staff, by name, 2027\n\n${formatText(';')}\n;;;\nTotal;;;;480000`),
+        ],
+        [
+            'Excel 97-2003',
+            () =>
+                writeWorkbook(utils.book_new(utils.aoa_to_sheet([HEADINGS, CELLS])), {
+                    type: 'buffer',
+                    bookType: 'biff8',
+                }),
+        ],
+        [
+            'a workbook with real dates and zero-padded numbers',
+            () =>
+                createWorkbook(
+                    [
+                        7,
+                        CELLS[1],
+                        'Sales',
+                        new Date('2021-04-05'),
+                        { formula: 'F4*24', result: 480_000 },
+                        20_000,
+                        123_456_789,
+                    ],
+                    { A4: '000', G4: '000000000000' },
+                ),
+        ],
+    ])('%s reads like a clean file', async (_, createBytes) => {
+        await commitImport(hr, 'employees', await createBytes());
+
+        expect(await getEmployeeByCode(hr, '007')).toMatchObject(EXPECTED);
+    });
+
+    test('a 16-digit account in a number cell is refused, since Excel keeps only 15', async () => {
+        const bytes = await createWorkbook([...CELLS.slice(0, -1), 1_234_567_890_123_450]);
+
+        expect(listErrorCells(await previewSheet(bytes))).toEqual([[4, 'A/c No']]);
+    });
+});
+
+describe('refusals', () => {
+    test.each([
+        ['a PDF', () => Buffer.from('%PDF-1.7\n'), 415],
+        [
+            'a workbook that is cut short',
+            async () => (await createWorkbook(CELLS)).subarray(0, 900),
+            415,
+        ],
+        ['an empty file', () => Buffer.alloc(0), 422],
+        ['an unclosed quotation mark', () => ['Code,Name', 'A1,"Meera', 'A2,Asha'], 422],
+        ['more than 150,000 rows', () => Buffer.from(`Code${'\nA'.repeat(150_001)}`), 413],
+    ])('%s is refused', async (_, createContent, status) => {
+        await expect(previewSheet(await createContent())).rejects.toMatchObject({ status });
+    });
+
+    test('a workbook that declares a huge unpacked size is refused', async () => {
+        const bytes = await createWorkbook(CELLS);
+        const uncompressedSizeOffset = bytes.lastIndexOf('PK\x01\x02') + 24;
+        bytes.writeUInt32LE(2 ** 30, uncompressedSizeOffset);
+
+        await expect(previewSheet(bytes)).rejects.toMatchObject({ status: 413 });
+    });
+
+    test('another company cannot read a preview', async () => {
+        const { id } = await previewSheet();
+        const other = await server.createCompany();
+
+        await expect(other.hr.get(`/imports/${id}`)).rejects.toMatchObject({ status: 404 });
+    });
+});
+
+describe('column matches', () => {
+    const LINES = ['Token,Name,Dept,DOJ,CTC,Basic', 'A1,Meera,Sales,5-Apr-21,40000,20000'];
+
+    test('the preview says which period it took', async () => {
+        expect((await previewSheet(LINES)).notes).toContain(
+            'Mohar took “CTC” as yearly and “Basic” as monthly.',
+        );
+    });
+
+    test('HR’s own matches are committed', async () => {
+        const { id, version } = await previewSheet(LINES);
+        const mapping = ['code', 'name', 'department', 'joinDate', 'ctcMonthly', 'basicMonthly'];
+
+        await hr.postVerb(
+            '/imports',
+            await hr.patch(`/imports/${id}`, { version, mapping }),
+            'commit',
+        );
+
+        expect((await getEmployeeByCode(hr, 'A1')).ctcAnnual).toBe(480_000);
+    });
+});
+
+describe('the uploaded sheet', () => {
+    const selectRows = (table) => server.db(table).where({ companyId: company.id });
+
+    test('is stored encrypted', async () => {
+        await previewSheet();
+
+        const rows = [...(await selectRows('imports')), ...(await selectRows('importBatches'))];
+
+        expect(rows.map(({ ciphertext }) => ciphertext.includes('123456789'))).toEqual([
+            false,
+            false,
+        ]);
+    });
+
+    test('is deleted at the commit', async () => {
+        await hr.postVerb('/imports', await previewSheet(), 'commit');
+
+        expect(await selectRows('importBatches')).toEqual([]);
+    });
+
+    test('is deleted when its preview is abandoned', async () => {
+        await previewSheet();
+        server.clock.setTime('2027-01-18T09:00:00Z');
+
+        await company.runScheduledTasks();
+
+        expect(await selectRows('importBatches')).toEqual([]);
+    });
+});

@@ -1,0 +1,217 @@
+import { indexBy, pickFields } from '@mohar/core/collections.js';
+import { clampToEmployment, findDateConflicts } from '@mohar/core/employees.js';
+import { formatFullDate, formatPaise } from '@mohar/core/format.js';
+import { NEW_EMPLOYEE_FIELDS } from '@mohar/core/imports/employee-fields.js';
+import {
+    findRowConflicts,
+    joinNameParts,
+    resolveStatus,
+    stripLeadingZeros,
+} from '@mohar/core/imports/employee-rows.js';
+import { cleanCellText } from '@mohar/core/imports/rows.js';
+import { readSalaryChanges } from '@mohar/core/imports/salary-fields.js';
+import { getGrossPaise, planSalaryAmendment } from '@mohar/core/salary-structure.js';
+import { employeeExitSchema, employeeProfileSchema } from '@mohar/core/schemas/employees.js';
+import { startBulkWrites } from '#areas/employees/bulk-writes.service.js';
+import { getFirstUnlockedDate } from '#areas/employees/salaries.service.js';
+import { selectFrom } from '#platform/database/queries.js';
+import { FieldError } from '#platform/errors.js';
+import { assertValuesGiven } from '../row-errors.js';
+import { loadOrganisation } from './organisation.js';
+import { matchEmployeesByCode } from './people.queries.js';
+import { loadReportingLines } from './reporting-lines.js';
+import { loadSalaries, loadSalaryPlanner } from './salary-planner.js';
+
+const RECORD_FIELDS = [
+    ...Object.keys(employeeProfileSchema.shape),
+    'status',
+    'lastDay',
+    'exitKind',
+];
+const NEW_EMPLOYEE = {
+    id: null,
+    ...Object.fromEntries(RECORD_FIELDS.map((field) => [field, null])),
+    status: 'active',
+    isPfMember: true,
+    isEpsMember: true,
+    isPfOnFullBasic: false,
+    voluntaryPfPct: 0,
+    hasDisability: false,
+    isPtExempt: false,
+};
+
+/** Returns a check that refuses the code 7 when 007 is stored, which would add that person twice. */
+async function loadCodeCheck(context) {
+    const employees = await selectFrom(context, 'employees').whereLike('code', '0%').select('code');
+    const employeesByNumber = indexBy(employees, ({ code }) => stripLeadingZeros(code));
+    return function assertCodeIsNew(code) {
+        if (employeesByNumber.has(code)) {
+            throw new FieldError({
+                code: `${employeesByNumber.get(code).code} is already in Mohar. If Excel dropped its zeros, format the column as Text and type it again.`,
+            });
+        }
+    };
+}
+
+function assertCanBeAdded(values) {
+    const { code, department, joinDate } = values;
+    if (!department && !joinDate) {
+        throw new FieldError({
+            code: `No employee has the code ${code}. To add them, give a name, department, date of joining, CTC and basic.`,
+        });
+    }
+    assertValuesGiven(values, NEW_EMPLOYEE_FIELDS, `${code} is a new employee, so this is needed`);
+}
+
+/** Returns a function that gives the code of a stored employee's manager, or null. */
+async function loadManagerCodes(context, employees) {
+    const managerIds = employees.flatMap((employee) => employee?.managerId ?? []);
+    const managers = await selectFrom(context, 'employees')
+        .whereRaw('id = any(?)', [managerIds])
+        .select('id', 'code');
+    const managersById = indexBy(managers, ({ id }) => id);
+    return (employee) => managersById.get(employee?.managerId)?.code ?? null;
+}
+
+/** A code's letter case, and spacing that a sheet cannot carry, are not changes. */
+function pickChanges(before, values) {
+    const isChanged = (field) =>
+        field !== 'code' &&
+        values[field] !== before[field] &&
+        values[field] !== cleanCellText(String(before[field] ?? ''));
+    return pickFields(values, Object.keys(values).filter(isChanged));
+}
+
+export async function createEmployeeImporter(context, run) {
+    const writer = run.isCommit ? await startBulkWrites(context) : null;
+    const { departments, offices, resolvePlacement } = await loadOrganisation(context);
+    const lines = await loadReportingLines(context, run);
+    const assertCodeIsNew = await loadCodeCheck(context);
+    const planSalary = await loadSalaryPlanner(context);
+    const firstUnlockedDate = await getFirstUnlockedDate(context);
+
+    function planProfile(cells, before, rowNumber) {
+        const given = {
+            ...cells,
+            name: joinNameParts(cells),
+            status: resolveStatus(cells, context.today),
+        };
+        if (!before) {
+            assertCodeIsNew(given.code);
+            assertCanBeAdded(given);
+        }
+        const id = before?.id ?? lines.getNewEmployeeId(given.code);
+        const manager = given.manager && lines.assignManager(id, given.manager, rowNumber);
+        Object.assign(given, resolvePlacement(given, before), { managerId: manager?.id });
+        const givenFields = pickFields(given, RECORD_FIELDS);
+        const values = before
+            ? pickChanges(before, givenFields)
+            : { ...NEW_EMPLOYEE, ...givenFields, id };
+        if (!before) {
+            values.exitKind =
+                values.lastDay && employeeExitSchema.shape.exitKind.parse(given.exitKind);
+        }
+        const employee = before ? { ...before, ...values } : values;
+        const conflicts = { ...findDateConflicts(employee), ...findRowConflicts(employee, before) };
+        if (Object.keys(conflicts).length > 0) {
+            throw new FieldError(conflicts);
+        }
+        return { values, employee, managerCode: manager?.code };
+    }
+
+    // A stored employee's salary is planned on their old join date; the writer then moves it.
+    function planPay(cells, { employee, before, findSalaryOn }) {
+        const { grossMonthly } = cells;
+        if (!before) {
+            const salary = { ...readSalaryChanges(cells), effectiveFrom: employee.joinDate };
+            return planSalary({ employee, salary, grossMonthly });
+        }
+        const current = findSalaryOn(before, clampToEmployment(before, context.today));
+        const salary = planSalaryAmendment(
+            current,
+            readSalaryChanges(cells, current),
+            firstUnlockedDate,
+        );
+        if (!salary) {
+            return {};
+        }
+        run.notes.add(
+            salary.effectiveFrom === current.effectiveFrom
+                ? 'A changed salary corrects the one in force. For a raise from a date, import salary revisions.'
+                : `A changed salary starts on ${formatFullDate(salary.effectiveFrom)}, after the last locked payroll.`,
+        );
+        const inForce = findSalaryOn(before, salary.effectiveFrom);
+        return planSalary({
+            employee: { ...employee, joinDate: before.joinDate },
+            salary,
+            inForce,
+            grossMonthly,
+        });
+    }
+
+    // Ids are left out, because a new record's id differs between the preview and the commit.
+    function toImportFields(employee, managerCode, salary) {
+        return {
+            ...employee,
+            id: undefined,
+            departmentId: undefined,
+            officeId: undefined,
+            managerId: undefined,
+            department: departments.getName(employee.departmentId),
+            office: offices.getName(employee.officeId),
+            manager: managerCode,
+            ...salary,
+        };
+    }
+
+    function describeNewEmployee({ code, departmentId, joinDate }, salary) {
+        const gross = `${formatPaise(getGrossPaise(salary))} gross a month`;
+        return `${code} · ${departments.getName(departmentId)} · from ${formatFullDate(joinDate)} · ${gross}`;
+    }
+
+    async function loadPlanner(rows) {
+        const { employeeIds, findEmployee } = await matchEmployeesByCode(context, rows, run);
+        const findSalaryOn = await loadSalaries(context, employeeIds);
+        const getManagerCode = await loadManagerCodes(
+            context,
+            rows.map(({ code }) => findEmployee(code)),
+        );
+        return (cells, rowNumber) => {
+            const before = findEmployee(cells.code);
+            const { values, employee, managerCode } = planProfile(cells, before, rowNumber);
+            const pay = planPay(cells, { employee, before, findSalaryOn });
+            return {
+                title: employee.name,
+                getDescription: () =>
+                    before ? before.code : describeNewEmployee(employee, pay.write.values),
+                before: before && toImportFields(before, getManagerCode(before), pay.before),
+                after: toImportFields(employee, managerCode ?? getManagerCode(before), pay.after),
+                write: { before, values, employee, salary: pay.write },
+            };
+        };
+    }
+
+    return {
+        getKey: ({ code }) => [code],
+        keyField: 'code',
+        keyLabel: 'code',
+        loadPlanner,
+        async savePlans(plans) {
+            await departments.saveNewRecords();
+            await offices.saveNewRecords();
+            await writer.saveBatch(plans.map(({ write }) => write));
+        },
+        async finishRun() {
+            departments.addNote(run.notes);
+            offices.addNote(run.notes);
+            for (const rowNumber of lines.listLoopRowNumbers()) {
+                run.report.addFieldErrors(rowNumber, {
+                    manager: 'They can’t report to themselves or to someone under them',
+                });
+            }
+            if (!run.report.hasErrors()) {
+                await writer?.finishWrites();
+            }
+        },
+    };
+}

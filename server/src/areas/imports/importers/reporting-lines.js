@@ -1,0 +1,122 @@
+// Resolves an employee sheet's managers, who may be stored or on any row of the sheet.
+import { quoteCell } from '@mohar/core/imports/cell-types.js';
+import { joinNameParts } from '@mohar/core/imports/employee-rows.js';
+import { parseRow } from '@mohar/core/imports/rows.js';
+import { fetchInBatches } from '#platform/database/batches.js';
+import { selectFrom } from '#platform/database/queries.js';
+import { createId } from '#platform/database/records.js';
+import { FieldError } from '#platform/errors.js';
+
+const IDENTITY_FIELDS = ['code', 'name', 'firstName', 'middleName', 'lastName', 'email'];
+const CODE_IN_BRACKETS = /\(([^()]+)\)$/;
+const STORED_BATCH_SIZE = 1_000;
+
+async function forEachRow({ layout, readRows }, valueNames, visitValues) {
+    const columns = layout.columns.filter(({ valueName }) => valueNames.includes(valueName));
+    const narrowLayout = { ...layout, columns };
+    for await (const batch of readRows()) {
+        batch.forEach(({ cells }) => visitValues(parseRow(cells, narrowLayout).values));
+    }
+}
+
+/** 'Meera Nair (007)' may be a name, or give the code 007. */
+function listReferenceKeys(text) {
+    const key = text.toLowerCase();
+    return [key, CODE_IN_BRACKETS.exec(key)?.[1] ?? key];
+}
+
+/** Indexes only the people whom some row names as a manager, which keeps a large import small. */
+async function loadManagers(context, run, managerIds) {
+    const references = new Set();
+    await forEachRow(run, ['manager'], ({ manager }) => {
+        listReferenceKeys(manager ?? '').forEach((key) => references.add(key));
+    });
+    const byCode = new Map();
+    const byOtherKey = new Map();
+    const storedIdsByCode = new Map();
+
+    function addCandidate({ code, name, email }) {
+        const codeKey = code.toLowerCase();
+        const otherKeys = [name?.toLowerCase(), email].filter((key) => references.has(key));
+        if (otherKeys.length > 0 || references.has(codeKey)) {
+            const manager = byCode.get(codeKey) ?? {
+                id: storedIdsByCode.get(codeKey) ?? createId(),
+                code,
+            };
+            byCode.set(codeKey, manager);
+            otherKeys.forEach((key) =>
+                byOtherKey.set(key, (byOtherKey.get(key) ?? new Set()).add(manager)),
+            );
+        }
+    }
+
+    const query = selectFrom(context, 'employees').select(
+        'id',
+        'code',
+        'name',
+        'email',
+        'managerId',
+    );
+    for await (const employees of fetchInBatches(query, ['id'], STORED_BATCH_SIZE)) {
+        for (const employee of employees) {
+            storedIdsByCode.set(employee.code.toLowerCase(), employee.id);
+            managerIds.set(employee.id, employee.managerId);
+            addCandidate(employee);
+        }
+    }
+    await forEachRow(run, IDENTITY_FIELDS, (values) => {
+        if (values.code) {
+            addCandidate({ ...values, name: joinNameParts(values) });
+        }
+    });
+    return { byCode, byOtherKey };
+}
+
+/** Returns the ids on a loop that any of `startIds` leads to. It visits each id once. */
+function findLoopIds(managerIds, startIds) {
+    const visitedIds = new Set();
+    return [...startIds].flatMap((startId) => {
+        const path = [];
+        let id = startId;
+        for (; id && !visitedIds.has(id); id = managerIds.get(id)) {
+            visitedIds.add(id);
+            path.push(id);
+        }
+        return path.includes(id) ? path.slice(path.indexOf(id)) : [];
+    });
+}
+
+export async function loadReportingLines(context, run) {
+    const managerIds = new Map();
+    const rowNumbersById = new Map();
+    const hasManagerColumn = run.layout.columns.some(({ valueName }) => valueName === 'manager');
+    const managers = hasManagerColumn ? await loadManagers(context, run, managerIds) : null;
+    return {
+        /** A new manager has an id before their own row is read. */
+        getNewEmployeeId: (code) => managers?.byCode.get(code.toLowerCase())?.id ?? createId(),
+
+        /** Returns the manager's `{ id, code }`. */
+        assignManager(employeeId, text, rowNumber) {
+            const [key, bracketedKey] = listReferenceKeys(text);
+            const codeMatch = managers.byCode.get(key) ?? managers.byCode.get(bracketedKey);
+            const [manager, namesake] = codeMatch
+                ? [codeMatch]
+                : (managers.byOtherKey.get(key) ?? []);
+            if (!manager || namesake) {
+                throw new FieldError({
+                    manager: namesake
+                        ? `${quoteCell(text)} fits more than one person. Give the manager’s code.`
+                        : `Nobody in Mohar or in this sheet has the code, e-mail or name ${quoteCell(text)}`,
+                });
+            }
+            managerIds.set(employeeId, manager.id);
+            rowNumbersById.set(employeeId, rowNumber);
+            return manager;
+        },
+
+        listLoopRowNumbers: () =>
+            findLoopIds(managerIds, rowNumbersById.keys()).flatMap(
+                (id) => rowNumbersById.get(id) ?? [],
+            ),
+    };
+}

@@ -1,0 +1,34 @@
+import { Piscina } from 'piscina';
+import { ApiError } from '#platform/errors.js';
+
+const READ_TIMEOUT_MS = 120_000;
+const MAX_WORKER_HEAP_MB = 1_024;
+
+const readerPool = new Piscina({
+    filename: new URL('sheet-worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    // Ending the thread returns its memory, and leaves no decrypted sheet in it.
+    idleTimeout: 1_000,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
+});
+
+/** Reads `{ bytes, kind, leaveTypes }` off the main thread, and returns `{ sheet, batches }`. */
+export async function readSheet(task) {
+    const { refusal, ...result } = await readerPool
+        .run(task, { signal: AbortSignal.timeout(READ_TIMEOUT_MS) })
+        .catch((error) => {
+            if (error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
+                throw new ApiError(
+                    413,
+                    'too_large',
+                    'This file is too large to read. Save it as CSV, or split it.',
+                );
+            }
+            throw error;
+        });
+    if (refusal) {
+        throw new ApiError(refusal.status, refusal.code, refusal.message);
+    }
+    return result;
+}

@@ -1,0 +1,138 @@
+// Runs in a worker thread. A table is one way to read the file, and has `readFirstRows(rowCount)`,
+// `forEachRow(onRow)`, and `sheetName` or `isDelimited`.
+import { EXTENSIONS_BY_MIME } from '@mohar/core/files.js';
+import { formatCount } from '@mohar/core/format.js';
+import { getImportFields } from '@mohar/core/imports/fields.js';
+import { createHeadingMatcher } from '@mohar/core/imports/headings.js';
+import {
+    IMPORT_KINDS,
+    MAX_IMPORT_COLUMN_COUNT,
+    MAX_IMPORT_ROW_COUNT,
+} from '@mohar/core/imports/kinds.js';
+import { cleanCellText, isTotalRow } from '@mohar/core/imports/rows.js';
+import { fileTypeFromBuffer } from 'file-type';
+import { listCsvTables } from './csv-tables.js';
+import { createTooLargeError, createUnreadableError, SheetError } from './file-errors.js';
+
+const HEADING_SEARCH_ROW_COUNT = 50;
+const ROWS_PER_BATCH = 500;
+const ZIP_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
+const LEGACY_EXCEL_EXTENSION = 'cfb';
+
+async function listTables(bytes) {
+    const type = await fileTypeFromBuffer(bytes).catch(() => ({ ext: 'zip' }));
+    const isZip = ZIP_EXTENSIONS.includes(type?.ext);
+    if (isZip || type?.ext === LEGACY_EXCEL_EXTENSION) {
+        // Loaded on demand, because it takes longer than reading most CSV files.
+        const { listWorkbookTables } = await import('./workbook-tables.js');
+        return listWorkbookTables(bytes, { isZip });
+    }
+    // Text can begin like some binary format, so only a PDF or a photo is refused by its type.
+    if (EXTENSIONS_BY_MIME[type?.mime]) {
+        throw createUnreadableError();
+    }
+    return listCsvTables(bytes);
+}
+
+function cleanRow(cells) {
+    const texts = cells.map((text) => text && cleanCellText(text).toWellFormed());
+    return texts.slice(0, texts.findLastIndex(Boolean) + 1);
+}
+
+/** Returns the row with the most known headings or, among equals, the first of the fullest. */
+function findHeadingRow(table, matchHeadings) {
+    const candidates = table.readFirstRows(HEADING_SEARCH_ROW_COUNT).map((cells, index) => {
+        const headings = cleanRow(cells.slice(0, MAX_IMPORT_COLUMN_COUNT));
+        const mapping = matchHeadings(headings);
+        return {
+            table,
+            headings,
+            mapping,
+            rowNumber: index + 1,
+            cellCount: cells.length,
+            matchCount: new Set(mapping.filter(Boolean)).size,
+            textCount: headings.filter(Boolean).length,
+        };
+    });
+    return candidates.sort(compareHeadingRows)[0];
+}
+
+function compareHeadingRows(first, second) {
+    return second.matchCount - first.matchCount || second.textCount - first.textCount;
+}
+
+/** A row is `[rowNumber, ...cells]`, and a batch is the JSON of ROWS_PER_BATCH rows. */
+function readBody({ table, headings, rowNumber: headingRowNumber }, maxRowCount) {
+    const body = { batches: [], samples: [], totalRowCount: 0, rowCount: 0 };
+    let rows = [];
+    function closeBatch() {
+        body.batches.push(new TextEncoder().encode(JSON.stringify(rows)));
+        rows = [];
+    }
+    table.forEachRow((rawCells, rowNumber) => {
+        const cells = cleanRow(rawCells);
+        const isBlankOrHeading = cells.every((text, index) => text === headings[index]);
+        if (rowNumber <= headingRowNumber || isBlankOrHeading) {
+            return;
+        }
+        if (cells.length > MAX_IMPORT_COLUMN_COUNT) {
+            throw createTooLargeError(formatCount(MAX_IMPORT_COLUMN_COUNT, 'column'));
+        }
+        if (body.rowCount === maxRowCount) {
+            throw createTooLargeError(formatCount(maxRowCount, 'row'));
+        }
+        if (isTotalRow(cells)) {
+            body.totalRowCount += 1;
+            return;
+        }
+        cells.forEach((text, index) => (body.samples[index] ||= text));
+        body.rowCount += 1;
+        if (rows.push([rowNumber, ...cells]) === ROWS_PER_BATCH) {
+            closeBatch();
+        }
+    });
+    closeBatch();
+    return body;
+}
+
+async function readSheet({ bytes, kind, leaveTypes }) {
+    const matchHeadings = createHeadingMatcher(getImportFields({ kind, leaveTypes }));
+    const tables = await listTables(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+    const [headingRow, ...otherHeadingRows] = tables
+        .flatMap((table) => findHeadingRow(table, matchHeadings) ?? [])
+        .sort(compareHeadingRows);
+    const body =
+        headingRow && readBody(headingRow, IMPORT_KINDS[kind].maxRowCount ?? MAX_IMPORT_ROW_COUNT);
+    if (!body?.rowCount) {
+        throw new SheetError(422, 'empty_sheet', 'This file has no rows under its headings');
+    }
+    const { table, headings, mapping } = headingRow;
+    const columns = { length: Math.max(headings.length, body.samples.length) };
+    return {
+        batches: body.batches,
+        sheet: {
+            sheetName: table.sheetName,
+            hasOtherSheets: otherHeadingRows.some(
+                (row) => row.table.sheetName && row.matchCount > 1,
+            ),
+            headingRowNumber: headingRow.rowNumber,
+            maxCellCount: table.isDelimited ? headingRow.cellCount : MAX_IMPORT_COLUMN_COUNT,
+            headings: Array.from(columns, (_, index) => headings[index] ?? ''),
+            mapping: Array.from(columns, (_, index) => mapping[index] ?? null),
+            samples: body.samples,
+            totalRowCount: body.totalRowCount,
+            rowCount: body.rowCount,
+        },
+    };
+}
+
+export default async function runTask(task) {
+    try {
+        return await readSheet(task);
+    } catch (error) {
+        if (error instanceof SheetError) {
+            return { refusal: error.refusal };
+        }
+        throw error;
+    }
+}

@@ -1,0 +1,116 @@
+// A preview and a commit are the same run over the sheet; only a commit saves.
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { splitIntoChunks } from '@mohar/core/collections.js';
+import { findMappingProblems } from '@mohar/core/imports/headings.js';
+import { listMatchedColumns, parseRow } from '@mohar/core/imports/rows.js';
+import { FieldError } from '#platform/errors.js';
+import { readBatches } from './batches.queries.js';
+import { IMPORTER_FACTORIES } from './importers/index.js';
+import { createReport } from './report.js';
+import { MissingValuesError } from './row-errors.js';
+import { listSheetNotes } from './sheet-notes.js';
+
+const ROWS_PER_TURN = 50;
+
+/** As flatMap, but lets other requests run between slices of `rows`. */
+async function flatMapInTurns(rows, mapRow) {
+    const results = [];
+    for (const slice of splitIntoChunks(rows, ROWS_PER_TURN)) {
+        results.push(...slice.flatMap(mapRow));
+        await yieldToEventLoop();
+    }
+    return results;
+}
+
+/** Returns a function that reports a row whose key an earlier row has, on both rows. */
+function createDuplicateCheck({ getKey, keyField, keyLabel }, report) {
+    const rowNumbersByKey = new Map();
+    const reportedKeys = new Set();
+    return function checkDuplicate(rowNumber, values) {
+        const parts = getKey(values);
+        if (parts.includes(undefined)) {
+            return;
+        }
+        const key = parts.join('\n').toLowerCase();
+        const firstRowNumber = rowNumbersByKey.get(key);
+        if (!firstRowNumber) {
+            rowNumbersByKey.set(key, rowNumber);
+            return;
+        }
+        const errors = {
+            [keyField]: `Rows ${firstRowNumber} and ${rowNumber} have the same ${keyLabel}`,
+        };
+        if (!reportedKeys.has(key)) {
+            reportedKeys.add(key);
+            report.addFieldErrors(firstRowNumber, errors);
+        }
+        report.addFieldErrors(rowNumber, errors);
+    };
+}
+
+function reportRowError(report, rowNumber, error) {
+    if (error instanceof MissingValuesError) {
+        error.valueNames.forEach((name) => report.addMissingValue(rowNumber, name, error.message));
+    } else if (error instanceof FieldError) {
+        report.addFieldErrors(rowNumber, error.fields);
+    } else {
+        throw error;
+    }
+}
+
+async function processRows(importer, { layout, report, readRows, isCommit }) {
+    const checkDuplicate = createDuplicateCheck(importer, report);
+
+    function readValidRow({ rowNumber, cells }) {
+        if (cells.length > layout.sheet.maxCellCount) {
+            const message =
+                'This row has more cells than there are headings. Put quotation marks around any value with a comma.';
+            report.addError(rowNumber, { message });
+            return [];
+        }
+        const { values, errors } = parseRow(cells, layout);
+        errors.forEach((error) => report.addError(rowNumber, error));
+        checkDuplicate(rowNumber, values);
+        return errors.length === 0 ? [{ rowNumber, values }] : [];
+    }
+
+    for await (const batch of readRows()) {
+        const rows = await flatMapInTurns(batch, readValidRow);
+        const planRow = await importer.loadPlanner(rows.map(({ values }) => values));
+        const plans = await flatMapInTurns(rows, ({ rowNumber, values }) => {
+            try {
+                const plan = planRow(values, rowNumber);
+                return report.addPlan(rowNumber, plan) ? [plan] : [];
+            } catch (error) {
+                reportRowError(report, rowNumber, error);
+                return [];
+            }
+        });
+        if (isCommit && plans.length > 0 && !report.hasErrors()) {
+            await importer.savePlans(plans);
+        }
+    }
+    await importer.finishRun?.();
+}
+
+/** Returns the preview. With `isCommit` it also saves, and the caller must roll back on any error. */
+export async function runImport(context, { record, sheet, fields, isCommit = false }) {
+    const columns = listMatchedColumns(fields, sheet.headings, sheet.mapping);
+    const layout = { sheet, fields, columns, today: context.today };
+    const report = createReport(layout);
+    const notes = new Set();
+    for (const { column, message } of findMappingProblems(fields, columns)) {
+        report.addError(sheet.headingRowNumber, { index: column?.index, message });
+    }
+    if (!report.hasErrors()) {
+        const run = {
+            layout,
+            report,
+            notes,
+            isCommit,
+            readRows: () => readBatches(context, record),
+        };
+        await processRows(await IMPORTER_FACTORIES[record.kind](context, run), run);
+    }
+    return { ...report.getResult(), notes: [...notes, ...listSheetNotes(layout)] };
+}

@@ -1,0 +1,54 @@
+import { groupBy } from '@mohar/core/collections.js';
+import { formatCount, formatFullDate } from '@mohar/core/format.js';
+import { DATE, quoteCell } from '@mohar/core/imports/cell-types.js';
+import { statesPeriod, toColumnLetter } from '@mohar/core/imports/headings.js';
+import { parseTypedDate } from '@mohar/core/imports/typed-dates.js';
+
+const MAX_LISTED_NAME_COUNT = 12;
+const NUMERIC_DATE = /^\d\d?\D\d\d?\D\d/;
+const listFormat = new Intl.ListFormat('en-IN');
+
+export function formatNames(names) {
+    const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+    return listFormat.format(
+        otherCount > 0 ? [...names.slice(0, MAX_LISTED_NAME_COUNT), `${otherCount} more`] : names,
+    );
+}
+
+/** Returns a sentence for each choice that was made in reading the sheet. */
+export function listSheetNotes({ sheet, fields, columns, today }) {
+    const nameColumn = (index) =>
+        sheet.headings[index]
+            ? quoteCell(sheet.headings[index])
+            : `column ${toColumnLetter(index)}`;
+    const assumedPeriods = columns
+        .filter(({ fieldName, heading }) => fields[fieldName].hasPeriod && !statesPeriod(heading))
+        .map(
+            ({ fieldName, index }) =>
+                `${nameColumn(index)} as ${fieldName.endsWith('Annual') ? 'yearly' : 'monthly'}`,
+        );
+    const sums = [...groupBy(columns, ({ valueName }) => valueName)]
+        .filter(([valueName, parts]) => fields[valueName].partHeadings && parts.length > 1)
+        .map(
+            ([valueName, parts]) =>
+                `${formatNames(parts.map(({ index }) => nameColumn(index)))} are added up as ${quoteCell(fields[valueName].label)}.`,
+        );
+    const dateText = columns
+        .filter(({ fieldName }) => fields[fieldName].type === DATE)
+        .map(({ index }) => sheet.samples[index])
+        .find((text) => NUMERIC_DATE.test(text) && parseTypedDate(text, today));
+    const unmatchedNames = sheet.mapping.flatMap((fieldName, index) =>
+        !fields[fieldName] && sheet.samples[index] ? [nameColumn(index)] : [],
+    );
+    return [
+        sheet.hasOtherSheets &&
+            `Only the sheet ${quoteCell(sheet.sheetName)} is read. Import any other as its own file.`,
+        assumedPeriods.length > 0 && `Mohar took ${formatNames(assumedPeriods)}.`,
+        ...sums,
+        dateText &&
+            `Dates are read day first: ${dateText} is ${formatFullDate(parseTypedDate(dateText, today))}.`,
+        unmatchedNames.length > 0 && `Left out: ${formatNames(unmatchedNames)}.`,
+        sheet.totalRowCount > 0 &&
+            `Left out: ${formatCount(sheet.totalRowCount, 'row')} of totals.`,
+    ].filter(Boolean);
+}

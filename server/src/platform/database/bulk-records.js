@@ -1,0 +1,57 @@
+import { insertRows, toRecordset } from './queries.js';
+import { createId, recordChange } from './records.js';
+
+function updateRows(context, table, rows, fields) {
+    return context.db.raw(
+        `update :table: target
+         set (:fields:) = row(:sources:), version = target.version + 1, updated_at = :now
+         from json_populate_recordset(cast(null as :table:), :records) source
+         where target.company_id = :companyId and target.id = source.id`,
+        {
+            table,
+            fields,
+            sources: fields.map((field) => `source.${field}`),
+            records: toRecordset(rows, ['id', ...fields]),
+            companyId: context.companyId,
+            now: context.now,
+        },
+    );
+}
+
+/**
+ * The bulk form of insertRecord and updateRecord, with the same audit entries. Each of `writes` is
+ * `{ before?, values, summary }`, where `before` is the locked record. New records all have the same
+ * fields.
+ */
+export async function saveRecords(context, entity, writes) {
+    const timestamp = context.now.toISOString();
+    const newRows = [];
+    const updatedRows = [];
+    const updatedFields = new Set();
+    for (const { before = null, values, summary } of writes) {
+        const after = before
+            ? { ...before, ...values }
+            : {
+                  id: values.id ?? createId(),
+                  createdAt: timestamp,
+                  updatedAt: timestamp,
+                  ...values,
+              };
+        if (before) {
+            updatedRows.push(after);
+            Object.keys(values).forEach((field) => updatedFields.add(field));
+        } else {
+            newRows.push(after);
+        }
+        recordChange(context, entity, {
+            action: before ? 'update' : 'create',
+            summary,
+            before,
+            after,
+        });
+    }
+    await insertRows(context, entity.table, newRows);
+    if (updatedRows.length > 0) {
+        await updateRows(context, entity.table, updatedRows, [...updatedFields]);
+    }
+}
