@@ -38,10 +38,12 @@ export function groupPunchesByShift(punches) {
     const shifts = new Map();
     for (const punch of [...punches].sort(comparePunches)) {
         const date = toCompanyDate(punch.at);
-        const previousShift = shifts.get(shiftDate(date, -1)) ?? [];
         if (shifts.has(date)) {
             shifts.get(date).push(punch);
-        } else if (isShiftContinued(previousShift, punch)) {
+            continue;
+        }
+        const previousShift = shifts.get(shiftDate(date, -1)) ?? [];
+        if (isShiftContinued(previousShift, punch)) {
             previousShift.push(punch);
         } else {
             shifts.set(date, [punch]);

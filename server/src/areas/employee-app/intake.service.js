@@ -18,6 +18,7 @@ import { parseInput } from '#platform/validation.js';
 import { claimBatch, claimNextRequest, saveResults } from './intake.queries.js';
 
 const POLL_INTERVAL_MS = 200;
+const MAX_PAUSE_MS = 1_000;
 const DEFECT_MESSAGE = 'Something went wrong. Please send it again.';
 const INCOMPLETE_MESSAGE =
     'A detail is missing, too long or not valid. Check the request and send it again.';
@@ -145,7 +146,7 @@ export function startRequestIntake(services) {
                 await delay(POLL_INTERVAL_MS);
             } else if (queue.batchKind) {
                 // Pausing for as long as the batch took leaves half of the time to users' requests.
-                await delay(Math.min(performance.now() - startedAt, POLL_INTERVAL_MS));
+                await delay(Math.min(performance.now() - startedAt, MAX_PAUSE_MS));
             }
         }
     }
