@@ -26,16 +26,22 @@ export async function queryServer(sql, values) {
     }
 }
 
-/** Creates the database `name` if it is missing, migrates it and returns its URL. */
-export async function prepareDatabase(name) {
+/** Creates the database `name` if it is missing, and returns its URL. */
+export async function createDatabase(name) {
     const existing = await queryServer('select from pg_database where datname = $1', [name]);
     if (existing.length === 0) {
         await queryServer(`create database ${pg.escapeIdentifier(name)}`);
     }
     const url = new URL(SERVER_URL);
     url.pathname = name;
-    await migrateDatabase(url.href);
     return url.href;
+}
+
+/** As createDatabase, and migrates it. */
+export async function prepareDatabase(name) {
+    const databaseUrl = await createDatabase(name);
+    await migrateDatabase(databaseUrl);
+    return databaseUrl;
 }
 
 export async function dropDatabase(name) {

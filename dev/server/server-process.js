@@ -9,7 +9,7 @@ const SERVER_ENTRY = fileURLToPath(new URL('../../server/src/main.js', import.me
 /** Starts the production entry point as a child process, on a local server's `settings`. */
 export async function startServerProcess(settings, environment) {
     const child = spawn(process.execPath, [SERVER_ENTRY], {
-        stdio: ['ignore', 'pipe', 'inherit'],
+        stdio: ['ignore', 'pipe', 'pipe'],
         env: {
             ...process.env,
             DATABASE_URL: settings.databaseUrl,
@@ -22,8 +22,9 @@ export async function startServerProcess(settings, environment) {
             ...environment,
         },
     });
-    const exit = once(child, 'exit');
+    const exit = once(child, 'close');
     const logLines = [];
+    createInterface({ input: child.stderr }).on('line', (line) => logLines.push(line));
     const port = await new Promise((resolve, reject) => {
         createInterface({ input: child.stdout }).on('line', (line) => {
             logLines.push(line);
@@ -31,13 +32,18 @@ export async function startServerProcess(settings, environment) {
                 resolve(JSON.parse(line).port);
             }
         });
-        exit.then(([code]) => reject(new Error(`Server process exited with code ${code}`)));
+        exit.then(([code]) =>
+            reject(new Error(`Server process exited with code ${code}: ${logLines.join('\n')}`)),
+        );
     });
+    child.stderr.pipe(process.stderr);
     const url = `http://127.0.0.1:${port}`;
 
+    /** Returns the exit code, or null if the signal ended the process. */
     async function stop(signal = 'SIGTERM') {
         child.kill(signal);
-        await exit;
+        const [code] = await exit;
+        return code;
     }
     return { url, apiUrl: url + API_PREFIX, pid: child.pid, logLines, stop };
 }

@@ -16,18 +16,23 @@ export function createCounterTable({ table, source, keys, counts }) {
     }
 
     // Groups are locked in key order, so concurrent statements cannot deadlock.
+    function applyDeltas(deltas) {
+        return `
+            insert into ${table}
+            select ${keyList}, ${joinCounts((name) => `coalesce(sum(${name}), 0)`)}
+            from (${deltas}) deltas
+            group by ${keyList}
+            having ${joinCounts((name) => `sum(${name}) <> 0`, ' or ')}
+            order by ${keyList}
+            on conflict (${keyList}) do update
+            set ${joinCounts((name) => `${name} = ${table}.${name} + excluded.${name}`)};`;
+    }
+
     function createTrigger(event, transitionTables, deltas) {
         return `
             create function ${table}_on_${event}() returns trigger language plpgsql as $$
             begin
-                insert into ${table}
-                select ${keyList}, ${joinCounts((name) => `coalesce(sum(${name}), 0)`)}
-                from (${deltas}) deltas
-                group by ${keyList}
-                having ${joinCounts((name) => `sum(${name}) <> 0`, ' or ')}
-                order by ${keyList}
-                on conflict (${keyList}) do update
-                set ${joinCounts((name) => `${name} = ${table}.${name} + excluded.${name}`)};
+                ${applyDeltas(deltas)}
                 return null;
             end $$;
             create trigger ${table}_on_${event} after ${event} on ${source}
@@ -44,6 +49,7 @@ export function createCounterTable({ table, source, keys, counts }) {
             ${joinCounts((name) => `${name} integer not null`)},
             unique nulls not distinct (${keyList})
         );
+        ${applyDeltas(selectDeltas(source, 1))}
         ${createTrigger('insert', 'new table as new_rows', added)}
         ${createTrigger('delete', 'old table as old_rows', removed)}
         ${createTrigger(

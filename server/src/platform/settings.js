@@ -57,7 +57,7 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     HOST: z.string().default('127.0.0.1'),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
-    TRUST_PROXY: trustProxySchema.optional(),
+    TRUST_PROXY: z.string().pipe(trustProxySchema).optional(),
     APP_ID: z.string().default('com.mohar.app'),
     IOS_TEAM_ID: z
         .string()

@@ -3,7 +3,7 @@ import { MAX_FILE_BYTES } from '@mohar/core/files.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { assertFound, createId } from '#platform/database/records.js';
-import { ApiError, FieldError, NotFoundError } from '#platform/errors.js';
+import { ApiError, FieldError, ForbiddenError, NotFoundError } from '#platform/errors.js';
 import { detectMimeType } from './file-types.js';
 
 export { MAX_FILE_BYTES };
@@ -101,6 +101,10 @@ export async function authorizeFile(context, fileKey) {
         entityId: file.recordId,
         ...(await fileReaders[file.recordType](context, file.recordId)),
     };
+    // An external member has committee work only, and only its files are restricted.
+    if (context.actor.role === 'external' && !viewEntry.isRestricted) {
+        throw new ForbiddenError();
+    }
     return { file, viewEntry };
 }
 

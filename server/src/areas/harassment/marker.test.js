@@ -2,7 +2,6 @@
 // The phone's storage is searched in test/journeys/harassment.journey.js.
 import { randomUUID } from 'node:crypto';
 import { splitIntoChunks } from '@mohar/core/collections.js';
-import { unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { drawPhoto } from '../../../../dev/sample/drawings.js';
 import { waitUntil } from '../../../../dev/server/company-driver.js';
@@ -14,6 +13,7 @@ import {
     proposeMember,
     ROSTER_PATH,
 } from '../../../../test/support/committee.js';
+import { fillPath, ROUTES, toText } from '../../../../test/support/routes.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 
 // Requests search for the prefix only, so a reply that echoes its query does not hold the marker.
@@ -130,14 +130,6 @@ beforeAll(async () => {
     };
 });
 
-function toText(body) {
-    if (!Buffer.isBuffer(body)) {
-        return JSON.stringify(body);
-    }
-    const isZip = body.toString('latin1', 0, 2) === 'PK';
-    return Buffer.concat(isZip ? Object.values(unzipSync(body)) : [body]).toString();
-}
-
 function buildBody(route) {
     if (route.upload) {
         const form = new FormData();
@@ -150,7 +142,7 @@ function buildBody(route) {
 
 /** Fills the route's `:fileKey` with `fileKey`, and its other parameters with `id`. */
 async function callRoute(client, route, { id, fileKey = id, query = QUERY }) {
-    const path = route.path.replace(':fileKey', fileKey).replace(/:\w+/g, id);
+    const path = fillPath(route, { id, fileKey });
     const { status, body } = await client.request(
         route.method,
         `${path}?${query}`,
@@ -222,10 +214,9 @@ describe('the audit log', () => {
 });
 
 test.each(NON_MEMBER_KINDS)('no route gives the case away to %s', async (kind) => {
-    const routes = server.services.areas.flatMap((area) => area.routes ?? []);
     const isSignOut = (route) => route.path.includes('sign-out');
     const batches = splitIntoChunks(
-        routes.filter((route) => !isSignOut(route)),
+        ROUTES.filter((route) => !isSignOut(route)),
         CONCURRENT_REQUEST_COUNT,
     );
     const client = nonMembers[kind];
@@ -236,7 +227,7 @@ test.each(NON_MEMBER_KINDS)('no route gives the case away to %s', async (kind) =
         );
     }
     expect(await client.get('/me')).toMatchObject({ id: client.user.id });
-    for (const route of routes.filter(isSignOut)) {
+    for (const route of ROUTES.filter(isSignOut)) {
         replies.push(await callRoute(client, route, markedCase));
     }
     expect(listLeaks(replies, listCaseSecrets())).toEqual([]);

@@ -4,7 +4,7 @@ import knex from 'knex';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 
-async function withMigrator(databaseUrl, work) {
+export async function withMigrator(databaseUrl, work) {
     const db = knex({
         client: 'pg',
         connection: databaseUrl,
