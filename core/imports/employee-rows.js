@@ -1,4 +1,26 @@
 // Rules for one row of an employee sheet. `before` is the stored record, if there is one.
+import { pickFields } from '../collections.js';
+import { employeeExitSchema, employeeProfileSchema } from '../schemas/employees.js';
+import { cleanCellText } from './rows.js';
+
+const RECORD_FIELDS = [
+    ...Object.keys(employeeProfileSchema.shape),
+    'status',
+    'lastDay',
+    'exitKind',
+];
+const DEFAULTS = {
+    status: 'active',
+    isPfMember: true,
+    isEpsMember: true,
+    isPfOnFullBasic: false,
+    voluntaryPfPct: 0,
+    hasDisability: false,
+    isPtExempt: false,
+};
+const BLANK_EMPLOYEE = Object.fromEntries(
+    ['id', ...RECORD_FIELDS].map((field) => [field, DEFAULTS[field] ?? null]),
+);
 const EXIT_MESSAGE = 'Record an exit or a rehire on this employee’s page, not in a sheet';
 
 /** Returns undefined when the row gives no name. */
@@ -17,6 +39,27 @@ export function resolveStatus({ status, lastDay }, today) {
     return isLeaving ? 'exited' : status;
 }
 
+/** Returns the whole row, because the rows of one bulk insert must have the same fields. */
+export function buildNewEmployee(id, values) {
+    const employee = { ...BLANK_EMPLOYEE, id };
+    for (const field of RECORD_FIELDS) {
+        employee[field] = values[field] ?? employee[field];
+    }
+    employee.exitKind =
+        employee.lastDay && employeeExitSchema.shape.exitKind.parse(values.exitKind);
+    return employee;
+}
+
+/** A code's letter case, and spacing that a sheet cannot carry, are not changes. */
+export function pickChanges(before, values) {
+    const isChanged = (field) =>
+        field !== 'code' &&
+        values[field] !== undefined &&
+        values[field] !== before[field] &&
+        values[field] !== cleanCellText(String(before[field] ?? ''));
+    return pickFields(values, RECORD_FIELDS.filter(isChanged));
+}
+
 export function stripLeadingZeros(text) {
     return text.replace(/^0+(?=\d+$)/, '');
 }
@@ -32,6 +75,10 @@ function findExitConflicts({ status, lastDay }) {
 
 /** Returns a message by field for each part of the resulting `employee` that a sheet may not give. */
 export function findRowConflicts(employee, before) {
+    const nameError = employeeProfileSchema.shape.name.safeParse(employee.name).error;
+    if (nameError) {
+        return { name: nameError.issues[0].message };
+    }
     if (!before) {
         return findExitConflicts(employee);
     }

@@ -8,7 +8,7 @@ export const KIND_GUIDES = {
         subtitle: 'Job, salary, bank and statutory numbers',
         columns: ['Employee code', 'Name', 'Department', 'Date of joining', 'CTC', 'Basic'],
         rules: [
-            'New departments and offices are added for you.',
+            'New departments and offices are added.',
             'To update people, give only their code and what changes. A blank cell erases nothing.',
         ],
     },
@@ -60,7 +60,7 @@ export const KIND_GUIDES = {
     payItems: {
         icon: 'gift',
         tone: 'brand',
-        subtitle: 'A month’s bonuses, incentives and recoveries',
+        subtitle: 'A month’s bonuses and recoveries',
         columns: ['Employee code', 'Earning or deduction', 'Amount', 'Description'],
         rules: ['Without a Month column, they go into the next payroll.', CODE_RULE],
         isRoutine: true,

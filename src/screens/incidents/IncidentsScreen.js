@@ -4,6 +4,7 @@ import { SEVERITY_LABELS } from '@mohar/core/incidents.js';
 import { HR_AND_MANAGERS } from '@mohar/core/roles.js';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
+import { useListExport } from '../../components/files/index.js';
 import { toOptions } from '../../components/form/index.js';
 import {
     ChipBar,
@@ -125,9 +126,14 @@ export function IncidentsScreen({ navigation }) {
         onPress: () => navigation.navigate('IncidentForm'),
     };
     const openIncident = (id) => navigation.navigate('Incident', { id });
+    const { exportAction, exportSheet } = useListExport(
+        tab === 'rcas' ? 'rcaActions' : 'incidents',
+    );
+
     return (
         <Screen
             title="Incidents"
+            action={exportAction}
             toolbar={<Tabs tabs={TABS} value={tab} onChange={setTab} />}
             addAction={canReport && tab !== 'rcas' ? addAction : undefined}
         >
@@ -136,6 +142,7 @@ export function IncidentsScreen({ navigation }) {
             ) : (
                 <IncidentList isUnresolved={tab === 'open'} onOpen={openIncident} />
             )}
+            {exportSheet}
         </Screen>
     );
 }

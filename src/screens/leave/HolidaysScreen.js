@@ -2,6 +2,7 @@ import { toYear } from '@mohar/core/dates.js';
 import { formatWeekdayDate } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
+import { useListExport } from '../../components/files/index.js';
 import { Card, PeriodStepper, Row } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -19,8 +20,14 @@ export function HolidaysScreen() {
     const addAction = canEdit
         ? { label: 'Add a holiday', onPress: () => setDialogProps({ initialDate }) }
         : undefined;
+    const { exportAction, exportSheet } = useListExport('holidays');
+
     return (
-        <Screen title="Holidays" addAction={list.items.length > 0 ? addAction : undefined}>
+        <Screen
+            title="Holidays"
+            action={exportAction}
+            addAction={list.items.length > 0 ? addAction : undefined}
+        >
             <PagedList
                 list={list}
                 header={
@@ -56,6 +63,7 @@ export function HolidaysScreen() {
                     onClose={() => setDialogProps(null)}
                 />
             ) : null}
+            {exportSheet}
         </Screen>
     );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
+import { useListExport } from '../../components/files/index.js';
 import { SearchBar, Tabs } from '../../components/ui/index.js';
 import { usePagedList, useServerData } from '../../hooks/useServerData.js';
 import { queryHome } from '../../services/home.service.js';
@@ -62,9 +63,12 @@ export function LoansScreen({ navigation, route }) {
         count: counts[value],
     }));
     const addAction = { label: 'Add a loan', onPress: () => navigation.navigate('LoanForm') };
+    const { exportAction, exportSheet } = useListExport('loans');
+
     return (
         <Screen
             title="Loans"
+            action={exportAction}
             addAction={canAdd ? addAction : undefined}
             toolbar={
                 <Tabs
@@ -75,6 +79,7 @@ export function LoansScreen({ navigation, route }) {
             }
         >
             <LoanList key={status} status={status} />
+            {exportSheet}
         </Screen>
     );
 }

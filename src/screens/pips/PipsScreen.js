@@ -1,6 +1,7 @@
 import { HR_AND_MANAGERS } from '@mohar/core/roles.js';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
+import { useListExport } from '../../components/files/index.js';
 import { Row, SearchBar, Tabs } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { queryPips } from '../../services/pips.service.js';
@@ -22,9 +23,12 @@ export function PipsScreen({ navigation }) {
         label: 'Start a plan',
         onPress: () => navigation.navigate('PipForm'),
     };
+    const { exportAction, exportSheet } = useListExport('pips');
+
     return (
         <Screen
             title="Improvement plans"
+            action={exportAction}
             toolbar={<Tabs tabs={TABS} value={tab} onChange={setTab} />}
             addAction={canStart ? addAction : undefined}
         >
@@ -48,6 +52,7 @@ export function PipsScreen({ navigation }) {
                     </Row>
                 )}
             />
+            {exportSheet}
         </Screen>
     );
 }

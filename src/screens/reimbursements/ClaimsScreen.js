@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
+import { useListExport } from '../../components/files/index.js';
 import { SearchBar, Tabs } from '../../components/ui/index.js';
 import { usePagedList, usePollingOptions, useServerData } from '../../hooks/useServerData.js';
 import { CLAIMS_PATH, queryClaims } from '../../services/claims.service.js';
@@ -60,10 +61,12 @@ export function ClaimsScreen({ navigation }) {
         setStatus('pending');
         navigation.navigate('ReimbursementForm');
     }
+    const { exportAction, exportSheet } = useListExport('reimbursements');
 
     return (
         <Screen
             title="Reimbursements"
+            action={exportAction}
             addAction={canAdd ? { label: 'Add a claim', onPress: openForm } : undefined}
             toolbar={<Tabs tabs={tabs} value={status} onChange={setStatus} />}
         >
@@ -72,6 +75,7 @@ export function ClaimsScreen({ navigation }) {
             ) : (
                 <DecidedClaims key={status} status={status} />
             )}
+            {exportSheet}
         </Screen>
     );
 }

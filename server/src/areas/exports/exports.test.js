@@ -14,7 +14,7 @@ const server = setUpTestServer({ hasOwnDatabase: true });
 let sample;
 
 beforeAll(async () => {
-    sample = await createSampleCompany(server);
+    sample = await createSampleCompany(server, ['employees', 'leave', 'documents', 'harassment']);
 }, SAMPLE_TIMEOUT_MS);
 
 test('every table is either exported or deliberately excluded', async () => {

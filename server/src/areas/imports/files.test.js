@@ -108,7 +108,8 @@ describe('refusals', () => {
 
     test('a workbook that declares a huge unpacked size is refused', async () => {
         const bytes = await createWorkbook(CELLS);
-        const uncompressedSizeOffset = bytes.lastIndexOf('PK\x01\x02') + 24;
+        // In the central directory, an entry's size stands 22 bytes before its name.
+        const uncompressedSizeOffset = bytes.lastIndexOf('xl/worksheets/sheet2.xml') - 22;
         bytes.writeUInt32LE(2 ** 30, uncompressedSizeOffset);
 
         await expect(previewSheet(bytes)).rejects.toMatchObject({ status: 413 });

@@ -22,20 +22,20 @@ async function flatMapInTurns(rows, mapRow) {
     return results;
 }
 
-/** Returns a function that reports a row whose key an earlier row has, on both rows. */
+/** The returned function tells whether an earlier row has the same key, and reports it on both rows. */
 function createDuplicateCheck({ getKey, keyField, keyLabel }, report) {
     const rowNumbersByKey = new Map();
     const reportedKeys = new Set();
     return function checkDuplicate(rowNumber, values) {
         const parts = getKey(values);
         if (parts.includes(undefined)) {
-            return;
+            return false;
         }
         const key = parts.join('\n').toLowerCase();
         const firstRowNumber = rowNumbersByKey.get(key);
         if (!firstRowNumber) {
             rowNumbersByKey.set(key, rowNumber);
-            return;
+            return false;
         }
         const errors = {
             [keyField]: `Rows ${firstRowNumber} and ${rowNumber} have the same ${keyLabel}`,
@@ -45,6 +45,7 @@ function createDuplicateCheck({ getKey, keyField, keyLabel }, report) {
             report.addFieldErrors(firstRowNumber, errors);
         }
         report.addFieldErrors(rowNumber, errors);
+        return true;
     };
 }
 
@@ -70,14 +71,12 @@ async function processRows(importer, { layout, report, readRows, isCommit }) {
         }
         const { values, errors } = parseRow(cells, layout);
         errors.forEach((error) => report.addError(rowNumber, error));
-        checkDuplicate(rowNumber, values);
-        return errors.length === 0 ? [{ rowNumber, values }] : [];
+        const isDuplicate = checkDuplicate(rowNumber, values);
+        return errors.length === 0 && !isDuplicate ? [{ rowNumber, values }] : [];
     }
 
-    for await (const batch of readRows()) {
-        const rows = await flatMapInTurns(batch, readValidRow);
-        const planRow = await importer.loadPlanner(rows.map(({ values }) => values));
-        const plans = await flatMapInTurns(rows, ({ rowNumber, values }) => {
+    function planRows(rows, planRow) {
+        return flatMapInTurns(rows, ({ rowNumber, values }) => {
             try {
                 const plan = planRow(values, rowNumber);
                 return report.addPlan(rowNumber, plan) ? [plan] : [];
@@ -86,6 +85,14 @@ async function processRows(importer, { layout, report, readRows, isCommit }) {
                 return [];
             }
         });
+    }
+
+    for await (const batch of readRows()) {
+        const rows = await flatMapInTurns(batch, readValidRow);
+        const plans = await planRows(
+            rows,
+            await importer.loadPlanner(rows.map(({ values }) => values)),
+        );
         if (isCommit && plans.length > 0 && !report.hasErrors()) {
             await importer.savePlans(plans);
         }

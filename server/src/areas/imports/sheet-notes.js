@@ -43,6 +43,8 @@ export function listSheetNotes({ sheet, fields, columns, today }) {
     return [
         sheet.hasOtherSheets &&
             `Only the sheet ${quoteCell(sheet.sheetName)} is read. Import any other as its own file.`,
+        sheet.headingRowNumber > 1 &&
+            `The headings are on row ${sheet.headingRowNumber}. Rows above it are left out.`,
         assumedPeriods.length > 0 && `Mohar took ${formatNames(assumedPeriods)}.`,
         ...sums,
         dateText &&

@@ -32,10 +32,10 @@ export async function saveRecords(context, entity, writes) {
         const after = before
             ? { ...before, ...values }
             : {
+                  ...values,
                   id: values.id ?? createId(),
                   createdAt: timestamp,
                   updatedAt: timestamp,
-                  ...values,
               };
         if (before) {
             updatedRows.push(after);

@@ -3,15 +3,15 @@ import { clampToEmployment, findDateConflicts } from '@mohar/core/employees.js';
 import { formatFullDate, formatPaise } from '@mohar/core/format.js';
 import { NEW_EMPLOYEE_FIELDS } from '@mohar/core/imports/employee-fields.js';
 import {
+    buildNewEmployee,
     findRowConflicts,
     joinNameParts,
+    pickChanges,
     resolveStatus,
     stripLeadingZeros,
 } from '@mohar/core/imports/employee-rows.js';
-import { cleanCellText } from '@mohar/core/imports/rows.js';
 import { readSalaryChanges } from '@mohar/core/imports/salary-fields.js';
 import { getGrossPaise, planSalaryAmendment } from '@mohar/core/salary-structure.js';
-import { employeeExitSchema, employeeProfileSchema } from '@mohar/core/schemas/employees.js';
 import { startBulkWrites } from '#areas/employees/bulk-writes.service.js';
 import { getFirstUnlockedDate } from '#areas/employees/salaries.service.js';
 import { selectFrom } from '#platform/database/queries.js';
@@ -21,24 +21,6 @@ import { loadOrganisation } from './organisation.js';
 import { matchEmployeesByCode } from './people.queries.js';
 import { loadReportingLines } from './reporting-lines.js';
 import { loadSalaries, loadSalaryPlanner } from './salary-planner.js';
-
-const RECORD_FIELDS = [
-    ...Object.keys(employeeProfileSchema.shape),
-    'status',
-    'lastDay',
-    'exitKind',
-];
-const NEW_EMPLOYEE = {
-    id: null,
-    ...Object.fromEntries(RECORD_FIELDS.map((field) => [field, null])),
-    status: 'active',
-    isPfMember: true,
-    isEpsMember: true,
-    isPfOnFullBasic: false,
-    voluntaryPfPct: 0,
-    hasDisability: false,
-    isPtExempt: false,
-};
 
 /** Returns a check that refuses the code 7 when 007 is stored, which would add that person twice. */
 async function loadCodeCheck(context) {
@@ -73,15 +55,6 @@ async function loadManagerCodes(context, employees) {
     return (employee) => managersById.get(employee?.managerId)?.code ?? null;
 }
 
-/** A code's letter case, and spacing that a sheet cannot carry, are not changes. */
-function pickChanges(before, values) {
-    const isChanged = (field) =>
-        field !== 'code' &&
-        values[field] !== before[field] &&
-        values[field] !== cleanCellText(String(before[field] ?? ''));
-    return pickFields(values, Object.keys(values).filter(isChanged));
-}
-
 export async function createEmployeeImporter(context, run) {
     const writer = run.isCommit ? await startBulkWrites(context) : null;
     const { departments, offices, resolvePlacement } = await loadOrganisation(context);
@@ -91,26 +64,16 @@ export async function createEmployeeImporter(context, run) {
     const firstUnlockedDate = await getFirstUnlockedDate(context);
 
     function planProfile(cells, before, rowNumber) {
-        const given = {
-            ...cells,
-            name: joinNameParts(cells),
-            status: resolveStatus(cells, context.today),
-        };
+        cells.name = joinNameParts(cells);
+        cells.status = resolveStatus(cells, context.today);
         if (!before) {
-            assertCodeIsNew(given.code);
-            assertCanBeAdded(given);
+            assertCodeIsNew(cells.code);
+            assertCanBeAdded(cells);
         }
-        const id = before?.id ?? lines.getNewEmployeeId(given.code);
-        const manager = given.manager && lines.assignManager(id, given.manager, rowNumber);
-        Object.assign(given, resolvePlacement(given, before), { managerId: manager?.id });
-        const givenFields = pickFields(given, RECORD_FIELDS);
-        const values = before
-            ? pickChanges(before, givenFields)
-            : { ...NEW_EMPLOYEE, ...givenFields, id };
-        if (!before) {
-            values.exitKind =
-                values.lastDay && employeeExitSchema.shape.exitKind.parse(given.exitKind);
-        }
+        const id = before?.id ?? lines.getNewEmployeeId(cells.code);
+        const manager = cells.manager && lines.assignManager(id, cells.manager, rowNumber);
+        Object.assign(cells, resolvePlacement(cells, before), { managerId: manager?.id });
+        const values = before ? pickChanges(before, cells) : buildNewEmployee(id, cells);
         const employee = before ? { ...before, ...values } : values;
         const conflicts = { ...findDateConflicts(employee), ...findRowConflicts(employee, before) };
         if (Object.keys(conflicts).length > 0) {
@@ -149,24 +112,20 @@ export async function createEmployeeImporter(context, run) {
         });
     }
 
-    // Ids are left out, because a new record's id differs between the preview and the commit.
-    function toImportFields(employee, managerCode, salary) {
-        return {
-            ...employee,
-            id: undefined,
-            departmentId: undefined,
-            officeId: undefined,
-            managerId: undefined,
-            department: departments.getName(employee.departmentId),
-            office: offices.getName(employee.officeId),
-            manager: managerCode,
-            ...salary,
-        };
+    // Names stand for ids, because a new record's id differs between the preview and the commit.
+    function toImportFields(employee, { fieldNames, manager, salary }) {
+        const department = departments.getName(employee.departmentId);
+        const office = offices.getName(employee.officeId);
+        return Object.assign(
+            { department, office, manager },
+            pickFields(employee, fieldNames),
+            salary,
+        );
     }
 
     function describeNewEmployee({ code, departmentId, joinDate }, salary) {
         const gross = `${formatPaise(getGrossPaise(salary))} gross a month`;
-        return `${code} · ${departments.getName(departmentId)} · from ${formatFullDate(joinDate)} · ${gross}`;
+        return `${code} · ${departments.getName(departmentId)} · from ${formatFullDate(joinDate)}\n${gross}`;
     }
 
     async function loadPlanner(rows) {
@@ -180,12 +139,26 @@ export async function createEmployeeImporter(context, run) {
             const before = findEmployee(cells.code);
             const { values, employee, managerCode } = planProfile(cells, before, rowNumber);
             const pay = planPay(cells, { employee, before, findSalaryOn });
+            const fieldNames = before
+                ? Object.keys(values).filter((name) => name in run.layout.fields)
+                : ['state'];
+            const storedManager = getManagerCode(before);
             return {
                 title: employee.name,
                 getDescription: () =>
                     before ? before.code : describeNewEmployee(employee, pay.write.values),
-                before: before && toImportFields(before, getManagerCode(before), pay.before),
-                after: toImportFields(employee, managerCode ?? getManagerCode(before), pay.after),
+                before:
+                    before &&
+                    toImportFields(before, {
+                        fieldNames,
+                        manager: storedManager,
+                        salary: pay.before,
+                    }),
+                after: toImportFields(employee, {
+                    fieldNames,
+                    manager: managerCode ?? storedManager,
+                    salary: pay.after,
+                }),
                 write: { before, values, employee, salary: pay.write },
             };
         };

@@ -2,7 +2,9 @@ import { Piscina } from 'piscina';
 import { ApiError } from '#platform/errors.js';
 
 const READ_TIMEOUT_MS = 120_000;
-const MAX_WORKER_HEAP_MB = 1_024;
+const MAX_WORKER_HEAP_MB = 320;
+const LARGE_FILE_BYTES = 512 * 1024;
+const MAX_WAITING_FILE_COUNT = 2;
 
 const readerPool = new Piscina({
     filename: new URL('sheet-worker.js', import.meta.url).href,
@@ -15,6 +17,14 @@ const readerPool = new Piscina({
 
 /** Reads `{ bytes, kind, leaveTypes }` off the main thread, and returns `{ sheet, batches }`. */
 export async function readSheet(task) {
+    // Each waiting request holds a database connection.
+    if (task.bytes.length > LARGE_FILE_BYTES && readerPool.queueSize >= MAX_WAITING_FILE_COUNT) {
+        throw new ApiError(
+            503,
+            'busy',
+            'Mohar is reading other large files. Try again in a minute.',
+        );
+    }
     const { refusal, ...result } = await readerPool
         .run(task, { signal: AbortSignal.timeout(READ_TIMEOUT_MS) })
         .catch((error) => {

@@ -1,6 +1,7 @@
 // Runs in a worker thread. A table is one way to read the file, and has `readFirstRows(rowCount)`,
 // `forEachRow(onRow)`, and `sheetName` or `isDelimited`.
-import { EXTENSIONS_BY_MIME } from '@mohar/core/files.js';
+import { sumBy } from '@mohar/core/collections.js';
+import { EXTENSIONS_BY_MIME, formatFileSize } from '@mohar/core/files.js';
 import { formatCount } from '@mohar/core/format.js';
 import { getImportFields } from '@mohar/core/imports/fields.js';
 import { createHeadingMatcher } from '@mohar/core/imports/headings.js';
@@ -16,6 +17,7 @@ import { createTooLargeError, createUnreadableError, SheetError } from './file-e
 
 const HEADING_SEARCH_ROW_COUNT = 50;
 const ROWS_PER_BATCH = 500;
+const MAX_TEXT_BYTES = 80 * 1024 * 1024;
 const ZIP_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
 const LEGACY_EXCEL_EXTENSION = 'cfb';
 
@@ -68,6 +70,10 @@ function readBody({ table, headings, rowNumber: headingRowNumber }, maxRowCount)
     function closeBatch() {
         body.batches.push(new TextEncoder().encode(JSON.stringify(rows)));
         rows = [];
+        // A small workbook can repeat one long shared string in every cell.
+        if (sumBy(body.batches, ({ length }) => length) > MAX_TEXT_BYTES) {
+            throw createTooLargeError(`${formatFileSize(MAX_TEXT_BYTES)} of text`);
+        }
     }
     table.forEachRow((rawCells, rowNumber) => {
         const cells = cleanRow(rawCells);

@@ -1,90 +1,43 @@
-import { finished } from 'node:stream/promises';
-import { read as readWorkbook, SSF } from '@e965/xlsx';
-import { formatFileSize } from '@mohar/core/files.js';
-import yauzl from 'yauzl';
-import { createTooLargeError, createUnreadableError, SheetError } from './file-errors.js';
+import { read as readWorkbook } from '@e965/xlsx';
+import { createUnreadableError, SheetError } from './file-errors.js';
+import { formatCell } from './format-cell.js';
+import { readXlsxSheets } from './xlsx-sheets.js';
 
-const MAX_UNPACKED_BYTES = 250 * 1024 * 1024;
-// Excel keeps 15 significant digits.
-const MIN_INEXACT_NUMBER = 1e15;
-const ZERO_PADDED_FORMAT = /^0{2,}$/;
-
-/** Inflates each entry once, because yauzl fails on one that is larger than it declares. */
-async function assertUnpackedSize(bytes) {
-    const zip = await yauzl.fromBufferPromise(bytes);
-    let byteCount = 0;
-    for await (const entry of zip.eachEntry()) {
-        byteCount += entry.uncompressedSize;
-        if (byteCount > MAX_UNPACKED_BYTES) {
-            throw createTooLargeError(`${formatFileSize(MAX_UNPACKED_BYTES)} when unpacked`);
-        }
-        await finished((await zip.openReadStreamPromise(entry)).resume());
-    }
+/** As readXlsxSheets, for Excel 97-2003. */
+function readXlsSheets(bytes) {
+    const { SheetNames, Sheets, Workbook } = readWorkbook(bytes, { dense: true, cellNF: true });
+    const toText = ({ t: type, v: value, w: shownText, z: numberFormat }) =>
+        formatCell(
+            type === 'e' ? shownText : value,
+            { type, numberFormat },
+            Workbook.WBProps?.date1904,
+        );
+    return SheetNames.filter((_, index) => !Workbook.Sheets[index]?.Hidden).map((sheetName) => {
+        const { '!data': rows = [], '!merges': merges = [] } = Sheets[sheetName];
+        return { sheetName, rows: rows.map((cells) => cells.map(toText)), merges };
+    });
 }
 
-function formatNumberCell({ v: value, z: numberFormat = '' }, date1904) {
-    if (value >= MIN_INEXACT_NUMBER) {
-        return value.toExponential(5).toUpperCase();
-    }
-    if (SSF.is_date(numberFormat)) {
-        return SSF.format('yyyy-mm-dd', value, { date1904 }) || String(value);
-    }
-    if (ZERO_PADDED_FORMAT.test(numberFormat) && Number.isInteger(value)) {
-        return SSF.format(numberFormat, value);
-    }
-    return /0%/.test(numberFormat) ? `${(value * 100).toFixed(2)}%` : String(value);
-}
-
-/** Returns the cell as a CSV would hold it, with dates in ISO form and numbers in full. */
-function formatCell(cell, date1904) {
-    if (cell?.t === 'e' || (cell?.t === 'z' && cell.f)) {
-        return cell.w ?? '#VALUE!';
-    }
-    if (cell?.v === undefined || cell.t === 'z') {
-        return '';
-    }
-    return cell.t === 'n' ? formatNumberCell(cell, date1904) : String(cell.v);
-}
-
-/** A cell that is merged over several rows, such as a department, applies to each of them. */
-function fillMergedRows({ '!data': rows, '!merges': merges = [] }) {
+function createTable({ sheetName, rows, merges }) {
+    // A cell that is merged over several rows, such as a department, applies to each of them.
     for (const { s: start, e: end } of merges) {
-        rows.slice(start.r + 1, end.r + 1).forEach((row) => {
-            row[start.c] = rows[start.r]?.[start.c];
+        rows.slice(start.r + 1, end.r + 1).forEach((cells) => {
+            cells[start.c] = rows[start.r]?.[start.c];
         });
     }
-}
-
-function createTable(workbook, sheetName) {
-    const sheet = { '!data': [], ...workbook.Sheets[sheetName] };
-    const date1904 = workbook.Workbook?.WBProps?.date1904;
-    const formatRow = (row = []) => Array.from(row, (cell) => formatCell(cell, date1904));
-    fillMergedRows(sheet);
+    const fillGaps = (cells = []) => Array.from(cells, (text) => text ?? '');
     return {
         sheetName,
         readFirstRows: (rowCount) =>
-            Array.from(sheet['!data'].slice(0, rowCount), (row) => formatRow(row)),
-        forEachRow: (onRow) =>
-            sheet['!data'].forEach((row, index) => onRow(formatRow(row), index + 1)),
+            Array.from(rows.slice(0, rowCount), (cells) => fillGaps(cells)),
+        forEachRow: (onRow) => rows.forEach((cells, index) => onRow(fillGaps(cells), index + 1)),
     };
 }
 
 /** Returns one table for each visible sheet. */
 export async function listWorkbookTables(bytes, { isZip }) {
     try {
-        if (isZip) {
-            await assertUnpackedSize(bytes);
-        }
-        const workbook = readWorkbook(bytes, {
-            dense: true,
-            cellNF: true,
-            cellText: false,
-            cellHTML: false,
-            sheetStubs: true,
-        });
-        return workbook.SheetNames.filter(
-            (_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden,
-        ).map((sheetName) => createTable(workbook, sheetName));
+        return (isZip ? await readXlsxSheets(bytes) : readXlsSheets(bytes)).map(createTable);
     } catch (error) {
         if (/password/i.test(error.message)) {
             throw new SheetError(
