@@ -1,7 +1,7 @@
 // A request here is `{ workingDates, halfDay }`.
 import { groupBy, sumBy } from '../collections.js';
 import { toYear } from '../dates.js';
-import { formatCount } from '../format.js';
+import { formatCount, formatDateRange } from '../format.js';
 import { appendEntries, getAvailableDays, settleAccount } from './account.js';
 import { roundDays } from './entitlement.js';
 
@@ -37,6 +37,11 @@ export function getBalanceImpact(account, { workingDates, halfDay }) {
 
 export function countShortDays(impact) {
     return sumBy(impact, ({ days, coveredDays }) => days - coveredDays);
+}
+
+/** Returns the object of a sentence: 'Meera Nair’s leave for 20–22 Jan'. */
+export function describeLeave(employeeName, { from, to }) {
+    return `${employeeName}’s leave for ${formatDateRange(from, to)}`;
 }
 
 /** Returns the message for a request that its balance does not cover. */

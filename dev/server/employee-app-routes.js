@@ -32,7 +32,8 @@ export function createEmployeeAppRouter({ db }) {
             complaintNotices: await selectView('complaintNotices').where({ companyId }),
             goals: await selectView('goals')
                 .where({ employeeId })
-                .whereNot({ cycleStatus: 'closed' }),
+                .whereNot({ cycleStatus: 'closed' })
+                .orderBy('cycleId', 'desc'),
             feedbackRequests: await selectView('feedbackRequests').where({
                 employeeId,
                 status: 'sent',

@@ -1,5 +1,6 @@
 import { defineQuery } from './query.js';
 
-// An area's summary keeps its money under a field named `amounts`, which is never stored offline.
+// An area's summary keeps its money under a field named `amounts`. Neither that nor the committee's
+// summary is stored offline.
 export const queryHome = () =>
-    defineQuery('/home', {}, { offline: { omittedFields: ['amounts'] } });
+    defineQuery('/home', {}, { offline: { omittedFields: ['amounts', 'committee'] } });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { queryHome } from '../services/home.service.js';
 import { isStorableQuery, serializeCache } from './stored-queries.js';
 
 function createQuery(state, offline = true) {
@@ -22,6 +23,13 @@ test('omitted fields are left out at any depth', () => {
     const data = { payroll: { month: '2027-01', amounts: { net: 40_000 } } };
     expect(getStoredData([createQuery({ data }, { omittedFields: ['amounts'] })])).toEqual([
         { payroll: { month: '2027-01' } },
+    ]);
+});
+
+test('Home is stored without the committee’s summary', () => {
+    const data = { leave: { pendingCount: 2 }, committee: { waitingCount: 1 } };
+    expect(getStoredData([createQuery({ data }, queryHome().offline)])).toEqual([
+        { leave: { pendingCount: 2 } },
     ]);
 });
 

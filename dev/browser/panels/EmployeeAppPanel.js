@@ -7,7 +7,8 @@ function Field({ label, options, ...control }) {
         <label>
             <small>{label}</small>
             {options ? (
-                <select aria-label={label} {...control}>
+                <select aria-label={label} required {...control}>
+                    {options.length === 0 ? <option value="">None</option> : null}
                     {options.map(([value, text]) => (
                         <option key={value} value={value}>
                             {text}

@@ -97,3 +97,15 @@ button {
 .refused {
     color: #d11212;
 }
+@media (min-width: 1240px) {
+    aside {
+        grid-template-columns: 420px 330px;
+        width: auto;
+    }
+    [aria-label='Who can sign in'] {
+        grid-area: 1 / 2 / span 2;
+    }
+    [aria-label='Who can sign in'] ul {
+        max-height: calc(100vh - 104px);
+    }
+}

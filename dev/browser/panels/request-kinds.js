@@ -26,7 +26,13 @@ export const REQUEST_KINDS = {
                 label: 'Type',
                 getOptions: (views) => listOptions(views.leaveTypes, (type) => type.name),
             },
+            length: {
+                label: 'Length',
+                getOptions: () => Object.entries({ full: 'Full days', half: 'Half day' }),
+            },
+            note: { label: 'Note' },
         },
+        toPayload: ({ length, ...values }) => ({ ...values, halfDay: length === 'half' }),
     },
     leaveCancel: {
         label: 'Cancel leave',

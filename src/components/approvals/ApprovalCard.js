@@ -25,17 +25,7 @@ function CheckMark({ isSelected }) {
 function CardHeader({ personName, subtitle, badge, onOpen, selection }) {
     const identity = { title: personName, subtitle, trailing: <Badge {...badge} /> };
     if (selection) {
-        const { isSelected, onToggle } = selection;
-        return (
-            <Touchable
-                role="checkbox"
-                aria-checked={isSelected}
-                onPress={onToggle}
-                style={styles.header}
-            >
-                <Identity {...identity} leading={<CheckMark isSelected={isSelected} />} />
-            </Touchable>
-        );
+        return <Identity {...identity} leading={<CheckMark isSelected={selection.isSelected} />} />;
     }
     const person = <Identity {...identity} personName={personName} />;
     return onOpen ? (
@@ -123,6 +113,15 @@ export function ApprovalCard({
                         {...buttons}
                         onApprove={ignoreWhileSwiping(onApprove)}
                         onReject={ignoreWhileSwiping(onReject)}
+                    />
+                ) : null}
+                {selection ? (
+                    <Touchable
+                        role="checkbox"
+                        aria-label={`${personName}, ${subtitle}`}
+                        aria-checked={selection.isSelected}
+                        onPress={selection.onToggle}
+                        style={StyleSheet.absoluteFill}
                     />
                 ) : null}
             </Card>

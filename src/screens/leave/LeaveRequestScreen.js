@@ -124,11 +124,12 @@ function LeaveRequestDetail({ request }) {
     );
 }
 
-/** The inbox passes its copy of the request, so that the screen also opens offline. */
+/** The inbox passes its copy of the request, so that the screen opens at once, and offline. */
 export function LeaveRequestScreen({ route }) {
     const { id, inboxCopy } = route.params;
     const query = useServerData(queryLeaveRequest(id));
-    const request = query.data ?? (query.error?.isNetworkFailure ? inboxCopy : undefined);
+    const isInboxCopyNewer = inboxCopy?.version > (query.data?.version ?? 0);
+    const request = isInboxCopyNewer && !query.error?.status ? inboxCopy : query.data;
     if (!request) {
         return (
             <Screen title="Leave request">

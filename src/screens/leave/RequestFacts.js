@@ -1,9 +1,10 @@
-import { formatDateRange, formatShortDate } from '@mohar/core/format.js';
+import { formatShortDate } from '@mohar/core/format.js';
 import { Fact, FactGrid, Notice } from '../../components/ui/index.js';
 import { useToday } from '../../hooks/useToday.js';
 import {
     formatBalanceChange,
     formatDays,
+    formatLeaveDates,
     formatLeavePeriod,
     formatWorkingDays,
     formatYearSuffix,
@@ -49,7 +50,7 @@ export function AlsoAwayNotice({ request }) {
     }
     const people = alsoAway.map(
         ({ employeeName, from, to, status }) =>
-            `${getGivenName(employeeName)} (${formatDateRange(from, to)}${status === 'pending' ? ', pending' : ''})`,
+            `${getGivenName(employeeName)} (${formatLeaveDates({ from, to })}${status === 'pending' ? ', pending' : ''})`,
     );
     return (
         <Notice

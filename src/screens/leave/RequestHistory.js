@@ -26,10 +26,11 @@ function getDecisionEvent({
 }
 
 export function RequestHistory({ request }) {
-    const { enteredByName, cancelledByName } = request;
+    // The inbox's copy of a request has no names.
+    const { enteredBy, enteredByName = 'HR', cancelledByName } = request;
     const events = [
         {
-            title: enteredByName ? `Entered by ${enteredByName}` : 'Requested in the employee app',
+            title: enteredBy ? `Entered by ${enteredByName}` : 'Requested in the employee app',
             subtitle: formatInstant(request.createdAt),
             note: request.note,
             icon: 'paper-plane',

@@ -1,15 +1,14 @@
-import { formatDateRange } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { Badge, Row } from '../../components/ui/index.js';
 import { useToday } from '../../hooks/useToday.js';
-import { formatDays, formatYearSuffix, getRequestBadge } from './wording.js';
+import { formatDays, formatLeaveDates, formatYearSuffix, getRequestBadge } from './wording.js';
 
 /** With `isOnEmployeePage` the row leads with the leave type instead of the person. */
 export function RequestRow({ request, isOnEmployeePage }) {
     const navigation = useNavigation();
     const today = useToday();
-    const { id, employeeName, leaveTypeName, from, to } = request;
-    const dates = formatDateRange(from, to) + formatYearSuffix(request, today);
+    const { id, employeeName, leaveTypeName, halfDay } = request;
+    const dates = formatLeaveDates(request) + formatYearSuffix(request, today);
     const identity = isOnEmployeePage
         ? {
               icon: 'umbrella-beach',
@@ -20,7 +19,7 @@ export function RequestRow({ request, isOnEmployeePage }) {
         : {
               personName: employeeName,
               title: employeeName,
-              subtitle: `${leaveTypeName} · ${dates}`,
+              subtitle: `${leaveTypeName} · ${dates}${halfDay ? ', half day' : ''}`,
           };
     return (
         <Row

@@ -3,7 +3,15 @@ import { formatMonthName, formatRupees } from '@mohar/core/format.js';
 import { roundDays } from '@mohar/core/leave/entitlement.js';
 import { leaveOverrideSchema } from '@mohar/core/schemas/leave.js';
 import { FormDialog, RadioField, TextField, useSchemaForm } from '../../components/form/index.js';
-import { AmountRow, Button, Card, Dialog, Identity, Stack } from '../../components/ui/index.js';
+import {
+    AmountRow,
+    Button,
+    ButtonRow,
+    Card,
+    Dialog,
+    Identity,
+    Stack,
+} from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { queryUnpaidCost } from '../../services/leave.service.js';
 import { useCurrentUser } from '../../state/session.js';
@@ -42,13 +50,18 @@ function Shortfall({ request }) {
     );
 }
 
-export function BlockedApprovalDialog({ request, onClose }) {
+export function BlockedApprovalDialog({ request, onReject, onClose }) {
     return (
         <Dialog
             title="Not enough balance"
-            message="Only HR can approve leave beyond the balance. You can reject it, or leave it for HR."
+            message="Only HR can approve leave beyond the balance."
             onClose={onClose}
-            footer={<Button label="Leave it for HR" variant="tinted" onPress={onClose} />}
+            footer={
+                <ButtonRow>
+                    <Button label="Leave it for HR" variant="tinted" onPress={onClose} />
+                    <Button label="Reject" tone="bad" variant="tinted" onPress={onReject} />
+                </ButtonRow>
+            }
         >
             <Shortfall request={request} />
         </Dialog>

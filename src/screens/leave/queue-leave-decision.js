@@ -1,3 +1,4 @@
+import { describeLeave } from '@mohar/core/leave/requests.js';
 import { LEAVE_REQUESTS_PATH } from '../../services/leave.service.js';
 import { queueDecisions } from '../../state/approvals.js';
 
@@ -9,7 +10,7 @@ export function queueLeaveDecision(requests, verb, body) {
             record: request,
             verb,
             body,
-            subject: `${request.employeeName}’s leave`,
+            subject: describeLeave(request.employeeName, request),
             link: { screen: 'LeaveRequest', params: { id: request.id } },
             isUndoable: !body,
         })),

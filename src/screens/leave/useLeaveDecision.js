@@ -44,15 +44,18 @@ export function useLeaveDecision() {
     const isHr = useCurrentUser().role === 'hr';
     const [dialog, setDialog] = useState(null);
 
-    function openDialog(DialogComponent, request) {
-        setDialog(<DialogComponent request={request} onClose={() => setDialog(null)} />);
+    function openDialog(DialogComponent, request, props) {
+        setDialog(<DialogComponent request={request} {...props} onClose={() => setDialog(null)} />);
     }
 
     function startApproval(request) {
-        if (request.shortDays > 0) {
-            openDialog(isHr ? OverrideDialog : BlockedApprovalDialog, request);
-        } else {
+        if (request.shortDays === 0) {
             queueLeaveDecision([request], 'approve');
+        } else if (isHr) {
+            openDialog(OverrideDialog, request);
+        } else {
+            const onReject = () => openDialog(RejectDialog, request);
+            openDialog(BlockedApprovalDialog, request, { onReject });
         }
     }
 

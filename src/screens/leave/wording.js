@@ -7,6 +7,7 @@ import {
 } from '@mohar/core/format.js';
 
 const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
 const STATUS_BADGES = {
     pending: { label: 'Pending', tone: 'waiting' },
@@ -30,6 +31,13 @@ export function formatBalanceChange(before, after) {
 
 export function formatWorkingDays({ days, halfDay }) {
     return halfDay && days > 0 ? 'Half day' : formatCount(days, 'working day');
+}
+
+/** As formatDateRange, but a line never breaks within '20–22 Jan'. */
+export function formatLeaveDates({ from, to }) {
+    return formatDateRange(from, to)
+        .replace(/(\d) (?=[A-Z])/g, `$1${NO_BREAK_SPACE}`)
+        .replace(/–(?=\d)/, `–${WORD_JOINER}`);
 }
 
 /** 'Fri 22 Jan', 'Wed 20 – Fri 22 Jan' or 'Fri 29 Jan – Tue 2 Feb' */
@@ -64,10 +72,12 @@ export function describeChange({ verb, record: seen }, current) {
     }
     const decided = `You ${verb === 'approve' ? 'approved' : 'rejected'}`;
     const asks = `but ${getGivenName(current.employeeName)} now asks for`;
+    const hasNewDates = ['from', 'to', 'halfDay'].some((field) => current[field] !== seen[field]);
     if (current.days !== seen.days) {
-        return `${decided} ${formatDays(seen.days)}, ${asks} ${formatNumber(current.days)}.`;
+        const change = hasNewDates ? asks : 'but these dates now count as';
+        return `${decided} ${formatDays(seen.days)}, ${change} ${formatNumber(current.days)}.`;
     }
-    if (current.from !== seen.from || current.to !== seen.to) {
+    if (hasNewDates) {
         return `${decided} ${formatDateRange(seen.from, seen.to)}, ${asks} ${formatDateRange(current.from, current.to)}.`;
     }
     if (current.leaveTypeId !== seen.leaveTypeId) {

@@ -3,6 +3,7 @@ import { countDaysInMonth, toMonth } from '@mohar/core/dates.js';
 import { formatCount, formatDateRange } from '@mohar/core/format.js';
 import {
     countUnpaidDays,
+    describeLeave,
     describeShortBalance,
     listLeaveDays,
     toPaidLimits,
@@ -18,7 +19,6 @@ import { lockLeave } from './ledger.service.js';
 import {
     ACTIVE_STATUSES,
     addBalanceImpact,
-    describeLeave,
     getVisibleRequest,
     LEAVE_REQUEST,
 } from './requests.queries.js';

@@ -4,17 +4,17 @@ import { pickFields } from '@mohar/core/collections.js';
 import { listDates } from '@mohar/core/dates.js';
 import { formatCount } from '@mohar/core/format.js';
 import { isEmployedOn } from '@mohar/core/leave/entitlement.js';
-import { countLeaveDays, countUnpaidDays, listLeaveDays } from '@mohar/core/leave/requests.js';
+import {
+    countLeaveDays,
+    countUnpaidDays,
+    describeLeave,
+    listLeaveDays,
+} from '@mohar/core/leave/requests.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { recordChange } from '#platform/database/records.js';
 import { replaceLeaveDays } from './leave-days.service.js';
 import { lockLeave, postDueEntries } from './ledger.service.js';
-import {
-    ACTIVE_STATUSES,
-    describeLeave,
-    LEAVE_REQUEST,
-    selectRequests,
-} from './requests.queries.js';
+import { ACTIVE_STATUSES, LEAVE_REQUEST, selectRequests } from './requests.queries.js';
 
 function selectActiveRequests(context) {
     return selectRequests(context)

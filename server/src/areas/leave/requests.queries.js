@@ -5,7 +5,6 @@ import { selectWithEmployee } from '#areas/employees/directory.service.js';
 import { onForeignKey } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { ForbiddenError } from '#platform/errors.js';
-import { formatDateRange } from '@mohar/core/format.js';
 import { loadAccounts } from './ledger.service.js';
 
 const MAX_ALSO_AWAY_COUNT = 3;
@@ -29,11 +28,6 @@ export const LEAVE_REQUEST = {
         'overrideReason',
     ],
 };
-
-/** Returns the object of a log sentence: 'Meera Nair’s leave for 20–22 Jan'. */
-export function describeLeave(employeeName, { from, to }) {
-    return `${employeeName}’s leave for ${formatDateRange(from, to)}`;
-}
 
 export function selectRequests(context) {
     return selectWithEmployee(context, 'leaveRequests')

@@ -1,7 +1,7 @@
 import { countDaysBetween, toYear } from '@mohar/core/dates.js';
 import { formatDateRange, formatFullDate } from '@mohar/core/format.js';
 import { isEmployedOn } from '@mohar/core/leave/entitlement.js';
-import { countLeaveDays } from '@mohar/core/leave/requests.js';
+import { countLeaveDays, describeLeave } from '@mohar/core/leave/requests.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { getReferencedEmployee } from '#areas/employees/directory.service.js';
 import { selectFrom } from '#platform/database/queries.js';
@@ -9,7 +9,7 @@ import { insertRecord, lockRecordAtVersion, updateRecord } from '#platform/datab
 import { FieldError, RuleError } from '#platform/errors.js';
 import { addRequestFacts, getLeaveRequest } from './inbox.service.js';
 import { lockLeave } from './ledger.service.js';
-import { ACTIVE_STATUSES, describeLeave, LEAVE_REQUEST } from './requests.queries.js';
+import { ACTIVE_STATUSES, LEAVE_REQUEST } from './requests.queries.js';
 
 const MAX_CALENDAR_DAYS = 366;
 
