@@ -21,7 +21,7 @@ function PartySection({ form, party, harassmentCase }) {
                 knownRecord={harassmentCase?.[party]}
                 hint="A committee member chosen here can never open this case."
             />
-            {employeeId ? null : (
+            {employeeId || harassmentCase?.isFromEmployeeApp ? null : (
                 <ConfidentialTextField
                     name={`${party}Name`}
                     label={`${label}’s name`}

@@ -27,16 +27,18 @@ function describePresiding(members, user) {
 }
 
 function MembersLink({ harassmentCase: { id, members } }) {
+    const employeeCount = countByRole(members, 'member');
+    const externalCount = countByRole(members, 'external');
     const parts = [
         describePresiding(members, useCurrentUser()),
-        formatCount(countByRole(members, 'member'), 'member'),
-        `${countByRole(members, 'external')} external`,
+        employeeCount > 0 && formatCount(employeeCount, 'member'),
+        externalCount > 0 && `${externalCount} external`,
     ];
     const link = {
         icon: 'user-shield',
         tone: 'neutral',
         title: `Committee of ${members.length}`,
-        subtitle: parts.join(' · '),
+        subtitle: parts.filter(Boolean).join(' · '),
         screen: 'HarassmentCaseMembers',
         params: { id },
     };

@@ -10,6 +10,7 @@ import {
     Fact,
     FactGrid,
     Identity,
+    Text,
 } from '../../components/ui/index.js';
 import { sendSeatVerb } from '../../services/harassment.service.js';
 import { useIsOffline } from '../../state/connection.js';
@@ -124,6 +125,11 @@ export function PendingChangeCard({ seat }) {
                 trailing={<Badge label="Unconfirmed" tone="waiting" icon="hourglass-half" />}
             />
             <SeatFacts seat={seat} />
+            {seat.canConfirm ? null : (
+                <Text variant="caption" color="muted">
+                    The presiding member confirms this, or a leader in her place.
+                </Text>
+            )}
             {buttons.length > 0 ? (
                 <ButtonRow>
                     {buttons.map(({ name, ...button }) => (

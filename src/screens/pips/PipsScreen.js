@@ -41,7 +41,8 @@ export function PipsScreen({ navigation }) {
                     tone: 'people',
                     title: isRunning ? 'No one is on a plan' : 'No plan has ended yet',
                     message:
-                        'A plan gives someone clear goals, a period to meet them, and regular check-ins.',
+                        'A plan gives someone clear goals, regular check-ins and time to improve.',
+                    action: canStart && isRunning ? addAction : undefined,
                 }}
                 renderRow={(pip) => (
                     <Row

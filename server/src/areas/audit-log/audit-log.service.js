@@ -84,11 +84,20 @@ function getSummary({ summary, isErased, entity }) {
     return summary ?? RESTRICTED;
 }
 
+/** An appraisal's entries hold its drafts, which its subject may not read in any role. */
+function isLimitedToTeamFields(context, { entity, employeeId }) {
+    return (
+        isManager(context) || (entity === 'appraisal' && employeeId === context.actor.employeeId)
+    );
+}
+
 async function presentEntries(context, entries) {
     const namesById = await loadNames(context, [...new Set(collectIds(entries))]);
     return entries.map((entry) => {
         const [before, after] = [entry.before ?? null, entry.after ?? null].map((values) =>
-            values && isManager(context) ? pickFields(values, entry.teamFields) : values,
+            values && isLimitedToTeamFields(context, entry)
+                ? pickFields(values, entry.teamFields)
+                : values,
         );
         const {
             sequence,

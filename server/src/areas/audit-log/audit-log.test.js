@@ -65,19 +65,33 @@ test('a manager gets only the fields that they may read', async () => {
     expect(entry.after).toEqual({ designation: 'Sales lead' });
 });
 
-test('a manager does not get entries about their own appraisal', async () => {
-    const company = await server.createCompany();
-    const { id: employeeId } = await company.addEmployee();
-    const appraisedManager = await company.addUser('manager', { employeeId });
+function recordDraftAppraisal(company, employeeId) {
     const entry = {
         action: 'create',
         entity: 'appraisal',
         entityId: employeeId,
         employeeId,
-        teamFields: [],
+        teamFields: ['status'],
+        after: { status: 'draft', rating: 2 },
     };
-    await company.runAsSystem((context) => recordAudit(context, entry));
+    return company.runAsSystem((context) => recordAudit(context, entry));
+}
+
+test('a manager does not get entries about their own appraisal', async () => {
+    const company = await server.createCompany();
+    const { id: employeeId } = await company.addEmployee();
+    const appraisedManager = await company.addUser('manager', { employeeId });
+    await recordDraftAppraisal(company, employeeId);
     expect(await appraisedManager.listAll('/audit-log')).toMatchObject([{ entity: 'employee' }]);
+});
+
+test('HR does not get the draft of their own appraisal', async () => {
+    const company = await server.createCompany();
+    const { id: employeeId } = await company.addEmployee();
+    const appraisedHr = await company.addUser('hr', { employeeId });
+    await recordDraftAppraisal(company, employeeId);
+    const [entry] = await appraisedHr.listAll('/audit-log', { entity: 'appraisal' });
+    expect(entry.after).toEqual({ status: 'draft' });
 });
 
 test('an export holds the filtered range, oldest first', async () => {

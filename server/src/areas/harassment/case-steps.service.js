@@ -19,6 +19,13 @@ import { recordOpening } from './openings.service.js';
 import { listWithheldUserIds } from './screening.service.js';
 
 const MAX_LIST_LENGTH = 100;
+const COMPLAINANT_FIELDS = [
+    'summary',
+    'filedOn',
+    'occurredOn',
+    'complainantEmployeeId',
+    'respondentName',
+];
 
 /**
  * `name` is the log's action, and the key of the step's condition in CASE_STEP_CONDITIONS, if it
@@ -87,8 +94,8 @@ export const editCase = defineCaseStep(
             respondentRef: values.respondentRef ?? harassmentCase.respondentRef,
         };
         await assertValidComplaint(context, editedCase);
-        const isRewritten = ['summary', 'filedOn', 'complainantEmployeeId'].some(
-            (field) => editedCase[field] !== harassmentCase[field],
+        const isRewritten = COMPLAINANT_FIELDS.some(
+            (field) => (editedCase[field] ?? null) !== (harassmentCase[field] ?? null),
         );
         if (harassmentCase.isFromEmployeeApp && isRewritten) {
             throw new RuleError(

@@ -114,7 +114,7 @@ const lowAcknowledgement = {
                 recordRef: id,
                 subject: title,
                 message: `${ackPct}% have acknowledged it; ${MIN_ACKNOWLEDGEMENT_PCT}% are expected`,
-                link: { screen: 'Policy', params: { id } },
+                link: { screen: 'Policy', params: { id, tab: 'unacknowledged' } },
             }));
     },
 };

@@ -5,12 +5,7 @@ import { computeEsi, computePf } from '@mohar/core/payroll/contributions.js';
 import { createFullMonthInputs } from '@mohar/core/payroll/estimate.js';
 import { sumComponents } from '@mohar/core/payroll/salary.js';
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
-import {
-    buildEmployeeFinding,
-    linkToField,
-    linkToTab,
-    selectEmployees,
-} from './employee-findings.js';
+import { buildEmployeeFinding, linkToField, selectEmployees } from './employee-findings.js';
 import { defineDuplicateRule, defineIdentifierRule } from './identifiers.js';
 
 const STALE_DRAFT_DAYS = 30;
@@ -108,7 +103,10 @@ const negativeBalance = {
             return buildEmployeeFinding(
                 row,
                 message,
-                linkToTab(row, 'leave'),
+                {
+                    screen: 'LeaveLedger',
+                    params: { employeeId: row.id, leaveTypeId: row.leaveTypeId },
+                },
                 `${row.id}/${row.leaveTypeId}`,
             );
         });
@@ -126,7 +124,10 @@ const staleDraft = {
             .select('updatedAt');
         return drafts.map((draft) => {
             const message = `This draft was last changed on ${formatFullDate(toCompanyDate(draft.updatedAt))}`;
-            return buildEmployeeFinding(draft, message, linkToTab(draft, 'profile'));
+            return buildEmployeeFinding(draft, message, {
+                screen: 'Employee',
+                params: { id: draft.id },
+            });
         });
     },
 };

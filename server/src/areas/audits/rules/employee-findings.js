@@ -37,10 +37,6 @@ export function linkToField({ id }, focusField) {
     return { screen: 'EmployeeForm', params: { id, focusField } };
 }
 
-export function linkToTab({ id }, tab) {
-    return { screen: 'Employee', params: { id, tab } };
-}
-
 export function buildEmployeeFinding({ id, name, code }, message, link, recordRef = id) {
     return { recordRef, employeeId: id, subject: `${name} · ${code}`, message, link };
 }

@@ -1,3 +1,4 @@
+import { indexBy } from '@mohar/core/collections.js';
 import { listMonths, shiftDate, shiftMonth, toCompanyDate, toMonth } from '@mohar/core/dates.js';
 import { formatFullDate, formatMonth, formatPaise } from '@mohar/core/format.js';
 import { sumComponents } from '@mohar/core/payroll/salary.js';
@@ -30,6 +31,10 @@ function buildLineFinding(line, message) {
     return buildEmployeeFinding(line, message, link);
 }
 
+function linkToRun(run) {
+    return run ? { screen: 'PayrollRun', params: { id: run.id } } : { screen: 'PayrollRuns' };
+}
+
 /** Returns the first run's month or, with no run, the first month in which the company had staff. */
 async function findFirstPayrollMonth(context, runs) {
     if (runs.length > 0) {
@@ -51,16 +56,17 @@ const unlockedMonth = {
     async listFindings(context) {
         const runs = await selectFrom(context, 'payrollRuns')
             .orderBy('month')
-            .select('month', 'status');
+            .select('id', 'month', 'status');
+        const runsByMonth = indexBy(runs, (run) => run.month);
         const firstMonth = await findFirstPayrollMonth(context, runs);
         const lastDueMonth = shiftMonth(toMonth(shiftDate(context.today, -PAY_DUE_DAY)), -1);
         return (firstMonth ? listMonths(firstMonth, lastDueMonth) : [])
-            .filter((month) => !runs.some((run) => run.month === month && run.status === 'locked'))
+            .filter((month) => runsByMonth.get(month)?.status !== 'locked')
             .map((month) => ({
                 recordRef: month,
                 subject: formatMonth(month),
                 message: 'Its pay is past due, and no run is locked',
-                link: { screen: 'PayrollRuns' },
+                link: linkToRun(runsByMonth.get(month)),
             }));
     },
 };
