@@ -9,22 +9,21 @@ import {
 } from './contributions.js';
 import { computeSalary } from './salary.js';
 
-const ARREARS_FIELDS = [
-    'basicPaise',
-    'hraPaise',
-    'allowancePaise',
+// A line's PF and ESI columns include its arrears, but its salary columns do not.
+const SALARY_FIELDS = ['basicPaise', 'hraPaise', 'allowancePaise'];
+// epsPaise precedes pfErPaise, which includes it.
+const CONTRIBUTION_FIELDS = [
     'pfWagesPaise',
     'epsWagesPaise',
     'edliWagesPaise',
     'pfEmpPaise',
-    'pfErPaise',
     'epsPaise',
+    'pfErPaise',
     'esiWagesPaise',
     'esiEmpPaise',
     'esiErPaise',
 ];
-// A line's PF and ESI columns include its arrears, but its salary columns do not.
-const SALARY_FIELDS = ['basicPaise', 'hraPaise', 'allowancePaise'];
+const ARREARS_FIELDS = [...SALARY_FIELDS, ...CONTRIBUTION_FIELDS];
 
 /** The fields of a locked line that computeArrears reads. */
 export const LOCKED_LINE_FIELDS = [
@@ -43,7 +42,36 @@ export function sumArrears(arrears, field) {
 export function getOwnMonthAmount(line, field) {
     return SALARY_FIELDS.includes(field)
         ? line[field]
-        : line[field] - sumArrears(line.details.arrears, field);
+        : line[field] -
+              sumArrears(line.details.arrears, field) -
+              (line.details.setOff?.[field] ?? 0);
+}
+
+/**
+ * Adds the PF and ESI on arrears to the month's own `pf` and `esi`. The portals take no negative
+ * amount, so what a recovery takes below 0 is kept as `excess`, and lowers the following months.
+ * `setOff` is the change in that excess. Both are by field, and absent for an ordinary line.
+ */
+export function addContributionArrears(pf, esi, { arrears, previous }) {
+    const excessBefore = previous?.excessContributions;
+    if (arrears.length === 0 && !excessBefore) {
+        return { pf, esi, excess: null, setOff: undefined };
+    }
+    const totals = { ...pf, ...esi };
+    let excess = null;
+    let setOff;
+    for (const field of CONTRIBUTION_FIELDS) {
+        const duePaise = totals[field] + sumArrears(arrears, field);
+        const balancePaise = duePaise - (excessBefore?.[field] ?? 0);
+        totals[field] = Math.max(balancePaise, field === 'pfErPaise' ? totals.epsPaise : 0);
+        if (totals[field] > balancePaise) {
+            excess = { ...excess, [field]: totals[field] - balancePaise };
+        }
+        if (totals[field] !== duePaise) {
+            setOff = { ...setOff, [field]: totals[field] - duePaise };
+        }
+    }
+    return { pf: totals, esi: totals, excess, setOff };
 }
 
 function deriveMonth(period, { employee, history }, line) {
@@ -51,7 +79,7 @@ function deriveMonth(period, { employee, history }, line) {
         history,
         options: line
             ? { ...DEFAULT_CONTRIBUTION_OPTIONS, ...line.details.options }
-            : getContributionOptions(period, employee),
+            : getContributionOptions(period, employee, history),
         salary: computeSalary(period, history),
         earningsPaise: line?.earningsPaise ?? 0,
         wasEsiCovered: line?.isEsiCovered,

@@ -17,13 +17,14 @@ export function getCostPaise(line) {
  */
 export function listIssues(period, line, { ptIssue, isShortfallAccepted }) {
     const needsPayment = line.payablePaise > 0 || !isShortfallAccepted;
+    const lacksTaxTable = !line.tax && period.rates.schemes.includes('TDS');
     const opening = line.tax?.opening;
     return [
         needsPayment && !line.ifsc && 'missing_ifsc',
         needsPayment && !line.bankAccount && 'missing_bank_account',
         !isShortfallAccepted && line.payablePaise <= 0 && 'net_not_positive',
         ptIssue,
-        !line.tax && period.rates.schemes.includes('TDS') && 'missing_tax_table',
+        lacksTaxTable && ptIssue !== 'missing_tax_table' && 'missing_tax_table',
         opening?.isProjected && line.tax.taxPaise > 0 && 'missing_tax_opening',
         opening?.isAssumed && period.futurePeriods.length === 0 && 'assumed_tax_opening',
     ].filter(Boolean);
@@ -35,6 +36,8 @@ export function listReviewCodes(line, { employee, previous }) {
         previousNetPaise > 0 && !employee.lastDay && employee.joinDate < previous.month;
     const hasNewAccount =
         line.bankAccount !== previous?.bankAccount || line.ifsc !== previous?.ifsc;
+    const hasExcessShare =
+        line.excessContributions?.pfErPaise || line.excessContributions?.esiErPaise;
     return [
         isSteadyEmployment &&
             100 * Math.abs(line.netPaise - previousNetPaise) >=
@@ -43,6 +46,7 @@ export function listReviewCodes(line, { employee, previous }) {
         previous && hasNewAccount && 'bankChanged',
         line.grossPaise > 0 && 2 * getDeductedPaise(line) > line.grossPaise && 'highDeductions',
         line.details.arrears && 'backdated',
+        hasExcessShare && 'excessContributions',
         line.owedBalancePaise > 0 && 'owed',
         line.heldBeforePaise > 0 && !line.held && 'released',
         line.held && 'held',

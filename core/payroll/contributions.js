@@ -2,9 +2,10 @@
 import { sumBy } from '../collections.js';
 import { getMonthStart } from '../dates.js';
 import { toPaise } from '../money.js';
+import { EPS_EXTENSION } from '../rates/updates.js';
 import { getAgeOn } from './periods.js';
 import { roundToRupee, takePercentToNearestRupee, takePercentToNextRupee } from './rounding.js';
-import { listSalariesInForce, listSegments, sumComponents } from './salary.js';
+import { listSalariesInForce, listSegments, sumComponents, toDayNumber } from './salary.js';
 
 const NO_PF = {
     isMember: false,
@@ -20,11 +21,16 @@ const NO_PF = {
 const NO_ESI = { isCovered: false, esiWagesPaise: 0, esiEmpPaise: 0, esiErPaise: 0 };
 
 /** Wages under the Code on Wages: the chosen components, and at least a share of all pay. */
-export function computeCodeWages(definition, salary, earningsPaise = 0) {
+function computeCodeWages(definition, salary, earningsPaise = 0) {
     return Math.max(
         sumBy(definition.components, (component) => salary[`${component}Paise`]),
         takePercentToNearestRupee(sumComponents(salary) + earningsPaise, definition.minSharePct),
     );
+}
+
+/** The wages for PF and gratuity in a whole month on `salary`. */
+export function getMonthlyWagesPaise(rates, salary) {
+    return rates.wages ? computeCodeWages(rates.wages, salary) : salary.basicPaise;
 }
 
 /** `defaultWagesPaise` holds for the days of the month on which the Code is not applied. */
@@ -40,12 +46,15 @@ function computeWages({ rates, dayCount }, salary, earningsPaise, defaultWagesPa
     );
 }
 
-/** When the ceiling changes within a month, the wages earned in each part are capped separately. */
-function capPfWages(period, history, wagesPaise) {
-    const parts = period.rates.pf;
-    if (parts.length === 1 || wagesPaise === 0) {
-        return Math.min(wagesPaise, toPaise(parts[0].ceiling));
+/**
+ * When the ceiling changes within a month, the wages earned in each part are capped separately.
+ * Parts that end before `firstDay` are left out.
+ */
+function capPfWages(period, history, wagesPaise, firstDay = 1) {
+    if (period.rates.pf.length === 1 || wagesPaise === 0) {
+        return Math.min(wagesPaise, toPaise(period.rates.pf[0].ceiling));
     }
+    const parts = period.rates.pf.filter((part) => part.lastDay >= firstDay);
     const getWeight = (dayRange) =>
         sumBy(
             listSegments(period, history, dayRange),
@@ -64,12 +73,31 @@ export function getPfRate(rates) {
     return rates.pf[rates.pf.length - 1];
 }
 
+/** Membership outlasts a later raise, so every salary since the extension counts. */
+function isWithinEpsExtension({ rates, end }, { salaries }) {
+    const { updateKey, effectiveFrom, wagesAbove, wagesUpTo } = EPS_EXTENSION;
+    return (
+        rates.updateKeys.includes(updateKey) &&
+        listSalariesInForce(salaries, effectiveFrom, end).some((salary) => {
+            const wagesPaise = getMonthlyWagesPaise(rates, salary);
+            return wagesPaise > toPaise(wagesAbove) && wagesPaise <= toPaise(wagesUpTo);
+        })
+    );
+}
+
 /** Returns the employee's options as they apply in `period`. A line keeps them for its arrears. */
-export function getContributionOptions(period, employee) {
-    const age = getAgeOn(employee.birthDate, period.start);
+export function getContributionOptions(period, employee, history) {
+    const isOfEpsAge =
+        getAgeOn(employee.birthDate, period.start) < getPfRate(period.rates).epsEndAge;
+    const isEpsExtended =
+        isOfEpsAge &&
+        employee.isPfMember &&
+        !employee.isEpsMember &&
+        isWithinEpsExtension(period, history);
     return {
         isPfMember: employee.isPfMember,
-        isEpsMember: employee.isEpsMember && age < getPfRate(period.rates).epsEndAge,
+        isEpsMember: isEpsExtended || (isOfEpsAge && employee.isEpsMember),
+        epsStartDate: isEpsExtended ? EPS_EXTENSION.effectiveFrom : null,
         isPfOnFullBasic: employee.isPfOnFullBasic,
         voluntaryPfPct: employee.voluntaryPfPct,
         hasDisability: employee.hasDisability,
@@ -79,6 +107,7 @@ export function getContributionOptions(period, employee) {
 export const DEFAULT_CONTRIBUTION_OPTIONS = {
     isPfMember: true,
     isEpsMember: true,
+    epsStartDate: null,
     isPfOnFullBasic: false,
     voluntaryPfPct: 0,
     hasDisability: false,
@@ -93,7 +122,10 @@ export function computePf(period, { history, options, salary, earningsPaise }) {
     const earnedWagesPaise = computeWages(period, salary, earningsPaise, salary.basicPaise);
     const cappedWagesPaise = capPfWages(period, history, earnedWagesPaise);
     const pfWagesPaise = options.isPfOnFullBasic ? earnedWagesPaise : cappedWagesPaise;
-    const epsWagesPaise = options.isEpsMember ? cappedWagesPaise : 0;
+    const pensionableWagesPaise = options.epsStartDate
+        ? capPfWages(period, history, earnedWagesPaise, toDayNumber(period, options.epsStartDate))
+        : cappedWagesPaise;
+    const epsWagesPaise = options.isEpsMember ? pensionableWagesPaise : 0;
     const voluntaryPaise = takePercentToNearestRupee(earnedWagesPaise, options.voluntaryPfPct);
     return {
         isMember: true,

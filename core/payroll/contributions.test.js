@@ -58,6 +58,27 @@ describe('provident fund', () => {
     });
 });
 
+describe('someone outside the pension scheme, once the ceiling has risen', () => {
+    const createYear = (basic) =>
+        createPayrollYear({ gross: 2 * basic, isEpsMember: false, updateKeys: CEILING_UPDATE });
+
+    test.each([
+        [20_000, [0, 777, 1_666]],
+        [25_000, [0, 972, 2_083]],
+        [25_001, [0, 0, 0]],
+        [15_000, [0, 0, 0]],
+    ])('on a basic of %i has EPS of %j from August to October', (basic, expected) => {
+        const lines = createYear(basic).lockMonths('2026-08', '2026-10');
+        expect(lines.map((line) => line.eps)).toEqual(expected);
+    });
+
+    test('stays in it after a raise above the new ceiling', () => {
+        const year = createYear(20_000);
+        year.setSalary('2026-11-01', 60_000);
+        expect(year.lockMonth('2026-12').eps).toBe(2_083);
+    });
+});
+
 describe('employees’ state insurance', () => {
     test.each([
         [10_000, 75, 325],

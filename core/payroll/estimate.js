@@ -21,7 +21,7 @@ export function createFullMonthInputs(period, employee, monthlySalary) {
     };
     return {
         history,
-        options: getContributionOptions(period, employee),
+        options: getContributionOptions(period, employee, history),
         salary: computeSalary(period, history),
         earningsPaise: 0,
     };

@@ -3,7 +3,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { countFullYearsBetween, shiftDate } from '../dates.js';
 import { toPaise } from '../money.js';
-import { computeCodeWages } from './contributions.js';
+import { getMonthlyWagesPaise } from './contributions.js';
 import { roundToRupee } from './rounding.js';
 import { sumComponents } from './salary.js';
 
@@ -30,7 +30,7 @@ export function computeExitPay({
 }) {
     const rate = rates.exit;
     const { fullYears, countedYears } = countServiceYears(employee);
-    const wagesPaise = rates.wages ? computeCodeWages(rates.wages, salary) : salary.basicPaise;
+    const wagesPaise = getMonthlyWagesPaise(rates, salary);
     const isGratuityDue =
         fullYears >= rate.gratuityMinYears ||
         EXITS_WITHOUT_MINIMUM_SERVICE.includes(employee.exitKind);

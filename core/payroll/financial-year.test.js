@@ -154,6 +154,20 @@ test('the year’s TDS is the year’s tax, unless more was deducted or the last
     }
 });
 
+test('no line has a negative PF or ESI figure', () => {
+    const figures = explainedLines.flatMap(({ line }) => [
+        line.pfWagesPaise,
+        line.epsWagesPaise,
+        line.pfEmpPaise,
+        line.epsPaise,
+        line.pfErPaise - line.epsPaise,
+        line.esiWagesPaise,
+        line.esiEmpPaise,
+        line.esiErPaise,
+    ]);
+    expect(figures.filter((paise) => paise < 0)).toEqual([]);
+});
+
 test('a line’s causes add up to the change in its net', () => {
     for (const { line } of explainedLines.filter(({ line }) => line.month > MONTHS[0])) {
         const { causes = [], previousNetPaise = 0 } = line.details;

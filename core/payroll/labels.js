@@ -29,6 +29,7 @@ export const REVIEW_LABELS = {
     highDeductions: 'Deductions over half',
     pendingLeave: 'Leave still pending',
     backdated: 'Backdated change',
+    excessContributions: 'PF or ESI remitted in excess',
     owed: 'Carried forward as owed',
     held: 'Held',
     released: 'Held pay released',

@@ -1,5 +1,4 @@
 import { sumBy } from '../collections.js';
-import { sumArrears } from './arrears.js';
 import { listCauses } from './bridge.js';
 import { listIssues, listReviewCodes } from './checks.js';
 import { DEFAULT_CONTRIBUTION_OPTIONS } from './contributions.js';
@@ -43,7 +42,7 @@ function computePayment({ previous, decision, settlement }, netBeforeOwedPaise) 
 }
 
 /** What explanations need beyond the columns. An ordinary month needs almost nothing. */
-function collectDetails(period, input, { salary, items }, { options, pf, pt }) {
+function collectDetails(period, input, { salary, items }, { options, pf, pt, setOff }) {
     const isWholeMonth = salary.segments.length === 1 && salary.paidDays === period.dayCount;
     const hasDefaultOptions = OPTION_NAMES.every(
         (name) => options[name] === DEFAULT_CONTRIBUTION_OPTIONS[name],
@@ -52,6 +51,7 @@ function collectDetails(period, input, { salary, items }, { options, pf, pt }) {
         segments: isWholeMonth ? undefined : salary.segments,
         items: omitIfEmpty(items),
         arrears: omitIfEmpty(input.arrears),
+        setOff,
         loans: omitIfEmpty(input.emis),
         claims: omitIfEmpty(input.claims),
         exitPay: input.settlement?.exitPay,
@@ -96,20 +96,21 @@ function addChecks(line, issues, causes, reviewCodes) {
  * @param {object} [input.taxYear] see projectYearTax
  * @param {object} [input.decision] `{ held, holdReason, zeroNetReason, adjustments }`
  * @param {object} [input.settlement] `{ exitPay, paidAheadPaise }`
+ * @param {boolean} [input.isLineRequired] gives a line of zeros in place of null
  */
 export function computeLine(period, input) {
     const earnings = computeEarnings(period, input);
-    if (!hasAnythingToPay(input, earnings)) {
+    if (!hasAnythingToPay(input, earnings) && !input.isLineRequired) {
         return null;
     }
-    const { employee, arrears } = input;
+    const { employee } = input;
     const { salary, exitPay, grossPaise } = earnings;
     const statutory = computeStatutoryDeductions(period, input, earnings);
-    const { pf, esi, pt, pfEmpPaise, esiEmpPaise, tdsPaise, yearBefore, toDate } = statutory;
+    const { pf, esi, pt, tdsPaise, yearBefore, toDate } = statutory;
     const deductionsPaise = sumItems(earnings.items, 'deduction');
     const loanEmiPaise = exitPay.loanBalancePaise + sumBy(input.emis, (emi) => emi.amountPaise);
     const reimbursementPaise = sumBy(input.claims, (claim) => claim.amountPaise);
-    const statutoryPaise = pfEmpPaise + esiEmpPaise + pt.ptPaise + tdsPaise;
+    const statutoryPaise = pf.pfEmpPaise + esi.esiEmpPaise + pt.ptPaise + tdsPaise;
     const recoveriesPaise = deductionsPaise + exitPay.noticeRecoveryPaise + loanEmiPaise;
     const payment = computePayment(
         input,
@@ -135,17 +136,18 @@ export function computeLine(period, input) {
         leaveEncashmentPaise: exitPay.leaveEncashmentPaise,
         gratuityPaise: exitPay.gratuityPaise,
         grossPaise,
-        isPfMember: pf.isMember || sumArrears(arrears, 'pfWagesPaise') !== 0,
-        pfWagesPaise: pf.pfWagesPaise + sumArrears(arrears, 'pfWagesPaise'),
-        epsWagesPaise: pf.epsWagesPaise + sumArrears(arrears, 'epsWagesPaise'),
-        edliWagesPaise: pf.edliWagesPaise + sumArrears(arrears, 'edliWagesPaise'),
-        pfEmpPaise,
-        pfErPaise: pf.pfErPaise + sumArrears(arrears, 'pfErPaise'),
-        epsPaise: pf.epsPaise + sumArrears(arrears, 'epsPaise'),
+        isPfMember: pf.isMember || pf.pfWagesPaise > 0,
+        pfWagesPaise: pf.pfWagesPaise,
+        epsWagesPaise: pf.epsWagesPaise,
+        edliWagesPaise: pf.edliWagesPaise,
+        pfEmpPaise: pf.pfEmpPaise,
+        pfErPaise: pf.pfErPaise,
+        epsPaise: pf.epsPaise,
         isEsiCovered: esi.isCovered,
-        esiWagesPaise: esi.esiWagesPaise + sumArrears(arrears, 'esiWagesPaise'),
-        esiEmpPaise,
-        esiErPaise: esi.esiErPaise + sumArrears(arrears, 'esiErPaise'),
+        esiWagesPaise: esi.esiWagesPaise,
+        esiEmpPaise: esi.esiEmpPaise,
+        esiErPaise: esi.esiErPaise,
+        excessContributions: statutory.excess,
         ptSlabFromPaise: pt.slab?.fromPaise ?? null,
         ptSlabToPaise: pt.slab?.toPaise ?? null,
         ptPaise: pt.ptPaise,
@@ -168,11 +170,12 @@ export function computeLine(period, input) {
         ytdGrossPaise: yearBefore.ytdGrossPaise + grossPaise,
         ytdTaxablePaise: toDate.taxablePaise,
         ytdPfEmpPaise: toDate.pfEmpPaise,
-        ytdEsiEmpPaise: yearBefore.ytdEsiEmpPaise + esiEmpPaise,
+        ytdEsiEmpPaise: yearBefore.ytdEsiEmpPaise + esi.esiEmpPaise,
         ytdPtPaise: toDate.ptPaise,
         ytdTdsPaise: yearBefore.ytdTdsPaise + tdsPaise,
         ytdNetPaise: yearBefore.ytdNetPaise + payment.netPaise,
         halfYearPayPaise: statutory.halfYearPayPaise,
+        halfYearPtPaise: statutory.halfYearPtPaise,
         issue: null,
         sortRank: 0,
         tags: null,

@@ -63,6 +63,39 @@ describe('arrears', () => {
     });
 });
 
+describe('a recovery larger than the month’s own PF and ESI', () => {
+    const ACCEPTED = { decision: { zeroNetReason: 'Overpaid' } };
+
+    test('is set off against the following months', () => {
+        const year = createPayrollYear({ gross: 20_000 });
+        year.lockMonths('2026-04', '2026-05');
+        listDates('2026-04-16', '2026-05-31').forEach((date) => year.setUnpaidDays(date, 1));
+        expect([
+            year.lockMonth('2026-06', ACCEPTED),
+            ...year.lockMonths('2026-07', '2026-08'),
+        ]).toMatchObject([
+            { gross: -10_000, pfWages: 0, pfEmp: 0, pfEr: 0, esiWages: 0, esiEmp: 0, esiEr: 0 },
+            { pfWages: 5_000, pfEmp: 600, pfEr: 600, esiWages: 10_000, esiEmp: 75, esiEr: 325 },
+            { pfEmp: 1_200, esiEmp: 150, excessContributions: null },
+        ]);
+    });
+
+    test('stays in a leaver’s account, and is named for a refund', () => {
+        const year = createPayrollYear({ gross: 30_000 });
+        year.lockMonth('2026-04');
+        year.employee.lastDay = '2026-04-20';
+        expect([year.lockMonth('2026-05', ACCEPTED), year.lockMonth('2026-06')]).toMatchObject([
+            {
+                pfEmp: 0,
+                owedBalance: 10_000,
+                excessContributions: { pfEmp: 600, pfEr: 600 },
+                tags: expect.arrayContaining(['excessContributions']),
+            },
+            null,
+        ]);
+    });
+});
+
 describe('payment', () => {
     const createYear = (fields) =>
         createPayrollYear({ gross: 30_000, isPfMember: false, ...fields });

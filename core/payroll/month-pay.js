@@ -1,7 +1,7 @@
 // One employee's gross and statutory deductions for a run's month.
 import { sumBy } from '../collections.js';
 import { getNilLimitPaise } from './annual-tax.js';
-import { sumArrears } from './arrears.js';
+import { addContributionArrears, sumArrears } from './arrears.js';
 import { computeEsi, computePf, getContributionOptions } from './contributions.js';
 import { listDueItems, sumItems } from './pay-items.js';
 import { computePt } from './professional-tax.js';
@@ -54,8 +54,9 @@ export function computeStatutoryDeductions(period, input, earnings) {
     const yearBefore = previous?.month >= period.yearFirstMonth ? previous : START_OF_YEAR;
     const halfYearBefore = previous?.month >= period.halfYearFirstMonth ? previous : null;
     const halfYearPayBeforePaise = halfYearBefore?.halfYearPayPaise ?? 0;
+    const halfYearPtBeforePaise = halfYearBefore?.halfYearPtPaise ?? 0;
 
-    const options = getContributionOptions(period, employee);
+    const options = getContributionOptions(period, employee, history);
     const contributionInputs = {
         history,
         options,
@@ -63,10 +64,11 @@ export function computeStatutoryDeductions(period, input, earnings) {
         earningsPaise,
         wasEsiCovered: halfYearBefore?.isEsiCovered,
     };
-    const pf = computePf(period, contributionInputs);
-    const esi = computeEsi(period, contributionInputs);
-    const pfEmpPaise = pf.pfEmpPaise + sumArrears(arrears, 'pfEmpPaise');
-    const esiEmpPaise = esi.esiEmpPaise + sumArrears(arrears, 'esiEmpPaise');
+    const { pf, esi, excess, setOff } = addContributionArrears(
+        computePf(period, contributionInputs),
+        computeEsi(period, contributionInputs),
+        input,
+    );
 
     const toDate = {
         options,
@@ -74,7 +76,7 @@ export function computeStatutoryDeductions(period, input, earnings) {
             yearBefore.ytdBasicPaise + salary.basicPaise + sumArrears(arrears, 'basicPaise'),
         hraPaise: yearBefore.ytdHraPaise + salary.hraPaise + sumArrears(arrears, 'hraPaise'),
         taxablePaise: yearBefore.ytdTaxablePaise + earnings.taxablePaise,
-        pfEmpPaise: yearBefore.ytdPfEmpPaise + pfEmpPaise,
+        pfEmpPaise: yearBefore.ytdPfEmpPaise + pf.pfEmpPaise,
         ptPaise: yearBefore.ytdPtPaise,
         ptBasisPaise: 0,
         tdsBeforePaise: yearBefore.ytdTdsPaise,
@@ -85,11 +87,12 @@ export function computeStatutoryDeductions(period, input, earnings) {
         salary,
         payPaise,
         halfYearPayBeforePaise,
+        halfYearPtBeforePaise,
         ptBeforePaise: yearBefore.ytdPtPaise,
         projectedPeriods: period.projectedPeriods,
         getIncomeAboveNilLimit() {
-            const taxBeforePt = taxTable && projectYearTax(period, input, toDate);
-            return taxTable ? taxBeforePt.incomePaise - getNilLimitPaise(taxTable, taxBeforePt) : 0;
+            const taxBeforePt = projectYearTax(period, input, toDate);
+            return taxBeforePt.incomePaise - getNilLimitPaise(taxTable, taxBeforePt);
         },
     });
     toDate.ptPaise += pt.ptPaise;
@@ -97,7 +100,10 @@ export function computeStatutoryDeductions(period, input, earnings) {
 
     const tax = taxTable && schemes.includes('TDS') ? projectYearTax(period, input, toDate) : null;
     // Tax is deducted from pay, so a month with too little pay leaves the rest to later months.
-    const availablePaise = Math.max(0, earnings.grossPaise - pfEmpPaise - esiEmpPaise - pt.ptPaise);
+    const availablePaise = Math.max(
+        0,
+        earnings.grossPaise - pf.pfEmpPaise - esi.esiEmpPaise - pt.ptPaise,
+    );
     const tdsPaise = tax ? Math.min(computeTdsShare(tax), availablePaise) : 0;
     return {
         options,
@@ -105,11 +111,12 @@ export function computeStatutoryDeductions(period, input, earnings) {
         esi,
         pt,
         tax,
-        pfEmpPaise,
-        esiEmpPaise,
+        excess,
+        setOff,
         tdsPaise,
         yearBefore,
         toDate,
         halfYearPayPaise: halfYearPayBeforePaise + payPaise,
+        halfYearPtPaise: halfYearPtBeforePaise + (pt.isHalfYearly ? pt.ptPaise : 0),
     };
 }

@@ -1,3 +1,4 @@
+import { getMonthNumber, listMonths, shiftMonth, toMonth } from '../dates.js';
 import { toPaise } from '../money.js';
 import { getAgeOn } from './periods.js';
 import { projectSalary, sumComponents } from './salary.js';
@@ -21,35 +22,47 @@ const BASIS_READERS = {
     taxableIncome: (_period, { getIncomeAboveNilLimit }) => getIncomeAboveNilLimit(),
 };
 
-/** A leaver's half-year tax is taken in their last month if its collection month is still ahead. */
-function isCollectedIn(period, table, { employee, projectedPeriods }) {
-    const isCollectionMonth = ({ monthNumber }) => table.collectionMonths.includes(monthNumber);
-    if (!table.collectionMonths?.length || isCollectionMonth(period)) {
+/** A leaver's half-year tax is due from their last month, unless its collection month came first. */
+function isCollectedIn(period, table, { history }) {
+    if (!table.collectionMonths?.length || table.collectionMonths.includes(period.monthNumber)) {
         return true;
     }
-    return (
-        table.basis === 'halfYear' &&
-        Boolean(employee.lastDay?.startsWith(period.month)) &&
-        listInHalfYear(period, projectedPeriods).some(
-            (other) => other.month > period.month && isCollectionMonth(other),
-        )
-    );
+    if (table.basis !== 'halfYear') {
+        return false;
+    }
+    const hasLeftBeforeCollection = ({ lastDay }) =>
+        lastDay > period.halfYearFirstMonth &&
+        lastDay <= period.end &&
+        listMonths(toMonth(lastDay), shiftMonth(period.halfYearFirstMonth, 5)).some((month) =>
+            table.collectionMonths.includes(getMonthNumber(month)),
+        );
+    return history.employments.some(hasLeftBeforeCollection);
+}
+
+function hasNoPay(table, { salary, payPaise, halfYearPayBeforePaise }) {
+    const hasLeft = salary.segments.length === 0;
+    if (table.basis === 'halfYear') {
+        // An exit that was entered late leaves the tax to the next line.
+        return hasLeft && halfYearPayBeforePaise === 0;
+    }
+    const isUnpaidMonth = payPaise <= 0 && !table.collectionMonths?.length;
+    return isUnpaidMonth || (hasLeft && table.basis !== 'month');
 }
 
 function findExemption(period, table, inputs) {
-    const { employee, salary, payPaise } = inputs;
     if (table.basis === 'none') {
         return 'notLevied';
     }
-    if (table.exemptFromAge && getAgeOn(employee.birthDate, period.start) >= table.exemptFromAge) {
+    if (
+        table.exemptFromAge &&
+        getAgeOn(inputs.employee.birthDate, period.start) >= table.exemptFromAge
+    ) {
         return 'age';
     }
     if (!isCollectedIn(period, table, inputs)) {
         return 'otherMonth';
     }
-    const isUnpaidMonth = payPaise <= 0 && !table.collectionMonths?.length;
-    const hasLeft = salary.segments.length === 0 && table.basis !== 'month';
-    return isUnpaidMonth || hasLeft ? 'noPay' : null;
+    return hasNoPay(table, inputs) ? 'noPay' : null;
 }
 
 function applySlabs(period, table, slabs, basisPaise) {
@@ -72,7 +85,7 @@ function applySlabs(period, table, slabs, basisPaise) {
  * @param {object[]} inputs.projectedPeriods the year's other months that no locked run covers
  */
 export function computePt(period, inputs) {
-    const { employee, ptBeforePaise } = inputs;
+    const { employee, ptBeforePaise, halfYearPtBeforePaise } = inputs;
     if (!period.rates.schemes.includes('PT')) {
         return { ptPaise: 0, exemption: 'schemeOff' };
     }
@@ -87,6 +100,9 @@ export function computePt(period, inputs) {
     if (exemption) {
         return { ptPaise: 0, exemption };
     }
+    if (table.basis === 'taxableIncome' && !period.rates.tax) {
+        return { ptPaise: 0, issue: 'missing_tax_table' };
+    }
     const basisPaise = BASIS_READERS[table.basis](period, inputs);
     const generalSlab = applySlabs(period, table, table.slabs, basisPaise);
     const femaleSlab = table.femaleSlabs?.length
@@ -96,8 +112,10 @@ export function computePt(period, inputs) {
         return { ptPaise: 0, issue: 'missing_gender' };
     }
     const slab = employee.gender === 'female' ? femaleSlab : generalSlab;
-    const ptPaise = Math.min(slab.amountPaise, Math.max(0, MAX_YEARLY_PAISE - ptBeforePaise));
-    return { ptPaise, slab, basisPaise };
+    const isHalfYearly = table.basis === 'halfYear';
+    const duePaise = slab.amountPaise - (isHalfYearly ? halfYearPtBeforePaise : 0);
+    const ptPaise = Math.max(0, Math.min(duePaise, MAX_YEARLY_PAISE - ptBeforePaise));
+    return { ptPaise, slab, basisPaise, isHalfYearly };
 }
 
 /** The tax of a month that is not being run, as if every month of its half-year paid the same. */
@@ -109,6 +127,7 @@ export function estimatePt(period, { employee, history, salary }, incomeAboveNil
         salary,
         payPaise,
         halfYearPayBeforePaise: 5 * payPaise,
+        halfYearPtBeforePaise: 0,
         ptBeforePaise: 0,
         projectedPeriods: [],
         getIncomeAboveNilLimit: () => incomeAboveNilLimitPaise,

@@ -54,6 +54,33 @@ test('a Kerala leaver who paid in August does not pay again in September', () =>
     expect(listPt(year.lockMonths('2026-08', '2026-09'))).toEqual([1_250, 0]);
 });
 
+test('a Tamil Nadu exit that is entered late pays in the next line, once', () => {
+    const year = createPayrollYear({ state: 'TN', gross: 25_000 });
+    year.lockMonths('2026-04', '2026-05');
+    year.employee.lastDay = '2026-05-31';
+    year.addItem('earning', 2_000, '2026-06');
+    year.addItem('earning', 2_000, '2026-07');
+    expect(listPt(year.lockMonths('2026-06', '2026-07'))).toEqual([930, 0]);
+});
+
+test('someone rehired within a half-year pays only the rest of its tax', () => {
+    const firstEmployment = { joinDate: '2020-04-01', lastDay: '2026-05-31' };
+    const year = createPayrollYear({ state: 'TN', gross: 25_000, ...firstEmployment });
+    year.lockMonths('2026-04', '2026-07');
+    Object.assign(year.employee, {
+        joinDate: '2026-08-01',
+        lastDay: null,
+        pastEmployments: [firstEmployment],
+    });
+    expect(year.lockMonths('2026-08', '2026-09')[1].ytdPt).toBe(1_250);
+});
+
+test('Punjab’s tax needs the year’s income tax table even when TDS is off', () => {
+    const year = createPayrollYear({ state: 'PB', gross: 60_000 });
+    year.getRates('2027-04').schemes = ['PT'];
+    expect(year.lockMonth('2027-04').issue).toBe('missing_tax_table');
+});
+
 test('a move between states never takes more than 2,500 in a year', () => {
     const year = createPayrollYear({ state: 'BR', gross: 90_000 });
     year.lockMonth('2026-09');

@@ -10,7 +10,7 @@ export function sumComponents({ basicPaise, hraPaise, allowancePaise }) {
 }
 
 /** Returns the day of the month, 0 for a date before `period` and dayCount + 1 for one after it. */
-function toDayNumber(period, date) {
+export function toDayNumber(period, date) {
     if (date < period.start) {
         return 0;
     }

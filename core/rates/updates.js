@@ -1,3 +1,11 @@
+/** G.S.R. 847(E): with the higher ceiling, wages in this range no longer keep anyone out of EPS. */
+export const EPS_EXTENSION = {
+    updateKey: 'pf-ceiling-2026',
+    effectiveFrom: '2026-09-17',
+    wagesAbove: 15_000,
+    wagesUpTo: 25_000,
+};
+
 /** Changes in the law since the starting tables. A `table` has only the parameters that change. */
 export const RATE_UPDATES = [
     {
@@ -17,7 +25,7 @@ export const RATE_UPDATES = [
         key: 'pf-ceiling-2026',
         title: 'PF ceiling rises to ₹25,000',
         description:
-            'The ceiling on PF wages rose from ₹15,000 to ₹25,000. In September 2026, the days before and after the change are capped separately.',
+            'The ceiling on PF wages rose from ₹15,000 to ₹25,000. In September 2026, the days before and after the change are capped separately. People whom the old ceiling kept out of the pension scheme join it, on wages up to ₹25,000.',
         table: {
             kind: 'pf',
             state: null,

@@ -101,8 +101,8 @@ export function up(knex) {
             gratuity_paise bigint not null,
             gross_paise bigint not null,
 
-            -- PF and ESI figures include those on arrears (by month in details.arrears), so a
-            -- recovery can make them negative. pf_emp includes voluntary PF; pf_er includes eps.
+            -- PF and ESI figures include those on arrears (by month in details.arrears), and are
+            -- never negative. pf_emp includes voluntary PF; pf_er includes eps.
             is_pf_member boolean not null,
             pf_wages_paise bigint not null,
             eps_wages_paise bigint not null,
@@ -114,6 +114,8 @@ export function up(knex) {
             esi_wages_paise bigint not null,
             esi_emp_paise bigint not null,
             esi_er_paise bigint not null,
+            -- By field: what a recovery would have taken below 0. Later lines set it off.
+            excess_contributions json,
             -- The PT slab is above pt_slab_from, up to and including pt_slab_to (null: no limit).
             -- Both are null when no slab applied.
             pt_slab_from_paise bigint,
@@ -154,6 +156,8 @@ export function up(knex) {
             ytd_tds_paise bigint not null,
             ytd_net_paise bigint not null,
             half_year_pay_paise bigint not null,
+            -- Only the professional tax that is levied by the half-year.
+            half_year_pt_paise bigint not null,
 
             -- The code of the first blocker; details.issues has all of them.
             issue text,

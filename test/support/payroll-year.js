@@ -18,6 +18,7 @@ const EMPLOYEE = {
     birthDate: '1990-06-15',
     joinDate: '2020-04-01',
     lastDay: null,
+    pastEmployments: [],
     hasPan: true,
     bankAccount: '000123456789',
     ifsc: 'HDFC0001234',
@@ -56,7 +57,7 @@ export function createPayrollYear({ gross, basic, hra, updateKeys, taxYear, ...e
             lockedPeriods.map((locked) => locked.month),
         );
         const history = {
-            employments: [employee],
+            employments: [...employee.pastEmployments, employee],
             salaries: listByDate(salariesByDate),
             unpaidLeave: listByDate(unpaidDaysByDate),
         };

@@ -1,5 +1,5 @@
 import { countDaysInMonth } from '../../dates.js';
-import { formatMonth, formatPaise, formatRupees } from '../../format.js';
+import { formatFullDate, formatMonth, formatPaise, formatRupees } from '../../format.js';
 import { getOwnMonthAmount } from '../arrears.js';
 import { DEFAULT_CONTRIBUTION_OPTIONS, getEsiWageLimitPaise, getPfRate } from '../contributions.js';
 import { takePercentToNearestRupee } from '../rounding.js';
@@ -13,7 +13,14 @@ function explainContribution({ line, field, rate, wageStep, shareRows, resultLab
     const arrearsRows = (line.details.arrears ?? []).map((entry) =>
         createRow(`Difference for ${formatMonth(entry.month)}`, entry[field]),
     );
-    const { steps, result } = explainSum([...shareRows, ...arrearsRows], resultLabel);
+    const setOffPaise = line.details.setOff?.[field] ?? 0;
+    const setOffRow = createRow(
+        setOffPaise > 0
+            ? 'Already remitted, so left to set off later'
+            : 'Remitted in excess earlier, set off now',
+        setOffPaise,
+    );
+    const { steps, result } = explainSum([...shareRows, ...arrearsRows, setOffRow], resultLabel);
     return { steps: [wageStep, ...steps], result, source: describeSource(rate) };
 }
 
@@ -73,6 +80,7 @@ export function explainEmployeePf(line, rates) {
 
 export function explainEmployerPf(line, rates) {
     const rate = getPfRate(rates);
+    const { epsStartDate } = getOptions(line);
     const epsPaise = getOwnMonthAmount(line, 'epsPaise');
     return explainContribution({
         line,
@@ -80,6 +88,10 @@ export function explainEmployerPf(line, rates) {
         rate,
         wageStep: describePfWages(line, rates),
         shareRows: [
+            epsStartDate &&
+                createRow(
+                    `In the pension scheme since the ceiling rose on ${formatFullDate(epsStartDate)}`,
+                ),
             createRow(
                 `Pension (EPS), ${rate.epsPct}% of ${formatPaise(getOwnMonthAmount(line, 'epsWagesPaise'))}`,
                 epsPaise,

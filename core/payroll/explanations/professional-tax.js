@@ -40,12 +40,17 @@ export function explainPt(line, rates) {
         ptSlabPaise,
     );
     const isCapped = line.ptPaise < ptSlabPaise;
+    const takenPaise = table.basis === 'halfYear' ? line.halfYearPtPaise - line.ptPaise : 0;
+    const capLabel =
+        line.ptPaise < ptSlabPaise - takenPaise
+            ? 'Limited to ₹2,500 a year'
+            : `Less ${formatPaise(takenPaise)} already taken for this half-year`;
     return {
         ...heading,
         steps: [
             { rows: [createRow(PT_BASIS_LABELS[table.basis], Math.max(0, ptBasisPaise))] },
             ...(isCapped ? [createStep([slabRow])] : []),
         ],
-        result: isCapped ? createRow('Limited to ₹2,500 a year', line.ptPaise) : slabRow,
+        result: isCapped ? createRow(capLabel, line.ptPaise) : slabRow,
     };
 }

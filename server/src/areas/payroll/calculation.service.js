@@ -1,5 +1,4 @@
 // Joins the pure rules to the database. Nothing here writes.
-import { computeLine } from '@mohar/core/payroll/line.js';
 import { createPeriod, createRunPeriod } from '@mohar/core/payroll/periods.js';
 import { resolveRates } from '@mohar/core/rates/resolve.js';
 import { createUpdateTable } from '@mohar/core/rates/updates.js';
@@ -95,15 +94,11 @@ export async function createInputReader(context, calculation) {
     };
 }
 
-/** Returns one employee's line for `month`, or null. `adjustInput` may replace parts of its input. */
-export async function computeEmployeeLine(
-    context,
-    { month, employeeId },
-    adjustInput = (input) => input,
-) {
+/** Returns the result of prepareCalculation, with one employee's `input` for computeLine. */
+export async function prepareEmployeeCalculation(context, { month, employeeId }) {
     const calculation = await prepareCalculation(context, month);
     const employees = await selectPayableEmployees(context).where({ id: employeeId });
     const sparseInputs = await loadSparseInputs(context, calculation, [employeeId]);
     const [input] = await loadCompleteInputs(context, calculation, employees, sparseInputs);
-    return computeLine(calculation.period, adjustInput(input));
+    return { ...calculation, input };
 }

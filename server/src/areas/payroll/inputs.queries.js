@@ -38,6 +38,7 @@ const PREVIOUS_LINE_FIELDS = [
     'arrearsPaise',
     'earningsPaise',
     'isEsiCovered',
+    'excessContributions',
     'ptPaise',
     'tdsPaise',
     'deductionsPaise',
@@ -56,6 +57,7 @@ const PREVIOUS_LINE_FIELDS = [
     'ytdTdsPaise',
     'ytdNetPaise',
     'halfYearPayPaise',
+    'halfYearPtPaise',
     'historyChecksum',
 ];
 const NONE = [];

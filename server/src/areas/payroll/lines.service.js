@@ -2,16 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 import { formatMonth } from '@mohar/core/format.js';
 import { toPaise } from '@mohar/core/money.js';
 import { describeIssues } from '@mohar/core/payroll/issues.js';
+import { computeLine } from '@mohar/core/payroll/line.js';
 import { addLineToSummary } from '@mohar/core/payroll/summary.js';
 import { skipEmployeeEmis } from '#areas/loans/repayments.service.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { assertFound, getRecord } from '#platform/database/records.js';
 import { FieldError, StaleVersionError } from '#platform/errors.js';
-import { computeEmployeeLine } from './calculation.service.js';
+import { prepareEmployeeCalculation } from './calculation.service.js';
 import { fetchLinePage, selectWithDepartmentName } from './line-list.js';
 import { createLineWriter, encodeLine } from './line-writer.js';
 import { presentPayslip } from './payslips.service.js';
-import { findRatesBlocker, INPUT_CHANGED_BLOCKER, throwIfBlocked } from './run-blockers.js';
+import { findRatesBlocker, throwIfBlocked } from './run-blockers.js';
 import {
     assertRunOpen,
     isRunOpen,
@@ -113,8 +114,9 @@ function describeEdit(name, { before, after }, { wayOut, reason }) {
 
 /** Computes one line again, and returns it. `run.summary` is changed to match. */
 async function replaceLine(context, run, oldLine) {
-    const line = await computeEmployeeLine(context, oldLine);
-    throwIfBlocked(line ? await findRatesBlocker(context, run) : INPUT_CHANGED_BLOCKER);
+    throwIfBlocked(await findRatesBlocker(context, run));
+    const { period, input } = await prepareEmployeeCalculation(context, oldLine);
+    const line = computeLine(period, { ...input, isLineRequired: true });
     await selectLine(context, run, line.employeeId).delete();
     const writer = createLineWriter(context, run);
     writer.addLine(line, encodeLine(line));

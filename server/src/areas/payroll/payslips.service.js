@@ -15,6 +15,7 @@ export function presentLine(line) {
         checksum,
         historyChecksum,
         halfYearPayPaise,
+        halfYearPtPaise,
         bankAccount,
         ...fields
     } = line;

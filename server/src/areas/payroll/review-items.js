@@ -33,6 +33,10 @@ const DESCRIBERS = {
         detail: 'Unpaid days approved later are recovered in the next run',
     }),
     backdated: (count) => ({ title: `Arrears or a recovery for ${countPeople(count)}` }),
+    excessContributions: (count) => ({
+        title: `PF or ESI was remitted in excess for ${countPeople(count)}`,
+        detail: 'It lowers their next months. For a leaver, claim a refund.',
+    }),
     owed: (count) => ({ title: `Money still owed by ${countPeople(count)}` }),
     held: (count) => ({ title: `${formatCount(count, 'line')} held` }),
     released: (count) => ({ title: `Held pay released for ${countPeople(count)}` }),

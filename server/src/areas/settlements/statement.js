@@ -3,16 +3,16 @@ import { sumBy } from '@mohar/core/collections.js';
 import { shiftMonth, toMonth } from '@mohar/core/dates.js';
 import { formatCount, formatMonth } from '@mohar/core/format.js';
 import { computeExitPay } from '@mohar/core/payroll/exit-pay.js';
+import { computeLine } from '@mohar/core/payroll/line.js';
 import { listSalariesInForce } from '@mohar/core/payroll/salary.js';
 import { listEncashableDays } from '#areas/leave/encashment.service.js';
 import { getLoanOutstanding } from '#areas/loans/repayments.service.js';
-import { computeEmployeeLine } from '#areas/payroll/calculation.service.js';
+import { prepareEmployeeCalculation } from '#areas/payroll/calculation.service.js';
 import {
     findFirstOpenMonth,
     isRunOpen,
     listRunMonths,
 } from '#areas/payroll/run-records.service.js';
-import { loadRates } from '#areas/rates/rates.service.js';
 import { FieldError, RuleError } from '#platform/errors.js';
 
 const HUNDREDTHS_PER_DAY = 100;
@@ -65,10 +65,28 @@ async function allocateEncashment(context, employee, requestedDays) {
     return { encashedDays, encashments };
 }
 
-/** `columns` are those of the settlement, and `encashments` is the leave that it pays for. */
+function computeSettlementLine(period, input, exitTerms) {
+    const { lastDay } = exitTerms.employee;
+    const [salary] = listSalariesInForce(input.history.salaries, lastDay, lastDay);
+    const exitPay = computeExitPay({ ...exitTerms, rates: period.rates, salary });
+    return computeLine(period, {
+        ...input,
+        emis: [],
+        decision: { adjustments: input.decision?.adjustments },
+        settlement: { exitPay, paidAheadPaise: 0 },
+    });
+}
+
+function getBalancePaise(line) {
+    return line.payablePaise - line.owedBalancePaise;
+}
+
+/**
+ * `columns` are those of the settlement, `encashments` is the leave that it pays for, and
+ * `changingUpdateKeys` are the open rate updates that would change it.
+ */
 export async function computeStatement(context, employee, terms) {
     const month = await getSettlementMonth(context, employee);
-    const rates = await loadRates(context, month);
     const { encashedDays, encashments } = await allocateEncashment(
         context,
         employee,
@@ -76,31 +94,20 @@ export async function computeStatement(context, employee, terms) {
     );
     const noticeShortfallDays = terms.noticeShortfallDays ?? 0;
     const loanBalancePaise = await getLoanOutstanding(context, employee.id);
-    const line = await computeEmployeeLine(context, { month, employeeId: employee.id }, (input) => {
-        const [salary] = listSalariesInForce(
-            input.history.salaries,
-            employee.lastDay,
-            employee.lastDay,
-        );
-        const exitPay = computeExitPay({
-            rates,
-            employee,
-            salary,
-            encashedDays,
-            noticeShortfallDays,
-            loanBalancePaise,
-        });
-        return {
-            ...input,
-            emis: [],
-            decision: { adjustments: input.decision?.adjustments },
-            settlement: { exitPay, paidAheadPaise: 0 },
-        };
+    const exitTerms = { employee, encashedDays, noticeShortfallDays, loanBalancePaise };
+    const { period, openUpdates, input } = await prepareEmployeeCalculation(context, {
+        month,
+        employeeId: employee.id,
     });
+    const line = computeSettlementLine(period, input, exitTerms);
+    const isChangedBy = (update) =>
+        getBalancePaise(computeSettlementLine(update.period, input, exitTerms)) !==
+        getBalancePaise(line);
     return {
         line,
-        rates,
+        rates: period.rates,
         encashments,
+        changingUpdateKeys: openUpdates.filter(isChangedBy).map(({ key }) => key),
         columns: { month, encashedDays, noticeShortfallDays, netPaise: line.payablePaise },
     };
 }

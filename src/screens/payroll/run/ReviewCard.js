@@ -11,6 +11,7 @@ const REVIEW_ICONS = {
     highDeductions: 'percent',
     pendingLeave: 'umbrella-beach',
     backdated: 'history',
+    excessContributions: 'undo',
     owed: 'forward',
     held: 'pause-circle',
     released: 'play-circle',
