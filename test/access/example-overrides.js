@@ -42,6 +42,10 @@ async function prepareSubmittableRun({ hr }) {
 
 /** The record in the path, by route name or by collection path. */
 export const RECORD_OVERRIDES = {
+    '/me/sessions': async ({ hr, server }) => {
+        await createSession(server, hr.user.email);
+        return findFirst('/me/sessions')({ hr });
+    },
     '/employees': ({ hr, employee }) => hr.get(`/employees/${employee.id}`),
     'DELETE /employees/:id': addDraftEmployee,
     'POST /employees/:id/activate': addDraftEmployee,

@@ -50,7 +50,7 @@ export async function startBulkWrites(context) {
         employeeIds.push(...writes.map(({ employee }) => employee.id));
         // On the statistics of a near-empty table, each foreign key check scans the whole company.
         if (!isAnalyzed && employeeIds.length >= MIN_COUNT_TO_ANALYZE) {
-            await context.db.raw('analyze (skip_locked) employees (company_id, id)');
+            await context.db.raw('select analyze_employee_keys()');
             isAnalyzed = true;
         }
         await saveSalaryRows(

@@ -23,6 +23,7 @@ export async function grantServerAccess(db, roleName) {
         grant usage on schema ${schemas} to ${role};
         grant select, insert, update, delete on all tables in schema ${schemas} to ${role};
         grant usage on all sequences in schema ${schemas} to ${role};
+        grant execute on all functions in schema public to ${role};
         revoke update, delete on audit_entries from ${role};
         revoke update on audit_details from ${role};
         revoke delete on audit_heads from ${role};
