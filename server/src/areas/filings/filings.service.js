@@ -47,10 +47,6 @@ function presentOverdue(context, filings) {
         .map((filing) => presentFiling(context, filing));
 }
 
-export async function listOverdueFilings(context) {
-    return presentOverdue(context, (await loadSchedule(context)).filings);
-}
-
 /** Returns what falls due in `month`, and everything that is overdue from any month. */
 export async function getComplianceCalendar(context, { month }) {
     const { filings, firstMonth, lastMonth, lockedMonths } = await loadSchedule(context);
@@ -82,7 +78,7 @@ export async function getFilingsSummary(context) {
     if (!HR_AND_LEADERS.includes(context.actor.role)) {
         return undefined;
     }
-    const schedule = await loadSchedule(context);
+    const schedule = await loadSchedule(context, { horizonMonthCount: 1 });
     const overdue = presentOverdue(context, schedule.filings);
     const due = schedule.filings.filter((filing) => filing.status === 'due');
     const countOwn = (filings) =>

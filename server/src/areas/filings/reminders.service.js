@@ -45,7 +45,7 @@ function composeReminderMail(context, owner, filings) {
 }
 
 export async function mailFilingReminders(context) {
-    const { filings, usersById } = await loadSchedule(context);
+    const { filings, usersById } = await loadSchedule(context, { horizonMonthCount: 1 });
     const dueFilings = filings
         .filter((filing) => filing.status === 'due' && filing.ownerId)
         .map((filing) => ({

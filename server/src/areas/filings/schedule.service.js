@@ -14,8 +14,6 @@ import { v5 as createNameUuid } from 'uuid';
 import { selectFrom } from '#platform/database/queries.js';
 import { listPtStates, loadStaffedStates } from './pt-states.queries.js';
 
-const HORIZON_MONTH_COUNT = 12;
-
 const UNSTORED_FIELDS = {
     version: 1,
     amountPaise: null,
@@ -83,8 +81,11 @@ function selectFilingUsers(context) {
         .orderBy(['createdAt', 'id']);
 }
 
-/** Returns `{ filings, firstMonth, lastMonth, lockedMonths, usersById }`, up to a year ahead. */
-export async function loadSchedule(context) {
+/**
+ * Returns `{ filings, firstMonth, lastMonth, lockedMonths, usersById }`, for the payroll months up to
+ * `horizonMonthCount` after this one. A horizon of 1 includes everything that is due or overdue.
+ */
+export async function loadSchedule(context, { horizonMonthCount = 12 } = {}) {
     const settings = await selectFrom(context, 'filingSettings').first();
     const rows = await selectFrom(context, 'filings');
     const recurringDeadlines = await selectFrom(context, 'recurringDeadlines');
@@ -94,7 +95,7 @@ export async function loadSchedule(context) {
 
     const createdMonth = toMonth(toCompanyDate(context.company.createdAt));
     const [firstMonth] = [createdMonth, ...runs.map((run) => run.month)].sort();
-    const lastMonth = shiftMonth(toMonth(context.today), HORIZON_MONTH_COUNT);
+    const lastMonth = shiftMonth(toMonth(context.today), horizonMonthCount);
     const lockedMonths = new Set(
         runs.filter((run) => run.status === 'locked').map((run) => run.month),
     );
