@@ -30,10 +30,6 @@ export function createMemberChecker(members, identifierField) {
     const membersByIdentifier = groupBy(members, (member) => member[identifierField]);
     return function findMemberProblem(member) {
         const identifier = member[identifierField];
-        if (member.isNegative) {
-            const message = 'A recovery makes the contribution negative. Claim it as a refund.';
-            return { message, isBlocking: true };
-        }
         const useCount = membersByIdentifier.get(identifier).length;
         const message = findIdentifierProblem(identifier, identifierField, useCount);
         if (message) {

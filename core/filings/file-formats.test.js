@@ -7,6 +7,7 @@ import {
 } from './bank-file.js';
 import { listEsiCells } from './esi.js';
 import { createMemberChecker } from './file-checks.js';
+import { formatEcrLine } from './provident-fund.js';
 import { splitTds } from './tds.js';
 
 describe('an ESI row', () => {
@@ -59,12 +60,16 @@ describe('an ESI row', () => {
 test.each([
     [[{ esicNo: '12345' }], 'An ESI number has 10 digits'],
     [[{ esicNo: '3100000001' }, { esicNo: '3100000001' }], 'Someone else has the same ESI number'],
-    [[{ esicNo: '3100000001', isNegative: true }], 'negative'],
 ])('the portal would refuse %j', (members, message) => {
     expect(createMemberChecker(members, 'esicNo')(members[0])).toMatchObject({
         isBlocking: true,
         message: expect.stringContaining(message),
     });
+});
+
+test('the ECR’s gross is at least the PF wages when a recovery has lowered it', () => {
+    const member = { employeeName: 'Asha Rao', grossPaise: -500_000, pfWagesPaise: 1_500_000 };
+    expect(formatEcrLine(member).split('#~#')[2]).toBe('15000');
 });
 
 test('a month’s TDS splits in the proportions of the year’s tax', () => {

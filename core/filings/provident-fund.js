@@ -38,7 +38,8 @@ export function formatEcrLine(member) {
             .replace(/[#~\s]+/g, ' ')
             .trim(),
         ...[
-            member.grossPaise,
+            // A recovery can take the gross below the wages that are part of it.
+            Math.max(member.grossPaise, member.pfWagesPaise),
             member.pfWagesPaise,
             member.epsWagesPaise,
             member.edliWagesPaise,

@@ -13,12 +13,6 @@ export const PF_FIELDS = [
     'epsPaise',
 ];
 
-// A recovery for a locked month can make a line's contribution negative. The portals take no such
-// row, so it cannot lower the challan.
-export const IS_PF_NEGATIVE = `least(pf_wages_paise, eps_wages_paise, edli_wages_paise, pf_emp_paise,
-    eps_paise, pf_er_paise - eps_paise) < 0`;
-export const IS_ESI_NEGATIVE = 'least(esi_wages_paise, esi_emp_paise, esi_er_paise) < 0';
-
 export function selectRunLines(context, run) {
     return selectFrom(context, 'payslipLines').where({ runId: run.id });
 }
@@ -49,7 +43,7 @@ export async function sumLineFields(query, fields) {
 }
 
 async function computePfChallan(context, run) {
-    const lines = selectRunLines(context, run).whereRaw(`not ${IS_PF_NEGATIVE}`);
+    const lines = selectRunLines(context, run);
     const totals = await sumLineFields(lines, PF_FIELDS);
     const isDue = run.rates.schemes.includes('PF') || totals.pfErPaise > 0;
     return isDue ? splitPfChallan(totals, getPfRate(run.rates)) : null;
@@ -63,7 +57,7 @@ const ESI_PORTAL_TOTAL = `100 * coalesce(sum(
 ), 0) as portal_paise`;
 
 async function computeEsiChallan(context, run) {
-    const lines = selectRunLines(context, run).whereRaw(`not ${IS_ESI_NEGATIVE}`);
+    const lines = selectRunLines(context, run);
     const { esiEmpPaise, esiErPaise } = await sumLineFields(lines.clone(), [
         'esiEmpPaise',
         'esiErPaise',

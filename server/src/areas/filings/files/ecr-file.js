@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { getMonthStart } from '@mohar/core/dates.js';
 import { createMemberChecker } from '@mohar/core/filings/file-checks.js';
 import { formatEcrLine } from '@mohar/core/filings/provident-fund.js';
-import { IS_PF_NEGATIVE, loadRunLines, PF_FIELDS } from '#areas/payroll-files/run-lines.service.js';
+import { loadRunLines, PF_FIELDS } from '#areas/payroll-files/run-lines.service.js';
 import { convertInChunks } from '#platform/chunks.js';
 import { FileResponse } from '#platform/http/responses.js';
 
@@ -22,7 +22,6 @@ export const ecrFile = {
         loadRunLines(context, runs, (query) =>
             query
                 .select('uan', 'grossPaise', 'unpaidDays', ...PF_FIELDS)
-                .select(context.db.raw(`${IS_PF_NEGATIVE} as is_negative`))
                 .whereRaw(IS_LISTED, [getMonthStart(filing.month)]),
         ),
 

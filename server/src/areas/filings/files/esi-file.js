@@ -3,7 +3,7 @@ import { ESI_HEADINGS, isContributionPeriodStart, listEsiCells } from '@mohar/co
 import { createMemberChecker } from '@mohar/core/filings/file-checks.js';
 import { formatNumber } from '@mohar/core/format.js';
 import { utils as sheetUtils, write as writeWorkbook } from '@e965/xlsx';
-import { IS_ESI_NEGATIVE, loadRunLines } from '#areas/payroll-files/run-lines.service.js';
+import { loadRunLines } from '#areas/payroll-files/run-lines.service.js';
 import { RuleError } from '#platform/errors.js';
 import { FileResponse } from '#platform/http/responses.js';
 
@@ -28,7 +28,6 @@ export const esiFile = {
             query
                 .select('esicNo', 'lastDay', 'exitKind', 'pastEmployments')
                 .select('isEsiCovered', 'paidDays', 'esiWagesPaise')
-                .select(context.db.raw(`${IS_ESI_NEGATIVE} as is_negative`))
                 .whereRaw(IS_LISTED, {
                     monthStart: getMonthStart(filing.month),
                     previousPeriodEnd: isContributionPeriodStart(filing.month)
