@@ -88,12 +88,15 @@ export function evaluateDay({ date, punches, corrections, rules }) {
     };
 }
 
-/** `unpunchedStatus` is what the date makes of someone with no punch or leave: 'absent', 'notDue' or 'dayOff'. */
+/**
+ * `unpunchedStatus` is what the date makes of someone with no punch or leave: 'absent', 'notDue',
+ * 'dayOff' or 'notRecorded'.
+ */
 export function getDayStatus({ inAt, outAt, leaveDays }, unpunchedStatus) {
     if (inAt || outAt) {
         return 'present';
     }
-    return leaveDays > 0 && unpunchedStatus !== 'dayOff' ? 'onLeave' : unpunchedStatus;
+    return leaveDays > 0 ? 'onLeave' : unpunchedStatus;
 }
 
 /** Leave, days off and people whose start time has not come count neither way. */

@@ -99,18 +99,24 @@ function averageAnswers(answers) {
 }
 
 /**
- * Groups 360° answers by relation. An anonymous group with too few answers has a null `result` and
- * is left out of the overall `average`, from which it could otherwise be derived.
+ * Whether a group of summarizeFeedback has enough hidden answers to show. Anonymous answers are
+ * revealed only in sets, because comparing a group before and after would isolate a single one.
  */
+export function canRevealAnswers({ relation, hiddenCount }) {
+    return hiddenCount >= (isAnonymousRelation(relation) ? MIN_ANONYMOUS_GROUP_SIZE : 1);
+}
+
+/** Groups 360° answers by relation. Only the revealed ones enter a `result` or the overall `average`. */
 export function summarizeFeedback(requests, answers) {
     const groups = RELATIONS.map((relation) => {
         const groupAnswers = answers.filter((answer) => answer.relation === relation);
-        const minCount = isAnonymousRelation(relation) ? MIN_ANONYMOUS_GROUP_SIZE : 1;
+        const revealedAnswers = groupAnswers.filter((answer) => answer.isRevealed);
         return {
             relation,
             requestedCount: requests.filter((request) => request.relation === relation).length,
             answeredCount: groupAnswers.length,
-            result: groupAnswers.length >= minCount ? averageAnswers(groupAnswers) : null,
+            hiddenCount: groupAnswers.length - revealedAnswers.length,
+            result: revealedAnswers.length > 0 ? averageAnswers(revealedAnswers) : null,
         };
     }).filter((group) => group.requestedCount > 0);
     const averages = groups.flatMap((group) => group.result?.average ?? []);

@@ -9,6 +9,7 @@ function createAnswer(relation, rating, comment) {
     return {
         relation,
         comment,
+        isRevealed: true,
         ratings: { quality: rating, ownership: rating, teamwork: rating, communication: rating },
     };
 }
@@ -19,12 +20,7 @@ test('the score is each goal’s mean progress times its weight', () => {
 });
 
 test('hidden answers do not move the overall average', () => {
-    const answers = [
-        createAnswer('self', 5),
-        createAnswer('peer', 1),
-        createAnswer('peer', 1),
-        createAnswer('report', 1),
-    ];
+    const answers = [createAnswer('self', 5), { ...createAnswer('peer', 1), isRevealed: false }];
     expect(summarizeFeedback(answers, answers).average).toBe(5);
 });
 

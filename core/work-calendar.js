@@ -3,7 +3,7 @@ import { getWeekday, listDates } from './dates.js';
 
 export const SATURDAY = 6;
 
-function isWeeklyOff({ offWeekdays, offSaturdays }, date) {
+export function isWeeklyOff({ offWeekdays, offSaturdays }, date) {
     const weekday = getWeekday(date);
     const occurrenceInMonth = Math.ceil(Number(date.slice(8)) / 7);
     return (

@@ -29,6 +29,10 @@ export const newCycleSchema = cycleSchema.extend({
         .default('planned'),
 });
 
+export const cycleChangesSchema = cycleSchema.extend({
+    status: z.enum(CYCLE_STATUSES, 'Choose a status'),
+});
+
 export const participantListQuerySchema = listQuerySchema.extend({
     departmentId: idField().optional(),
     owes: z.enum(['goals', 'feedback', 'appraisal']).optional(),
@@ -85,6 +89,10 @@ export const feedbackRoundSchema = z.object({
         .array(idField())
         .min(1, 'Choose at least one reviewer')
         .max(MAX_REVIEWER_COUNT, `Choose at most ${MAX_REVIEWER_COUNT} reviewers`),
+});
+
+export const feedbackGroupSchema = participantSchema.extend({
+    relation: z.enum(RELATIONS, 'Choose a relation'),
 });
 
 export const feedbackListQuerySchema = listQuerySchema.extend({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, listQuerySchema, textField } from './fields.js';
+import { flagField, idField, listQuerySchema, textField } from './fields.js';
 
 export const policySchema = z.object({
     title: textField('Enter a title'),
@@ -8,6 +8,8 @@ export const policySchema = z.object({
 
 export const policyListQuerySchema = listQuerySchema.extend({
     status: z.enum(['draft', 'published', 'archived']).optional(),
+    // True selects first drafts, and policies whose next version is in draft.
+    hasDraft: flagField.optional(),
 });
 
 export const editionParameter = z.coerce.number().pipe(z.int32().min(1));

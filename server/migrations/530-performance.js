@@ -52,6 +52,7 @@ export function up(knex) {
             relation text not null,
             ratings jsonb not null,
             comment text,
+            is_revealed boolean not null default false,
             foreign key (company_id, cycle_id) references performance_cycles,
             foreign key (company_id, subject_id) references employees
         );

@@ -28,4 +28,5 @@ export const deleteGoal = ({ id }) => sendWrite('delete', `/goals/${id}`);
 export const queryReviewers = (participant) =>
     defineQuery('/feedback-requests/reviewers', participant);
 export const requestFeedback = (values) => sendWrite('post', '/feedback-requests/bulk', values);
+export const revealAnswers = (group) => sendWrite('post', '/feedback-requests/reveal', group);
 export const saveAppraisal = (appraisal, values) => saveRecord('/appraisals', appraisal, values);

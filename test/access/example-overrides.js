@@ -189,6 +189,14 @@ export const FIELD_OVERRIDES = {
         subjectId: (await addEmployee(fixture)).id,
         reviewerIds: [fixture.employee.id],
     }),
+    'POST /feedback-requests/reveal': async ({ server, cycle }) => {
+        // No intake runs on the rollback server, so the sample's revealed group is hidden again.
+        const [{ subjectId, relation }] = await server
+            .db('feedbackAnswers')
+            .where({ cycleId: cycle.id, relation: 'peer', isRevealed: true })
+            .update({ isRevealed: false }, '*');
+        return { employeeId: subjectId, relation };
+    },
     'POST /employees': () => ({ joinDate: '2026-06-01' }),
     'POST /committee-members': async ({ sendExample }) => ({
         userId: (await sendExample('POST /users')).id,

@@ -237,6 +237,7 @@ export const PERMISSIONS = {
     'GET /feedback-requests/:id': TEAM_READERS,
     'POST /feedback-requests': TEAM_WRITERS,
     'POST /feedback-requests/bulk': TEAM_WRITERS,
+    'POST /feedback-requests/reveal': TEAM_WRITERS,
     'GET /appraisals': STAFF,
     'GET /appraisals/:id': TEAM_READERS,
     'POST /appraisals': TEAM_WRITERS,

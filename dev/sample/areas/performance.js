@@ -138,6 +138,11 @@ export function planEvents(sample) {
             collectFeedback(pooja, 5),
             collectFeedback(sample.findEmployee('Meera Nair'), 4),
         ]);
+        await users.manager.post('/feedback-requests/reveal', {
+            cycleId: cycle.id,
+            employeeId: pooja.id,
+            relation: 'peer',
+        });
         const appraisedStaff = (await listActiveStaff()).filter(
             (employee) => employee !== pooja && random.nextBoolean(0.85),
         );

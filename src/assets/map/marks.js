@@ -6,6 +6,9 @@ import { CITIES } from './cities.js';
 const MIN_LABELLED_RADIUS = 55;
 const MIN_LABELLED_DISTANCE = 80;
 const CITY_CLEARANCE = { left: 110, right: 50, vertical: 45 };
+// In pixels, from a city's dot and from the office's center. They follow page.css.
+const CITY_LABEL = { characterWidth: 8, halfHeight: 10 };
+const OFFICE_LABEL = { offset: 30, halfWidth: 78, halfHeight: 16 };
 
 const OFFICE_SVG = `<svg viewBox="0 0 36 36" aria-hidden="true">
     <rect x="1" y="1" width="34" height="34" rx="10"/>
@@ -37,7 +40,14 @@ function createLabel(point, text, className) {
     return createMarker(point, { html: label, className: '', iconSize: [0, 0] }, 1000);
 }
 
-function createOfficeMarks(map, office, isFlipped) {
+function isOnOfficeLabel(map, point, office, isFlipped) {
+    const { x, y } = map.project(point).subtract(map.project(office));
+    const labelY = isFlipped ? -OFFICE_LABEL.offset : OFFICE_LABEL.offset;
+    return Math.abs(x) < OFFICE_LABEL.halfWidth && Math.abs(y - labelY) < OFFICE_LABEL.halfHeight;
+}
+
+function createOfficeMarks(map, { office, device }, isFlipped) {
+    const isLabelCovered = device && isOnOfficeLabel(map, device, office, isFlipped);
     const southEdge = {
         lat: L.latLng(office)
             .toBounds(2 * office.radiusMetres)
@@ -53,6 +63,7 @@ function createOfficeMarks(map, office, isFlipped) {
         }),
         createMarker(office, { html: OFFICE_SVG, className: 'office', iconSize: [36, 36] }, 2000),
         office.label &&
+            !isLabelCovered &&
             createLabel(office, office.label, `office-label ${isFlipped ? 'is-flipped' : ''}`),
         isRingLabelled && createLabel(southEdge, office.radiusLabel, 'pill geofence-label'),
     ];
@@ -84,7 +95,17 @@ function createDistanceMarks(map, office, pin) {
     ];
 }
 
-/** A city is left out where its name would run into the marks at `occupiedPoints`. */
+function isCityLabelInView(map, city) {
+    const point = map.project(city);
+    const { characterWidth, halfHeight } = CITY_LABEL;
+    const labelBounds = L.bounds(
+        point.subtract([0, halfHeight]),
+        point.add([(city.name.length + 1) * characterWidth, halfHeight]),
+    );
+    return map.getPixelBounds().contains(labelBounds);
+}
+
+/** A city is left out where its name would be clipped, or overlap the marks at `occupiedPoints`. */
 function createCityMarks(map, occupiedPoints) {
     function isOverlapping(city, occupiedPoint) {
         const { x, y } = map.project(city).subtract(map.project(occupiedPoint));
@@ -95,12 +116,12 @@ function createCityMarks(map, occupiedPoints) {
         );
     }
     return CITIES.map(([name, lat, lng, minZoom]) => ({ name, lat, lng, minZoom }))
-        .filter((city) => city.minZoom <= map.getZoom())
+        .filter((city) => city.minZoom <= map.getZoom() && isCityLabelInView(map, city))
         .filter((city) => !occupiedPoints.some((point) => isOverlapping(city, point)))
         .map((city) => createLabel(city, `• ${city.name}`, 'city-label'));
 }
 
-/** Returns the Leaflet layers of a scene at the map's current zoom. */
+/** Returns the Leaflet layers of a scene at the map's current view. */
 export function createMarks(map, { office, pin, device }) {
     // A pin just south of the office points upwards, so that it does not cover the office.
     const isFlipped =
@@ -110,7 +131,7 @@ export function createMarks(map, { office, pin, device }) {
         getPixelDistance(map, office, pin) < MIN_LABELLED_DISTANCE;
     return [
         map.getZoom() <= MAX_GEOGRAPHY_ZOOM && createCityMarks(map, [office, pin].filter(Boolean)),
-        office && createOfficeMarks(map, office, isFlipped),
+        office && createOfficeMarks(map, { office, device }, isFlipped),
         office && pin && createDistanceMarks(map, office, pin),
         pin && createPinMarks(pin, office, isFlipped),
         device && [

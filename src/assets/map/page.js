@@ -76,7 +76,7 @@ function showScene(newScene) {
     drawMarks();
 }
 
-map.on('zoomend', drawMarks);
+map.on('moveend', drawMarks);
 map.on('resize', frameScene);
 map.on('click', ({ latlng }) => {
     if (scene.isEditable) {

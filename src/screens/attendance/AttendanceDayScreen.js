@@ -11,7 +11,7 @@ import { queryAttendanceDay } from '../../services/punches.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { DayRow } from './DayRow.js';
 import { DaySummary } from './DaySummary.js';
-import { NoPunchesNotice } from './NoPunchesNotice.js';
+import { FirstPunchNotice } from './FirstPunchNotice.js';
 
 const EMPTY_TITLES = {
     flagged: 'Nobody is flagged',
@@ -30,6 +30,10 @@ const NO_EMPLOYEES = {
 function getDepartmentSection({ departmentName, departmentPresentCount, departmentExpectedCount }) {
     const aside = `${formatNumber(departmentPresentCount)} of ${formatNumber(departmentExpectedCount)} in`;
     return { title: departmentName, aside: departmentExpectedCount > 0 ? aside : undefined };
+}
+
+function isBeforeFirstPunch(day) {
+    return day?.counts.absentCount > 0 && (!day.firstPunchDate || day.date < day.firstPunchDate);
 }
 
 export function AttendanceDayScreen({ navigation, route }) {
@@ -79,7 +83,9 @@ export function AttendanceDayScreen({ navigation, route }) {
                             onDateChange={setDate}
                             onFilterChange={changeFilter}
                         />
-                        <NoPunchesNotice counts={list.data?.counts} />
+                        {isBeforeFirstPunch(list.data) ? (
+                            <FirstPunchNotice firstPunchDate={list.data.firstPunchDate} />
+                        ) : null}
                         {filter ? null : (
                             <SearchBar
                                 placeholder="Search by name or code"

@@ -16,7 +16,7 @@ import { queryAttendanceMonth } from '../../services/punches.service.js';
 import { CountTiles } from './CountTiles.js';
 import { DAY_BADGES, getDayBadges } from './day-labels.js';
 import { DayRow } from './DayRow.js';
-import { NoPunchesNotice } from './NoPunchesNotice.js';
+import { FirstPunchNotice } from './FirstPunchNotice.js';
 
 const LISTED_STATUSES = ['present', 'absent', 'onLeave'];
 
@@ -52,7 +52,7 @@ export function AttendanceMonthTab({ employee }) {
     );
     const [selection, setSelection] = useState(null);
     const query = useServerData(queryAttendanceMonth(employee.id, month));
-    const { days = [], counts } = query.data ?? {};
+    const { days = [], counts, firstPunchDate } = query.data ?? {};
     const listedDays = days.filter((day) => isDayListed(day, selection)).reverse();
 
     function showMonth(newMonth) {
@@ -92,7 +92,9 @@ export function AttendanceMonthTab({ employee }) {
                     renderDay={renderDay}
                 />
             </Card>
-            <NoPunchesNotice counts={counts} />
+            {days.some((day) => day.status === 'notRecorded') ? (
+                <FirstPunchNotice firstPunchDate={firstPunchDate} />
+            ) : null}
             <CountTiles tiles={listTiles(counts)} value={selection} onChange={setSelection} />
             {query.data ? null : <QueryStatus query={query} />}
             {query.data && listedDays.length === 0 ? (

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { MUSTER_ROLL_PATH, queryAttendanceTrend } from '../../services/punches.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { formatRate } from './day-labels.js';
-import { NoPunchesNotice } from './NoPunchesNotice.js';
+import { FirstPunchNotice } from './FirstPunchNotice.js';
 import { TrendCard } from './TrendCard.js';
 
 const DEPARTMENTS_PER_PAGE = 10;
@@ -48,7 +48,9 @@ export function AttendanceTrendScreen({ navigation, route }) {
                         />
                         {list.items.length > 0 ? (
                             <>
-                                <NoPunchesNotice counts={list.data.counts} />
+                                {list.data.counts.notRecordedCount > 0 ? (
+                                    <FirstPunchNotice firstPunchDate={list.data.firstPunchDate} />
+                                ) : null}
                                 <TrendCard trend={list.data} />
                                 <RowCard>
                                     <Row

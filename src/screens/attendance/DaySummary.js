@@ -50,7 +50,11 @@ function AttendanceRate({ counts }) {
             <Inline wrap gap={6} justify="space-between">
                 <LegendItem
                     tone="good"
-                    label={`${formatNumber(presentCount)} of ${formatNumber(expectedCount)} punched in`}
+                    label={
+                        expectedCount > 0
+                            ? `${formatNumber(presentCount)} of ${formatNumber(expectedCount)} punched in`
+                            : 'Nobody expected'
+                    }
                 />
                 <LegendItem tone="bad" label={`${formatNumber(absentCount)} absent`} />
                 <LegendItem

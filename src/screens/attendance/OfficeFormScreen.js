@@ -97,7 +97,7 @@ function OfficeForm({ office }) {
                 <TimeField
                     name="lateAfter"
                     label="Late after"
-                    hint="A new time or geofence applies from today."
+                    hint={office ? 'A new time or geofence applies from today.' : undefined}
                 />
             </FormSection>
             <GeofenceSection form={form} />
@@ -117,7 +117,7 @@ function OfficeForm({ office }) {
             {isDeleting ? (
                 <DecisionDialog
                     title={`Delete ${office.name}?`}
-                    message="Only an office with no people can be deleted. Its own holidays go with it."
+                    message="Only an office with no people and no past attendance can be deleted. Its own holidays go with it."
                     submitLabel="Delete office"
                     tone="bad"
                     successMessage="Office deleted"

@@ -19,12 +19,16 @@ function describeLocation(punch, rules) {
         };
     }
     const radius = rules.geofenceRadiusMetres;
+    const position =
+        punch.distanceMetres > 0
+            ? `${formatDistance(punch.distanceMetres)} ${getCompassDirection(rules, punch)} of the office`
+            : 'At the office';
     return {
         tone: punch.isOutside ? 'info' : 'good',
         title: punch.isOutside
             ? `${formatDistance(punch.distanceMetres - radius)} outside the geofence`
             : 'Inside the geofence',
-        subtitle: `${formatDistance(punch.distanceMetres)} ${getCompassDirection(rules, punch)} of the office · limit ${formatDistance(radius)}`,
+        subtitle: `${position} · limit ${formatDistance(radius)}`,
     };
 }
 

@@ -9,6 +9,7 @@ export const DAY_BADGES = {
     absent: { label: 'Absent', icon: 'times-circle', tone: 'bad' },
     onLeave: { label: 'On leave', icon: 'umbrella-beach', tone: 'leave' },
     notDue: { label: 'Not in yet', icon: 'hourglass-half', tone: 'neutral' },
+    notRecorded: { label: 'Not recorded', icon: 'minus-circle', tone: 'neutral' },
     dayOff: { label: 'Day off', icon: 'mug-hot', tone: 'neutral' },
 };
 const NO_PUNCH_IN_BADGE = { label: 'No punch in', icon: 'question-circle', tone: 'good' };
@@ -55,6 +56,7 @@ export function describeDay(day) {
             absent: 'No punch, no approved leave',
             onLeave: day.leaveDays < 1 ? 'Half day of leave, no punch' : 'Approved leave',
             notDue: 'The day hasn’t started',
+            notRecorded: 'Before punches began',
             dayOff: day.holidayName ?? 'Weekly off',
         }[day.status];
     }

@@ -16,21 +16,23 @@ const ATTENDANCE_LINK = {
     screen: 'Attendance',
 };
 
+function describeToday({ firstPunchDate, presentCount, expectedCount }) {
+    if (!firstPunchDate) {
+        return 'No punches yet';
+    }
+    return expectedCount > 0
+        ? `${formatNumber(presentCount)} of ${formatNumber(expectedCount)} in today`
+        : 'Nobody is expected today';
+}
+
 function getHomeLinks({ home: { attendance } }) {
     if (!attendance) {
         return [];
     }
-    const { presentCount, expectedCount, ratePct } = attendance;
+    const ratePct = attendance.firstPunchDate ? attendance.ratePct : null;
     return [
         { ...ATTENDANCE_LINK, section: 'today', valueText: formatRate(ratePct) },
-        {
-            ...ATTENDANCE_LINK,
-            section: 'time',
-            subtitle:
-                expectedCount > 0
-                    ? `${formatNumber(presentCount)} of ${formatNumber(expectedCount)} in today`
-                    : 'Nobody is expected today',
-        },
+        { ...ATTENDANCE_LINK, section: 'time', subtitle: describeToday(attendance) },
         {
             section: 'time',
             icon: 'chart-bar',

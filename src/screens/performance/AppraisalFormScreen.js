@@ -16,6 +16,7 @@ import { queryReview, saveAppraisal } from '../../services/performance.service.j
 import { RADIUS, useTheme } from '../../theme/index.js';
 import { FeedbackCard } from './FeedbackCard.js';
 import { GoalsCard } from './GoalsCard.js';
+import { toParticipant } from './review-access.js';
 
 function RatingField() {
     const { palette, tones } = useTheme();
@@ -23,7 +24,7 @@ function RatingField() {
     return (
         <FieldFrame
             label="Rating"
-            hint={RATING_LABELS[value] ?? '3 meets expectations'}
+            hint={RATING_LABELS[value] ?? '3 meets expectations, and 5 is outstanding'}
             error={error}
         >
             <Inline role="radiogroup" aria-label="Rating">
@@ -59,8 +60,7 @@ function AppraisalForm({ review }) {
         schema: appraisalSchema,
         defaultValues: { rating: null, comment: '', status: 'draft' },
         record: appraisal ?? undefined,
-        onSubmit: (values) =>
-            saveAppraisal(appraisal, { ...values, cycleId: cycle.id, employeeId: employee.id }),
+        onSubmit: (values) => saveAppraisal(appraisal, { ...values, ...toParticipant(review) }),
     });
     const isFinal = form.watch('status') === 'final';
     return (
@@ -84,7 +84,7 @@ function AppraisalForm({ review }) {
                 />
             </FormSection>
             <GoalsCard review={review} initialOpenIndex={null} />
-            <FeedbackCard feedback={review.feedback} />
+            <FeedbackCard review={review} />
         </FormScreen>
     );
 }

@@ -1,4 +1,6 @@
+import { formatCount } from '@mohar/core/format.js';
 import {
+    canRevealAnswers,
     COMPETENCY_LABELS,
     isAnonymousRelation,
     MIN_ANONYMOUS_GROUP_SIZE,
@@ -14,9 +16,12 @@ import {
     Text,
     Touchable,
 } from '../../components/ui/index.js';
+import { useCurrentUser } from '../../state/session.js';
 import { MIN_TOUCH_SIZE } from '../../theme/index.js';
 import { RELATION_LABELS } from './labels.js';
 import { MeterLine } from './MeterLine.js';
+import { RevealAnswersButton } from './RevealAnswersButton.js';
+import { canPerformActivity } from './review-access.js';
 
 const MAX_RATING = 5;
 
@@ -32,7 +37,31 @@ function RatingLine({ rating, ...line }) {
     );
 }
 
-function FeedbackGroup({ group: { relation, requestedCount, answeredCount, result } }) {
+function describeHiddenAnswers(group) {
+    if (!isAnonymousRelation(group.relation)) {
+        return 'No reply';
+    }
+    if (canRevealAnswers(group)) {
+        return 'Hidden until all reply';
+    }
+    return group.result
+        ? `${formatCount(group.hiddenCount, 'later answer')} hidden until there are ${MIN_ANONYMOUS_GROUP_SIZE}`
+        : `Hidden until ${MIN_ANONYMOUS_GROUP_SIZE} reply`;
+}
+
+function HiddenAnswers({ review, group }) {
+    const canReveal = canPerformActivity(useCurrentUser(), review, 'feedback');
+    return canReveal && canRevealAnswers(group) ? (
+        <RevealAnswersButton review={review} group={group} />
+    ) : (
+        <Text variant="caption" color="muted">
+            {describeHiddenAnswers(group)}
+        </Text>
+    );
+}
+
+function FeedbackGroup({ review, group }) {
+    const { relation, requestedCount, answeredCount, hiddenCount, result } = group;
     const [isOpen, setIsOpen] = useState(false);
     const isAnonymous = isAnonymousRelation(relation);
     const label = (
@@ -47,9 +76,7 @@ function FeedbackGroup({ group: { relation, requestedCount, answeredCount, resul
         return (
             <Inline wrap justify="space-between" style={styles.group}>
                 <Text>{label}</Text>
-                <Text variant="caption" color="muted">
-                    {isAnonymous ? `Hidden until ${MIN_ANONYMOUS_GROUP_SIZE} reply` : 'No reply'}
-                </Text>
+                <HiddenAnswers review={review} group={group} />
             </Inline>
         );
     }
@@ -78,11 +105,13 @@ function FeedbackGroup({ group: { relation, requestedCount, answeredCount, resul
                     ))}
                 </Card>
             ) : null}
+            {hiddenCount > 0 ? <HiddenAnswers review={review} group={group} /> : null}
         </View>
     );
 }
 
-export function FeedbackCard({ feedback: { groups, requestedCount, answeredCount, average } }) {
+export function FeedbackCard({ review }) {
+    const { groups, requestedCount, answeredCount, average } = review.feedback;
     return (
         <Card gap={4}>
             <Identity
@@ -103,7 +132,7 @@ export function FeedbackCard({ feedback: { groups, requestedCount, answeredCount
             {groups.length > 0 ? (
                 <View>
                     {groups.map((group) => (
-                        <FeedbackGroup key={group.relation} group={group} />
+                        <FeedbackGroup key={group.relation} review={review} group={group} />
                     ))}
                     <Inline>
                         <Icon name="eye-slash" size={12} color="muted" />

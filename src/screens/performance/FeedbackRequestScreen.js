@@ -18,8 +18,13 @@ import { Button, Card, Notice, notifyFailure, Text } from '../../components/ui/i
 import { queryReviewers, requestFeedback } from '../../services/performance.service.js';
 import { RELATION_LABELS } from './labels.js';
 
-function RelationCard({ relation, asked, candidates, isClosed, selectedIds, onToggle }) {
-    const groupSize = asked.length + candidates.filter(({ id }) => selectedIds.includes(id)).length;
+function RelationCard({ relation, asked, candidates, group, selectedIds, onToggle }) {
+    // Those whose answers are already shown cannot hide a new reviewer's.
+    const revealedCount = group ? group.answeredCount - group.hiddenCount : 0;
+    const groupSize =
+        asked.length -
+        revealedCount +
+        candidates.filter(({ id }) => selectedIds.includes(id)).length;
     const isTooSmall =
         isAnonymousRelation(relation) && groupSize > 0 && groupSize < MIN_ANONYMOUS_GROUP_SIZE;
     if (asked.length + candidates.length === 0) {
@@ -46,24 +51,14 @@ function RelationCard({ relation, asked, candidates, isClosed, selectedIds, onTo
             {isTooSmall ? (
                 <Notice
                     tone="waiting"
-                    message={`Ask at least ${MIN_ANONYMOUS_GROUP_SIZE}, or their answers will stay hidden.`}
-                />
-            ) : null}
-            {isClosed ? (
-                <Notice
-                    tone="neutral"
-                    icon="eye-slash"
-                    message="Their answers are shown, so someone added now couldn’t stay anonymous."
+                    message={`Ask ${MIN_ANONYMOUS_GROUP_SIZE - groupSize} more. Answers are shown only ${MIN_ANONYMOUS_GROUP_SIZE} or more at a time.`}
                 />
             ) : null}
         </Card>
     );
 }
 
-function FeedbackRequestForm({
-    cycleId,
-    reviewers: { subject, asked, suggested, closedRelations },
-}) {
+function FeedbackRequestForm({ cycleId, reviewers: { subject, asked, suggested, groups } }) {
     const [pickedReviewers, setPickedReviewers] = useState([]);
     const [isPicking, setIsPicking] = useState(false);
     const form = useSchemaForm({
@@ -120,7 +115,7 @@ function FeedbackRequestForm({
                     relation={relation}
                     asked={asked.filter((reviewer) => reviewer.relation === relation)}
                     candidates={candidates.filter((reviewer) => reviewer.relation === relation)}
-                    isClosed={closedRelations.includes(relation)}
+                    group={groups.find((group) => group.relation === relation)}
                     selectedIds={selectedIds}
                     onToggle={toggleReviewer}
                 />

@@ -1,5 +1,4 @@
 import { isActivityOpen } from '@mohar/core/performance.js';
-import { HR_AND_MANAGERS } from '@mohar/core/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { QueryView, RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
@@ -12,16 +11,8 @@ import { AppraisalCard } from './AppraisalCard.js';
 import { FeedbackCard } from './FeedbackCard.js';
 import { GoalsCard } from './GoalsCard.js';
 import { CYCLE_BADGES } from './labels.js';
+import { canPerformActivity, toParticipant } from './review-access.js';
 import { ReviewHero } from './ReviewHero.js';
-
-function canPerformActivity(user, { employee, cycle, appraisal }, activity) {
-    const isReviewer = HR_AND_MANAGERS.includes(user.role) && user.employeeId !== employee.id;
-    return isReviewer && appraisal?.status !== 'final' && isActivityOpen(cycle, activity);
-}
-
-function toParticipant({ employee, cycle }) {
-    return { employeeId: employee.id, cycleId: cycle.id };
-}
 
 function ReviewCards({ review }) {
     const navigation = useNavigation();
@@ -32,7 +23,7 @@ function ReviewCards({ review }) {
         <>
             {review.appraisal ? <AppraisalCard appraisal={review.appraisal} /> : null}
             <GoalsCard review={review} onEdit={canEditGoals ? openGoalForm : undefined} />
-            <FeedbackCard feedback={review.feedback} />
+            <FeedbackCard review={review} />
         </>
     );
 }

@@ -56,7 +56,7 @@ function PolicyRow({ policy, onPress }) {
 export function PoliciesScreen({ navigation }) {
     const { role } = useCurrentUser();
     const [status, setStatus] = useState(null);
-    const list = usePagedList(queryPolicies({ status }));
+    const list = usePagedList(queryPolicies(status === 'draft' ? { hasDraft: true } : { status }));
     const addAction =
         role === 'hr'
             ? { label: 'Write a policy', onPress: () => navigation.navigate('PolicyForm') }

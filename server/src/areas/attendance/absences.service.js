@@ -5,6 +5,7 @@ import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { loadScopeRows, resolveDepartmentId, sumCountRows } from './counts.service.js';
 import { toRecordId } from './record-ids.js';
+import { getOfficeOnDateSql } from './schedule.queries.js';
 import { loadMonthSchedule } from './schedule.service.js';
 
 async function loadRecordedSchedule(context, month) {
@@ -51,20 +52,25 @@ export async function listUnexplainedAbsences(context, { month, q, ...page }) {
             ),
         ]),
     );
+    const officeKeySql = `coalesce(cast(${getOfficeOnDateSql('cast(day as date)')} as text), 'none')`;
     const query = selectFrom(context, 'employees')
         .join(...onForeignKey('departments', 'employees.departmentId'))
         .joinRaw(
             `join lateral (
                  select array_agg(day order by day) as dates
-                 from jsonb_array_elements_text(
-                     cast(? as jsonb) -> coalesce(cast(employees.office_id as text), 'none')) day
+                 from unnest(cast(? as text[])) day
                  where is_employed_on(employees, cast(day as date)) and cast(day as date) not in (
                      select date from attendance_records
                      where employee_id = employees.id and date between ? and ?
                          and (is_present or leave_days > 0)
-                 )
+                 ) and jsonb_exists(cast(? as jsonb) -> ${officeKeySql}, day)
              ) absences on dates is not null`,
-            [JSON.stringify(dueDatesByOfficeId), getMonthStart(month), getMonthEnd(month)],
+            [
+                schedule.dates,
+                getMonthStart(month),
+                getMonthEnd(month),
+                JSON.stringify(dueDatesByOfficeId),
+            ],
         )
         .modify(whereDefined, { 'employees.departmentId': departmentId })
         .modify(whereMatchesEveryTerm, q)

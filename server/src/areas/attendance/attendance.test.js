@@ -158,6 +158,54 @@ describe('absence', () => {
     });
 });
 
+describe('past days', () => {
+    const SATURDAY = '2027-01-16';
+    const SIX_DAY_WEEK = { offWeekdays: [7] };
+
+    beforeEach(async () => {
+        await sendPunch(THURSDAY, '09:00');
+        server.clock.setTime(toInstant('2027-01-19', '09:00'));
+    });
+
+    async function moveToMumbai() {
+        const mumbai = await hr.post('/offices', { name: 'Mumbai', state: 'MH', lat: 19, lng: 73 });
+        await hr.patch(`/employees/${meera.id}`, { version: meera.version, officeId: mumbai.id });
+    }
+
+    test('a month’s rate starts at the company’s first punch', async () => {
+        const { counts } = await hr.get('/attendance/trend', { month: '2027-01' });
+        expect(counts).toMatchObject({ presentCount: 1, absentCount: 2 });
+    });
+
+    test('the old office’s holiday stays a holiday after a move', async () => {
+        await hr.post('/holidays', { date: FRIDAY, name: 'Sankranti', officeId: office.id });
+        await moveToMumbai();
+        expect(await getRecord(FRIDAY)).toMatchObject({ status: 'dayOff' });
+        expect(await getCounts(FRIDAY)).toMatchObject({ absentCount: 0 });
+    });
+
+    test('a punch that arrives after a move is measured from the old office', async () => {
+        await moveToMumbai();
+        await sendPunch(FRIDAY, '09:00', OFFICE_POINT);
+        expect(await getRecord(FRIDAY)).toMatchObject({ distanceMetres: 0 });
+    });
+
+    test('the company’s longer work week makes no earlier Saturday an absence', async () => {
+        const { version } = await hr.get('/company');
+        await hr.patch('/company', { version, workWeek: SIX_DAY_WEEK });
+        expect(await getRecord(SATURDAY)).toMatchObject({ status: 'dayOff' });
+        expect(await getRecord('2027-01-23')).toMatchObject({ status: 'notDue' });
+    });
+
+    test('an office’s longer work week makes no earlier Saturday an absence', async () => {
+        await hr.patch(`/offices/${office.id}`, {
+            version: office.version,
+            workWeek: SIX_DAY_WEEK,
+        });
+        expect(await getRecord(SATURDAY)).toMatchObject({ status: 'dayOff' });
+    });
+});
+
 describe('corrections', () => {
     function correctRecord(record, times) {
         return hr.postVerb('/attendance', record, 'correct', { ...times, reason: 'Phone was off' });
@@ -210,14 +258,14 @@ test('a manager sees nothing of another department', async () => {
     await expect(manager.get(`/attendance/${recordId}`)).rejects.toMatchObject({ status: 403 });
 });
 
-test('the muster roll marks each day', async () => {
-    await sendPunch(FRIDAY, '09:00');
+test('the muster roll marks each day from the first punch on', async () => {
+    await sendPunch(THURSDAY, '09:00');
     const [{ data }] = await readXlsxFile(
         await hr.get('/attendance/muster-roll', { month: '2027-01' }),
     );
     const [headings, cells] = data;
-    const marks = ['14 Jan', '15 Jan', '16 Jan', '19 Jan'].map(
+    const marks = ['13 Jan', '14 Jan', '15 Jan', '16 Jan', '19 Jan'].map(
         (date) => cells[headings.indexOf(date)],
     );
-    expect(marks).toEqual(['A', 'P', 'WO', null]);
+    expect(marks).toEqual([null, 'P', 'A', 'WO', null]);
 });

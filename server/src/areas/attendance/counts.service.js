@@ -2,6 +2,7 @@ import { getAttendanceRate } from '@mohar/core/attendance.js';
 import { groupBy, sumBy } from '@mohar/core/collections.js';
 import { assertDepartmentAccess, isManager, limitToDepartment } from '#platform/access.js';
 import { fetchPage, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { getOfficeOnDateSql, loadFirstPunchDate } from './schedule.queries.js';
 import { loadSchedule, loadMonthSchedule } from './schedule.service.js';
 
 /** Returns the department that a request covers, or undefined for the whole company. */
@@ -14,7 +15,8 @@ export function resolveDepartmentId(context, requestedId) {
 
 /**
  * Returns a row of counts for each date and office. With `departmentIds` there is one for each of
- * those departments too. It reads the counter tables, and no employee but recent joiners and leavers.
+ * those departments too. It reads the counter tables, and only those employees who have since
+ * joined, left or moved office.
  */
 async function loadCountRows(context, { dates }, departmentIds = null) {
     const groupColumns = departmentIds ? 'office_id, department_id' : 'office_id';
@@ -40,6 +42,17 @@ async function loadCountRows(context, { dates }, departmentIds = null) {
              from employees, unnest(cast(:dates as date[])) date
              where ${isInScope} and (join_date > :firstDate or last_day >= :firstDate)
                  and is_employed_on(employees, date) <> (status = 'active')
+             union all
+             select date, ${groupColumns}, change, 0, 0, 0, 0, 0
+             from (
+                 select date, department_id, moves.*
+                 from employees, unnest(cast(:dates as date[])) date,
+                     lateral (values (employees.office_id, -1), (${getOfficeOnDateSql('date')}, 1))
+                         moves (office_id, change)
+                 where ${isInScope} and is_employed_on(employees, date) and id = any(array(
+                     select employee_id from past_offices
+                     where company_id = :companyId and last_date >= :firstDate))
+             ) office_moves
          ) parts
          group by date, ${groupColumns}`,
         { companyId: context.companyId, departmentIds, dates, firstDate: dates[0] },
@@ -52,17 +65,21 @@ export function sumCountRows(schedule, rows = []) {
     const rowsByStatus = groupBy(rows, (row) =>
         schedule.getUnpunchedStatus(row.date, row.officeId),
     );
-    const sumWithStatus = (status, getCount) => sumBy(rowsByStatus.get(status) ?? [], getCount);
-    const countUnaccounted = (row) => row.employedCount - row.presentCount - row.onLeaveCount;
+    const countUnpunched = (status) =>
+        sumBy(
+            rowsByStatus.get(status) ?? [],
+            (row) => row.employedCount - row.presentCount - row.onLeaveCount,
+        );
     const counts = {
         employedCount: sumField('employedCount'),
         presentCount: sumField('presentCount'),
         onTimeCount: sumField('onTimeCount'),
         lateCount: sumField('lateCount'),
         outsideCount: sumField('outsideCount'),
-        onLeaveCount: sumField('onLeaveCount') - sumWithStatus('dayOff', (row) => row.onLeaveCount),
-        absentCount: sumWithStatus('absent', countUnaccounted),
-        notDueCount: sumWithStatus('notDue', countUnaccounted),
+        onLeaveCount: sumField('onLeaveCount'),
+        absentCount: countUnpunched('absent'),
+        notDueCount: countUnpunched('notDue'),
+        notRecordedCount: countUnpunched('notRecorded'),
     };
     return {
         ...counts,
@@ -89,7 +106,8 @@ export async function loadDepartmentCounts(context, schedule, departmentIds) {
 export async function getAttendanceSummary(context) {
     const schedule = await loadSchedule(context, { from: context.today, to: context.today });
     const rows = await loadScopeRows(context, schedule, resolveDepartmentId(context));
-    return { attendance: sumCountRows(schedule, rows) };
+    const firstPunchDate = await loadFirstPunchDate(context);
+    return { attendance: { ...sumCountRows(schedule, rows), firstPunchDate } };
 }
 
 export async function getTrend(context, { month, departmentId, ...page }) {
@@ -109,6 +127,7 @@ export async function getTrend(context, { month, departmentId, ...page }) {
     );
     const rowsByDate = groupBy(rows, (row) => row.date);
     return {
+        firstPunchDate: schedule.firstPunchDate,
         counts: sumCountRows(schedule, rows),
         days: schedule.dates.map((date) => ({
             date,

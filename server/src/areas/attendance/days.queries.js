@@ -1,4 +1,5 @@
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { getOfficeOnDateSql } from './schedule.queries.js';
 
 const RECORD_FIELDS = [
     'version',
@@ -23,8 +24,9 @@ const FILTER_CONDITIONS = {
     flagged: '(is_late or is_outside)',
 };
 const FILTERS_WITH_ABSENCE = ['absent', 'flagged'];
+const OFFICE_ON_DAY = getOfficeOnDateSql('days.date');
 const ABSENCE_CONDITION = `not coalesce(is_present or leave_days > 0, false)
-    and array_position(cast(? as uuid[]), employees.office_id) is not null`;
+    and array_position(cast(? as uuid[]), ${OFFICE_ON_DAY}) is not null`;
 
 /**
  * `datesSource` is a subquery of dates. The record's fields are null for a day that has no record.
@@ -41,7 +43,11 @@ function selectEmployedDays(context, datesSource, { isSparse } = {}) {
                  ${isSparse ? '' : 'limit 1'}
              ) records on true`,
         )
-        .select('days.date', 'employees.id as employeeId', 'employees.officeId')
+        .select(
+            'days.date',
+            'employees.id as employeeId',
+            context.db.raw(`${OFFICE_ON_DAY} as office_id`),
+        )
         .select(RECORD_FIELDS.map((field) => `records.${field}`));
 }
 

@@ -21,6 +21,7 @@ import {
 import { selectDay, selectDays } from './days.queries.js';
 import { loadShiftPunches } from './punches.service.js';
 import { parseRecordId, toRecordId } from './record-ids.js';
+import { loadFirstPunchDate } from './schedule.queries.js';
 import { loadMonthSchedule, loadSchedule } from './schedule.service.js';
 
 /** Adds what the schedule makes of a row of selectDays. `flag` is the first of `flags`. */
@@ -84,6 +85,7 @@ export async function listDay(context, { date = context.today, employeeId, filte
     ]);
     return {
         date,
+        firstPunchDate: await loadFirstPunchDate(context),
         counts,
         lateAfter: findCommonValue(
             countRows,
@@ -112,12 +114,9 @@ async function listEmployeeDays(context, schedule, employeeId) {
 /** `days` has only the dates within the employee's employment. */
 export async function getEmployeeMonth(context, employeeId, month) {
     await getAccessibleEmployee(context, employeeId);
-    const days = await listEmployeeDays(
-        context,
-        await loadMonthSchedule(context, month),
-        employeeId,
-    );
-    return { month, days, counts: summarizeDays(days) };
+    const schedule = await loadMonthSchedule(context, month);
+    const days = await listEmployeeDays(context, schedule, employeeId);
+    return { month, firstPunchDate: schedule.firstPunchDate, days, counts: summarizeDays(days) };
 }
 
 async function addCorrectorNames(context, corrections) {

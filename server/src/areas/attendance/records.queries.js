@@ -1,11 +1,18 @@
-import { selectFrom } from '#platform/database/queries.js';
+import { acquireLock, selectFrom } from '#platform/database/queries.js';
+import { getOfficeOnDateSql } from './schedule.queries.js';
+
+// Without it, a record that is added during a transfer or an exit would keep the old employee fields.
+const EMPLOYEE_FIELDS_LOCK = 'attendanceEmployeeFields';
+const OFFICE_ON_DATE = getOfficeOnDateSql('date');
 
 /** Locks and returns the record of each distinct `{ employeeId, date }`, adding those that are missing. */
 export async function lockRecords(context, keys) {
+    await acquireLock(context, EMPLOYEE_FIELDS_LOCK);
     const { rows } = await context.db.raw(
         `insert into attendance_records as records
             (company_id, employee_id, date, department_id, office_id, is_employed)
-         select company_id, id, date, department_id, office_id, is_employed_on(employees, date)
+         select company_id, id, date, department_id, ${OFFICE_ON_DATE},
+             is_employed_on(employees, date)
          from unnest(cast(:employeeIds as uuid[]), cast(:dates as date[])) keys (id, date)
          join employees using (id)
          where company_id = :companyId and employees.id = any(:employeeIds)
@@ -41,16 +48,17 @@ export function saveRecords(context, records) {
     );
 }
 
-export function copyEmployeeFields(context, { employeeIds }) {
-    return context.db.raw(
+export async function copyEmployeeFields(context, { employeeIds }) {
+    await acquireLock(context, EMPLOYEE_FIELDS_LOCK, { isShared: true });
+    await context.db.raw(
         `update attendance_records records
          set (department_id, office_id, is_employed)
-             = (employees.department_id, employees.office_id, is_employed_on(employees, date))
+             = (employees.department_id, ${OFFICE_ON_DATE}, is_employed_on(employees, date))
          from employees
          where employees.company_id = :companyId and employees.id = any(:employeeIds)
              and (records.company_id, records.employee_id) = (employees.company_id, employees.id)
              and (records.department_id, records.office_id, is_employed) is distinct from
-                 (employees.department_id, employees.office_id, is_employed_on(employees, date))`,
+                 (employees.department_id, ${OFFICE_ON_DATE}, is_employed_on(employees, date))`,
         { companyId: context.companyId, employeeIds },
     );
 }
@@ -62,7 +70,7 @@ export function copyLeaveDays(context, { employeeIds, from, to }) {
     return context.db.raw(
         `insert into attendance_records
             (company_id, employee_id, date, department_id, office_id, is_employed, leave_days)
-         select company_id, employee_id, date, department_id, office_id,
+         select company_id, employee_id, date, department_id, ${OFFICE_ON_DATE},
              is_employed_on(employees, date), coalesce(days, 0)
          from (select employee_id, date, days from leave_days where ${isInScope}) approved
          full join (select employee_id, date, leave_days from attendance_records where ${isInScope})

@@ -1,7 +1,9 @@
 import { DEFAULT_LATE_AFTER } from '@mohar/core/attendance.js';
 import { getMonthEnd, getMonthStart, listDates, toCompanyTime } from '@mohar/core/dates.js';
+import { isWeeklyOff } from '@mohar/core/work-calendar.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { selectFrom } from '#platform/database/queries.js';
+import { loadFirstPunchDate, loadPastWorkWeeks } from './schedule.queries.js';
 
 const NO_OFFICE_RULES = {
     officeName: null,
@@ -24,20 +26,41 @@ export async function loadOfficeRules(context) {
     return new Map([[null, NO_OFFICE_RULES], ...offices.map(({ id, ...rules }) => [id, rules])]);
 }
 
-/** Returns what each office expects of its people on each date from `from` to `to`. */
-export async function loadSchedule(context, { from, to }) {
-    const calendar = await loadWorkCalendar(context, { from, to });
+/** Returns a function that gives the work week that was in force on a date, from `from` on. */
+async function loadWorkWeekLookup(context, from) {
+    const workWeeks = [
+        ...(await loadPastWorkWeeks(context, from)),
+        ...(await selectFrom(context, 'offices').select('id as officeId', 'workWeek')),
+        { officeId: null, workWeek: context.company.workWeek },
+    ];
+    const findOwnWorkWeek = (date, officeId) =>
+        workWeeks.find(
+            (row) => row.officeId === officeId && (!row.lastDate || date <= row.lastDate),
+        )?.workWeek;
+    return (date, officeId) => findOwnWorkWeek(date, officeId) ?? findOwnWorkWeek(date, null);
+}
+
+/**
+ * Returns what each office expects of its people on each date from `from` to `to`. Nobody is absent
+ * on a date for which `isRecorded` returns false.
+ */
+export async function loadSchedule(context, { from, to, isRecorded = () => true }) {
+    const { getHolidayName } = await loadWorkCalendar(context, { from, to });
+    const getWorkWeek = await loadWorkWeekLookup(context, from);
     const rulesByOfficeId = await loadOfficeRules(context);
     const currentTime = toCompanyTime(context.now);
     const dates = listDates(from, to);
 
     function computeUnpunchedStatus(date, officeId) {
-        if (!calendar.isWorkingDay(date, officeId)) {
+        if (getHolidayName(date, officeId) || isWeeklyOff(getWorkWeek(date, officeId), date)) {
             return 'dayOff';
         }
         const { lateAfter } = rulesByOfficeId.get(officeId);
         const isPastStart = date === context.today ? currentTime > lateAfter : date < context.today;
-        return isPastStart ? 'absent' : 'notDue';
+        if (!isPastStart) {
+            return 'notDue';
+        }
+        return isRecorded(date) ? 'absent' : 'notRecorded';
     }
 
     const officeIds = [...rulesByOfficeId.keys()];
@@ -50,12 +73,19 @@ export async function loadSchedule(context, { from, to }) {
         dates,
         officeIds,
         rulesByOfficeId,
-        getHolidayName: calendar.getHolidayName,
+        getHolidayName,
         /** The status of someone who has neither a punch nor leave. */
         getUnpunchedStatus: (date, officeId) => statuses.get(`${date}:${officeId}`),
     };
 }
 
-export function loadMonthSchedule(context, month) {
-    return loadSchedule(context, { from: getMonthStart(month), to: getMonthEnd(month) });
+/** A month's figures start at the company's first punch, before which it kept no attendance here. */
+export async function loadMonthSchedule(context, month) {
+    const firstPunchDate = await loadFirstPunchDate(context);
+    const schedule = await loadSchedule(context, {
+        from: getMonthStart(month),
+        to: getMonthEnd(month),
+        isRecorded: (date) => firstPunchDate !== null && date >= firstPunchDate,
+    });
+    return { ...schedule, firstPunchDate };
 }

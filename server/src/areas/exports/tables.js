@@ -25,6 +25,8 @@ export const EXPORTED_TABLES = [
     'leave_ledger',
     'punches',
     'attendance_records',
+    'past_offices',
+    'past_work_weeks',
     'loans',
     'loan_repayments',
     'reimbursements',

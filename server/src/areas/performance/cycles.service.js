@@ -1,4 +1,4 @@
-import { getNextStatus } from '@mohar/core/performance.js';
+import { CYCLE_STATUSES, getNextStatus } from '@mohar/core/performance.js';
 import { isManager, limitToDepartment } from '#platform/access.js';
 import { countRows, fetchPage, selectFrom, whereContains } from '#platform/database/queries.js';
 import {
@@ -9,7 +9,8 @@ import {
     lockRecordAtVersion,
     updateRecord,
 } from '#platform/database/records.js';
-import { RuleError } from '#platform/errors.js';
+import { FieldError, RuleError } from '#platform/errors.js';
+import { revealCycleGroups } from './feedback-answers.queries.js';
 import { refreshParticipants } from './participants.queries.js';
 
 const CYCLE = {
@@ -65,23 +66,34 @@ export async function createCycle(context, values) {
     return getCycle(context, id);
 }
 
-export async function editCycle(context, { id, version, ...changes }) {
-    const cycle = await lockRecordAtVersion(context, CYCLE, { id, version });
+async function updateCycle(context, cycle, changes) {
     assertCycleNotClosed(cycle);
-    await updateRecord(context, CYCLE, cycle, changes);
-    if (changes.end) {
-        await refreshParticipants(context, { cycleId: id });
+    const { status = cycle.status } = changes;
+    if (CYCLE_STATUSES.indexOf(status) < CYCLE_STATUSES.indexOf(cycle.status)) {
+        throw new FieldError({ status: 'A cycle can’t go back to an earlier stage' });
     }
-    return getCycle(context, id);
+    const summary = `${ADVANCE_VERBS[status]} ${CYCLE.describe(cycle)}`;
+    await updateRecord(context, CYCLE, cycle, changes, status === cycle.status ? {} : { summary });
+    if (changes.end) {
+        await refreshParticipants(context, { cycleId: cycle.id });
+    }
+    if (status === 'closed') {
+        await revealCycleGroups(context, cycle.id);
+    }
+    return getCycle(context, cycle.id);
+}
+
+export async function editCycle(context, { id, version, ...changes }) {
+    return updateCycle(
+        context,
+        await lockRecordAtVersion(context, CYCLE, { id, version }),
+        changes,
+    );
 }
 
 export async function advanceCycle(context, reference) {
     const cycle = await lockRecordAtVersion(context, CYCLE, reference);
-    assertCycleNotClosed(cycle);
-    const status = getNextStatus(cycle);
-    const summary = `${ADVANCE_VERBS[status]} ${CYCLE.describe(cycle)}`;
-    await updateRecord(context, CYCLE, cycle, { status }, { summary });
-    return getCycle(context, cycle.id);
+    return updateCycle(context, cycle, { status: getNextStatus(cycle) });
 }
 
 export async function deleteCycle(context, id) {

@@ -1,4 +1,4 @@
-import { pickFields } from '@mohar/core/collections.js';
+import { indexBy, pickFields } from '@mohar/core/collections.js';
 import { formatCount } from '@mohar/core/format.js';
 import { getRelation, isActivityOpen, isAnonymousRelation } from '@mohar/core/performance.js';
 import {
@@ -49,19 +49,11 @@ export async function getFeedbackRequest(context, id) {
     return presentRequest(request);
 }
 
-/** A reviewer added after a group's answers are shown would be the known author of the next one. */
-async function listClosedRelations(context, round) {
-    const { groups } = await getFeedbackSummary(context, round);
-    return groups
-        .filter((group) => group.result)
-        .map((group) => group.relation)
-        .filter(isAnonymousRelation);
-}
-
 export async function listReviewers(context, { cycleId, employeeId: subjectId }) {
     const subject = await getAccessibleEmployee(context, subjectId);
-    const round = { cycleId, subjectId };
-    const askedIds = selectFrom(context, 'feedbackRequests').where(round).select('reviewerId');
+    const requests = await selectFrom(context, 'feedbackRequests').where({ cycleId, subjectId });
+    const requestsByReviewerId = indexBy(requests, (request) => request.reviewerId);
+    const askedIds = [...requestsByReviewerId.keys()];
     const selectEmployees = () =>
         selectFrom(context, 'employees')
             .modify(limitToDepartment, context)
@@ -73,8 +65,8 @@ export async function listReviewers(context, { cycleId, employeeId: subjectId })
             .whereNotIn('id', askedIds)
             .limit(MAX_SUGGESTIONS_PER_RELATION);
     const { managerId, departmentId } = subject;
-    const [closedRelations, asked, ...candidates] = await Promise.all([
-        listClosedRelations(context, round),
+    const [{ groups }, asked, ...candidates] = await Promise.all([
+        getFeedbackSummary(context, { cycleId, subjectId }),
         selectEmployees().whereIn('id', askedIds),
         selectCandidates().whereIn('id', [subjectId, managerId]),
         selectCandidates(managerId ? { managerId } : { managerId, departmentId }).whereNot({
@@ -82,15 +74,15 @@ export async function listReviewers(context, { cycleId, employeeId: subjectId })
         }),
         selectCandidates({ managerId: subjectId }),
     ]);
-    const addRelation = (reviewer) => ({ ...reviewer, relation: getRelation(subject, reviewer) });
+    const addRelation = (reviewer) => ({
+        ...reviewer,
+        relation: requestsByReviewerId.get(reviewer.id)?.relation ?? getRelation(subject, reviewer),
+    });
     return {
         subject: pickFields(subject, ['id', 'name', 'managerId']),
-        closedRelations,
+        groups,
         asked: asked.map(addRelation),
-        suggested: candidates
-            .flat()
-            .map(addRelation)
-            .filter(({ relation }) => !closedRelations.includes(relation)),
+        suggested: candidates.flat().map(addRelation),
     };
 }
 
@@ -103,11 +95,7 @@ async function getOpenCycleId(context, subjectId) {
     return cycle.id;
 }
 
-async function checkReviewer(
-    context,
-    { subject, round, closedRelations },
-    { reviewerId, relation: givenRelation },
-) {
+async function checkReviewer(context, { subject, round }, { reviewerId, relation: givenRelation }) {
     const reviewer = await getReferencedEmployee(context, reviewerId, 'reviewerId');
     const derivedRelation = getRelation(subject, reviewer);
     const relation = givenRelation ?? derivedRelation;
@@ -124,12 +112,6 @@ async function checkReviewer(
     if (await hasRows(selectFrom(context, 'feedbackRequests').where({ ...round, reviewerId }))) {
         throw new RuleError('already_asked', `${reviewer.name} has already been asked`);
     }
-    if (closedRelations.includes(relation)) {
-        throw new RuleError(
-            'group_closed',
-            `The ${relation}s’ answers are already shown, so ${reviewer.name} could not stay anonymous`,
-        );
-    }
     return { reviewerId, relation };
 }
 
@@ -137,7 +119,6 @@ async function askReviewers(context, { cycleId, subjectId }, reviewers) {
     const subject = await getReferencedEmployee(context, subjectId, 'subjectId');
     const round = { subjectId, cycleId: cycleId ?? (await getOpenCycleId(context, subjectId)) };
     await lockParticipant(context, { cycleId: round.cycleId, employeeId: subjectId }, 'feedback');
-    const closedRelations = await listClosedRelations(context, round);
     const requests = [];
     for (const reviewer of reviewers) {
         requests.push({
@@ -145,7 +126,7 @@ async function askReviewers(context, { cycleId, subjectId }, reviewers) {
             version: 1,
             status: 'sent',
             ...round,
-            ...(await checkReviewer(context, { subject, round, closedRelations }, reviewer)),
+            ...(await checkReviewer(context, { subject, round }, reviewer)),
             createdAt: context.now,
             updatedAt: context.now,
         });

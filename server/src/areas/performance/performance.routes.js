@@ -5,6 +5,7 @@ import { defineResourceRoutes } from '#platform/http/resource-routes.js';
 import { defineRoute } from '#platform/http/route.js';
 import * as appraisals from './appraisals.service.js';
 import * as cycles from './cycles.service.js';
+import { revealAnswers } from './feedback-answers.service.js';
 import * as feedback from './feedback-requests.service.js';
 import * as goals from './goals.service.js';
 import { listParticipants, listRatingSpreads } from './participants.service.js';
@@ -18,7 +19,11 @@ export const performanceRoutes = [
         list: { allow: STAFF_ROLES, call: cycles.listCycles },
         read: { allow: STAFF_ROLES, call: cycles.getCycle },
         create: { allow: HR_ONLY, body: schemas.newCycleSchema, call: cycles.createCycle },
-        edit: { allow: HR_ONLY, body: toPatchSchema(schemas.cycleSchema), call: cycles.editCycle },
+        edit: {
+            allow: HR_ONLY,
+            body: toPatchSchema(schemas.cycleChangesSchema),
+            call: cycles.editCycle,
+        },
         remove: { allow: HR_ONLY, call: cycles.deleteCycle },
         verbs: {
             advance: {
@@ -82,6 +87,14 @@ export const performanceRoutes = [
         body: schemas.feedbackRoundSchema,
         status: 201,
         handler: (context, { body }) => feedback.createFeedbackRequests(context, body),
+    }),
+    defineRoute({
+        method: 'post',
+        path: '/feedback-requests/reveal',
+        summary: 'Show a group’s anonymous answers without waiting for the rest',
+        allow: HR_AND_MANAGERS,
+        body: schemas.feedbackGroupSchema,
+        handler: (context, { body }) => revealAnswers(context, body),
     }),
     ...defineResourceRoutes({
         path: '/feedback-requests',

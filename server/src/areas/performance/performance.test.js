@@ -81,6 +81,13 @@ describe('cycles', () => {
         });
     });
 
+    test('an edit moves the status forward, and never back', async () => {
+        const setStatus = (status) =>
+            hr.patch(`/performance-cycles/${cycle.id}`, { version: cycle.version, status });
+        await expect(setStatus('planned')).rejects.toHaveProperty('fields.status');
+        expect(await setStatus('closed')).toMatchObject({ status: 'closed' });
+    });
+
     test('a closed cycle takes no change', async () => {
         await hr.postVerb('/performance-cycles', cycle, 'advance');
         await expect(addGoal(10)).rejects.toMatchObject({ code: 'cycle_closed' });
@@ -122,14 +129,13 @@ describe('appraisals', () => {
 });
 
 describe('360° feedback', () => {
-    async function askPeer() {
+    async function askPeer(ratings = { quality: 4, ownership: 4, teamwork: 5, communication: 3 }) {
         const peer = await company.addEmployee({ managerId: head.id });
         const request = await manager.post('/feedback-requests', {
             subjectId: pooja.id,
             reviewerId: peer.id,
             relation: 'peer',
         });
-        const ratings = { quality: 4, ownership: 4, teamwork: 5, communication: 3 };
         return {
             employeeId: peer.id,
             kind: 'feedback',
@@ -147,10 +153,48 @@ describe('360° feedback', () => {
         });
     });
 
-    test('three peers’ answers are shown, and close the group', async () => {
+    test('three peers’ answers are shown', async () => {
         await company.sendEmployeeRequests(await askThreePeers());
         expect((await getReview()).feedback.average).toBe(4);
-        await expect(askPeer()).rejects.toMatchObject({ code: 'group_closed' });
+    });
+
+    function revealPeers() {
+        return manager.post('/feedback-requests/reveal', {
+            cycleId: cycle.id,
+            employeeId: pooja.id,
+            relation: 'peer',
+        });
+    }
+
+    describe('when three of four peers have answered', () => {
+        let lastAnswer;
+
+        beforeEach(async () => {
+            lastAnswer = await askPeer({ quality: 2, ownership: 2, teamwork: 2, communication: 2 });
+            await company.sendEmployeeRequests(await askThreePeers());
+        });
+
+        test('the group waits for the fourth, and then shows all', async () => {
+            expect((await getReview()).feedback.average).toBeNull();
+            await company.sendEmployeeRequest(lastAnswer);
+            expect((await getReview()).feedback.average).toBe((4 + 4 + 4 + 2) / 4);
+        });
+
+        test('closing the cycle shows the three', async () => {
+            await hr.postVerb('/performance-cycles', cycle, 'advance');
+            expect((await getReview()).feedback.average).toBe(4);
+        });
+
+        test('once the three are shown, the fourth never changes the result', async () => {
+            const { groups } = await revealPeers();
+            await company.sendEmployeeRequest(lastAnswer);
+            await expect(revealPeers()).rejects.toMatchObject({ code: 'too_few_answers' });
+            await hr.postVerb('/performance-cycles', cycle, 'advance');
+            expect((await getReview()).feedback).toMatchObject({
+                average: 4,
+                groups: [{ hiddenCount: 1, result: groups[0].result }],
+            });
+        });
     });
 
     test('a reviewer answers once', async () => {

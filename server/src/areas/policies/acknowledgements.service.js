@@ -2,9 +2,12 @@ import { indexBy } from '@mohar/core/collections.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { fetchPage, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { acquireLock, fetchPage, onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
 import { getPolicy } from './policies.service.js';
+
+// Without it, an acknowledgement that arrives during a transfer or an exit would be miscounted.
+const EMPLOYEE_FIELDS_LOCK = 'policyAckEmployeeFields';
 
 function findRefusal({ employee, payload }, policy) {
     if (employee.status !== 'active') {
@@ -31,6 +34,7 @@ function insertAcks(context, acks) {
 }
 
 export async function acknowledgePolicies(context, requests) {
+    await acquireLock(context, EMPLOYEE_FIELDS_LOCK);
     const published = await selectFrom(context, 'policies')
         .where({ status: 'published' })
         .select('id', 'title', 'edition');
@@ -60,6 +64,8 @@ export async function acknowledgePolicies(context, requests) {
             summary: `acknowledged version ${edition} of “${policiesById.get(policyId).title}”`,
         });
     }
+    // The requests' employees were read before the lock was taken.
+    await copyEmployeeFields(context, { employeeIds: [...requestsByEmployeeId.keys()] });
     return requests.map(getRefusal);
 }
 
@@ -88,8 +94,9 @@ export async function listUnacknowledged(context, policyId, { q, ...page }) {
     return fetchPage(query, page, ['employees.name', 'employees.id']);
 }
 
-export function copyEmployeeFields(context, { employeeIds }) {
-    return context.db.raw(
+export async function copyEmployeeFields(context, { employeeIds }) {
+    await acquireLock(context, EMPLOYEE_FIELDS_LOCK, { isShared: true });
+    await context.db.raw(
         `update policy_acks acks
          set department_id = employees.department_id, is_active = (employees.status = 'active')
          from employees

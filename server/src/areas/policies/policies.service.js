@@ -55,7 +55,7 @@ function selectEditions(context, policyId) {
         .orderBy('edition', 'desc');
 }
 
-export async function listPolicies(context, { q, status, ...page }) {
+export async function listPolicies(context, { q, status, hasDraft, ...page }) {
     const query = selectWithCounts(context)
         .select(
             'id',
@@ -71,6 +71,8 @@ export async function listPolicies(context, { q, status, ...page }) {
         .modify(whereContains, ['title'], q);
     if (isManager(context)) {
         query.whereNot({ status: 'draft' });
+    } else if (hasDraft) {
+        query.whereRaw("(status = 'draft' or draft_title is not null)");
     }
     const { items, nextCursor } = await fetchPage(query, page, ['title', 'id']);
     return { items: items.map((policy) => presentPolicy(context, policy)), nextCursor };

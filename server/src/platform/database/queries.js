@@ -104,9 +104,13 @@ export async function insertRows(context, table, rows) {
     }
 }
 
-/** Waits for the company's lock called `name`, and holds it until the transaction ends. */
-export async function acquireLock(context, name) {
-    await context.db.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [
+/**
+ * Waits for the company's lock called `name`, and holds it until the transaction ends. Holders with
+ * `isShared` do not wait for each other.
+ */
+export async function acquireLock(context, name, { isShared = false } = {}) {
+    const lockFunction = isShared ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock';
+    await context.db.raw(`select ${lockFunction}(hashtextextended(?, 0))`, [
         `${context.companyId}:${name}`,
     ]);
 }

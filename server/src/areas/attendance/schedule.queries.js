@@ -1,0 +1,25 @@
+import { selectFrom } from '#platform/database/queries.js';
+
+/** Returns the SQL for the office that a row of `employees` had on the date in `dateSql`. */
+export function getOfficeOnDateSql(dateSql) {
+    return `coalesce(
+        (select past.office_id from past_offices past
+         where (past.company_id, past.employee_id) = (employees.company_id, employees.id)
+             and past.last_date >= ${dateSql}
+         order by past.last_date
+         limit 1),
+        employees.office_id)`;
+}
+
+/** Returns the replaced work weeks that were still in force on `from` or later, oldest first. */
+export function loadPastWorkWeeks(context, from) {
+    return selectFrom(context, 'pastWorkWeeks').where('lastDate', '>=', from).orderBy('lastDate');
+}
+
+/** Returns null for a company in which nobody has punched. */
+export async function loadFirstPunchDate(context) {
+    const { rows } = await context.db.raw('select get_first_punch_date(?) as date', [
+        context.companyId,
+    ]);
+    return rows[0].date;
+}
