@@ -84,6 +84,12 @@ describe('files as people save them', () => {
         expect(await getEmployeeByCode(hr, '007')).toMatchObject(EXPECTED);
     });
 
+    test('a formula that was saved without its result is not read as a blank', async () => {
+        const bytes = await createWorkbook([...CELLS.slice(0, -1), { formula: 'A4' }]);
+
+        expect(listErrorCells(await previewSheet(bytes))).toEqual([[4, 'A/c No']]);
+    });
+
     test('a 16-digit account in a number cell is refused, since Excel keeps only 15', async () => {
         const bytes = await createWorkbook([...CELLS.slice(0, -1), 1_234_567_890_123_450]);
 

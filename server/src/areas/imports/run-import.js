@@ -3,6 +3,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { splitIntoChunks } from '@mohar/core/collections.js';
 import { findMappingProblems } from '@mohar/core/imports/headings.js';
 import { listMatchedColumns, parseRow } from '@mohar/core/imports/rows.js';
+import { packAuditEntries } from '#platform/audit/pending-entries.js';
 import { FieldError } from '#platform/errors.js';
 import { readBatches } from './batches.queries.js';
 import { IMPORTER_FACTORIES } from './importers/index.js';
@@ -59,7 +60,7 @@ function reportRowError(report, rowNumber, error) {
     }
 }
 
-async function processRows(importer, { layout, report, readRows, isCommit }) {
+async function processRows(context, importer, { layout, report, readRows, isCommit }) {
     const checkDuplicate = createDuplicateCheck(importer, report);
 
     function readValidRow({ rowNumber, cells }) {
@@ -95,6 +96,7 @@ async function processRows(importer, { layout, report, readRows, isCommit }) {
         );
         if (isCommit && plans.length > 0 && !report.hasErrors()) {
             await importer.savePlans(plans);
+            packAuditEntries(context);
         }
     }
     await importer.finishRun?.();
@@ -117,7 +119,7 @@ export async function runImport(context, { record, sheet, fields, isCommit = fal
             isCommit,
             readRows: () => readBatches(context, record),
         };
-        await processRows(await IMPORTER_FACTORIES[record.kind](context, run), run);
+        await processRows(context, await IMPORTER_FACTORIES[record.kind](context, run), run);
     }
     return { ...report.getResult(), notes: [...notes, ...listSheetNotes(layout)] };
 }

@@ -1,8 +1,8 @@
 // Each company's log is a chain of HMACs. An entry's MAC covers its columns, the previous MAC and a
 // salted hash of its details, so the details can be erased without breaking the chain.
 import { createHash, randomUUID } from 'node:crypto';
-import { splitIntoChunks } from '@mohar/core/collections.js';
 import { insertRows, selectFrom } from '../database/queries.js';
+import { readPendingEntries } from './pending-entries.js';
 
 export const CHAIN_KEY_PURPOSE = 'audit-chain';
 // An import appends an entry for each row, and must let other requests run meanwhile.
@@ -86,7 +86,7 @@ export async function appendAuditEntries(context) {
         return;
     }
     let head = await selectFrom(context, 'auditHeads').forUpdate().first();
-    for (const entries of splitIntoChunks(context.auditEntries, ENTRIES_PER_TURN)) {
+    for (const entries of readPendingEntries(context, ENTRIES_PER_TURN)) {
         head = await appendToChain(context, head, entries);
     }
     await selectFrom(context, 'auditHeads').update(head);

@@ -92,8 +92,9 @@ export async function loadReportingLines(context, run) {
     const hasManagerColumn = run.layout.columns.some(({ valueName }) => valueName === 'manager');
     const managers = hasManagerColumn ? await loadManagers(context, run, managerIds) : null;
     return {
-        /** A new manager has an id before their own row is read. */
-        getNewEmployeeId: (code) => managers?.byCode.get(code.toLowerCase())?.id ?? createId(),
+        /** A new manager has an id before their own row is read. In a preview, the code serves as one. */
+        getNewEmployeeId: (code) =>
+            managers?.byCode.get(code.toLowerCase())?.id ?? (run.isCommit ? createId() : code),
 
         /** Returns the manager's `{ id, code }`. */
         assignManager(employeeId, text, rowNumber) {

@@ -4,6 +4,7 @@ import { readSalaryChanges } from '@mohar/core/imports/salary-fields.js';
 import { toRupees } from '@mohar/core/money.js';
 import { planSalaryAmendment } from '@mohar/core/salary-structure.js';
 import { getFirstUnlockedDate, saveSalaryRows } from '#areas/employees/salaries.service.js';
+import { packAuditEntries } from '#platform/audit/pending-entries.js';
 import { matchEmployeesByCode } from './people.queries.js';
 import { loadSalaries, loadSalaryPlanner } from './salary-planner.js';
 
@@ -59,6 +60,7 @@ export async function createSalaryImporter(context, run) {
         async finishRun() {
             for (const chunk of splitIntoChunks(writes, WRITE_CHUNK_SIZE)) {
                 await saveSalaryRows(context, chunk);
+                packAuditEntries(context);
             }
         },
     };

@@ -12,7 +12,7 @@ const readerPool = new Piscina({
     maxThreads: 1,
     // Ending the thread returns its memory, and leaves no decrypted sheet in it.
     idleTimeout: 1_000,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB, maxYoungGenerationSizeMb: 16 },
 });
 
 /** Reads `{ bytes, kind, leaveTypes }` off the main thread, and returns `{ sheet, batches }`. */

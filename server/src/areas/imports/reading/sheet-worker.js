@@ -16,7 +16,7 @@ import { listCsvTables } from './csv-tables.js';
 import { createTooLargeError, createUnreadableError, SheetError } from './file-errors.js';
 
 const HEADING_SEARCH_ROW_COUNT = 50;
-const ROWS_PER_BATCH = 500;
+const ROWS_PER_BATCH = 250;
 const MAX_TEXT_BYTES = 80 * 1024 * 1024;
 const ZIP_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
 const LEGACY_EXCEL_EXTENSION = 'cfb';
