@@ -74,6 +74,14 @@ export function addContributionArrears(pf, esi, { arrears, previous }) {
     return { pf: totals, esi: totals, excess, setOff };
 }
 
+/** A late rate update raises arrears, but takes back no ESI that was remitted on wider wages. */
+function deriveEsi(period, inputs) {
+    const esi = computeEsi(period, inputs);
+    const originalEsi =
+        period.originalRates && computeEsi({ ...period, rates: period.originalRates }, inputs);
+    return originalEsi?.esiWagesPaise > esi.esiWagesPaise ? originalEsi : esi;
+}
+
 function deriveMonth(period, { employee, history }, line) {
     const inputs = {
         history,
@@ -84,7 +92,7 @@ function deriveMonth(period, { employee, history }, line) {
         earningsPaise: line?.earningsPaise ?? 0,
         wasEsiCovered: line?.isEsiCovered,
     };
-    return { ...inputs.salary, ...computePf(period, inputs), ...computeEsi(period, inputs) };
+    return { ...inputs.salary, ...computePf(period, inputs), ...deriveEsi(period, inputs) };
 }
 
 /**

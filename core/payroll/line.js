@@ -13,14 +13,16 @@ function omitIfEmpty(list) {
     return list.length > 0 ? list : undefined;
 }
 
-function hasAnythingToPay({ previous, arrears, claims, settlement }, { salary, items }) {
-    const entryCount = salary.segments.length + items.length + arrears.length + claims.length;
+function hasAnythingToPay(period, input, { salary, items }) {
+    const { history, previous, arrears, claims, settlement } = input;
+    const claimCount = history.employments[0].joinDate <= period.end ? claims.length : 0;
+    const entryCount = salary.segments.length + items.length + arrears.length + claimCount;
     return entryCount > 0 || Boolean(settlement) || previous?.heldBalancePaise > 0;
 }
 
 /** A shortfall becomes owed only once someone has accepted it; until then the line is blocked. */
-function computePayment({ previous, decision, settlement }, netBeforeOwedPaise) {
-    const owedBeforePaise = previous?.owedBalancePaise ?? 0;
+function computePayment({ previous, decision, settlement, repaidPaise = 0 }, netBeforeOwedPaise) {
+    const owedBeforePaise = (previous?.owedBalancePaise ?? 0) - repaidPaise;
     const heldBeforePaise = previous?.heldBalancePaise ?? 0;
     const paidAheadPaise = settlement?.paidAheadPaise ?? 0;
     const held = decision?.held ?? false;
@@ -96,11 +98,12 @@ function addChecks(line, issues, causes, reviewCodes) {
  * @param {object} [input.taxYear] see projectYearTax
  * @param {object} [input.decision] `{ held, holdReason, zeroNetReason, adjustments }`
  * @param {object} [input.settlement] `{ exitPay, paidAheadPaise }`
+ * @param {number} [input.repaidPaise] repaid outside payroll, of what `previous` left owing
  * @param {boolean} [input.isLineRequired] gives a line of zeros in place of null
  */
 export function computeLine(period, input) {
     const earnings = computeEarnings(period, input);
-    if (!hasAnythingToPay(input, earnings) && !input.isLineRequired) {
+    if (!hasAnythingToPay(period, input, earnings) && !input.isLineRequired) {
         return null;
     }
     const { employee } = input;

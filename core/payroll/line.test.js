@@ -121,6 +121,11 @@ describe('payment', () => {
         ]);
     });
 
+    test('a claim waits for the month of joining', () => {
+        const claims = [{ category: 'Relocation', amountPaise: 50_000 }];
+        expect(createYear({ joinDate: '2026-05-04' }).lockMonth('2026-04', { claims })).toBeNull();
+    });
+
     test('holding does not lift a blocker of the filings', () => {
         expect(
             createYear({ state: 'MN' }).lockMonth('2026-04', { decision: { held: true } }).issue,

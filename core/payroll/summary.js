@@ -12,6 +12,7 @@ const TOTAL_FIELDS = [
     'tdsPaise',
     'loanEmiPaise',
     'reimbursementPaise',
+    'owedBalancePaise',
     'netPaise',
     'heldBeforePaise',
     'heldBalancePaise',

@@ -5,6 +5,7 @@ import {
     idField,
     listQuerySchema,
     optionalField,
+    positiveRupeesField,
     textField,
     versionSchema,
 } from './fields.js';
@@ -35,6 +36,13 @@ export const settlementPaymentSchema = z.object({
     paidOn: dateField,
     paymentReference: optionalField(textField('Enter the bank’s reference', 60)),
 });
+
+export const settlementRepaymentSchema = settlementPaymentSchema
+    .omit({ paidOn: true })
+    .extend({ amount: positiveRupeesField });
+
+/** `joinDate` selects an earlier employment of someone who was rehired. */
+export const employeeSettlementQuerySchema = z.object({ joinDate: dateField.optional() });
 
 export const settlementListQuerySchema = listQuerySchema.extend({
     status: z.enum(Object.keys(SETTLEMENT_STATUS_LABELS)).optional(),

@@ -19,5 +19,8 @@ export function up(knex) {
         );
         create unique index threshold_requests_one_pending
             on threshold_requests (company_id) where status = 'pending';
+
+        -- Set when a leader is given another role.
+        alter table users add column was_leader boolean not null default false;
     `);
 }

@@ -17,6 +17,9 @@ export function up(knex) {
             notice_shortfall_days integer not null,
             -- What is payable to the employee.
             net_paise bigint not null,
+            -- What they owe after their latest payslip, and have repaid outside payroll since.
+            owed_paise bigint not null,
+            repaid_paise bigint not null default 0 check (repaid_paise <= owed_paise),
             submitted_by uuid,
             approved_by uuid,
             send_back_reason text,

@@ -28,6 +28,7 @@ let sessionNumber = 0;
 let pendingRefresh = null;
 // The idempotency key of each write whose outcome is unknown, so that a retry cannot apply it twice.
 const unconfirmedWriteKeys = new Map();
+let writeCount = 0;
 
 /** `sessionListeners` is `{ onTokensChange(tokens), onSessionExpiry(), onReachabilityChange(isReachable) }`. */
 export function configureHttp(serverUrl, sessionListeners) {
@@ -114,11 +115,17 @@ export function sendRequest(config) {
     );
 }
 
+/** Counts the writes sent, including those whose outcome is unknown. */
+export function getWriteCount() {
+    return writeCount;
+}
+
 /** `config` is extra axios configuration, such as `timeout`. */
 export async function sendWrite(method, url, data, config) {
     const signature = JSON.stringify([method, url, data]);
     const key = unconfirmedWriteKeys.get(signature) ?? nanoid();
     unconfirmedWriteKeys.set(signature, key);
+    writeCount += 1;
     try {
         const body = await sendRequest({
             method,

@@ -40,12 +40,25 @@ async function prepareSubmittableRun({ hr }) {
     return computeMonth(hr, OPEN_MONTH);
 }
 
+async function lockOwingSettlement({ hr, sendExample }) {
+    const { id: employeeId } = await sendExample('POST /employees/:id/exit');
+    const draft = await hr.post('/settlements', { employeeId, noticeShortfallDays: 365 });
+    await hr.postVerb(
+        '/settlements',
+        await hr.postVerb('/settlements', draft, 'submit'),
+        'approve',
+    );
+    await sendExample('POST /payroll-runs/:id/lock');
+    return hr.get(`/settlements/${draft.id}`);
+}
+
 /** The record in the path, by route name or by collection path. */
 export const RECORD_OVERRIDES = {
     '/me/sessions': async ({ hr, server }) => {
         await createSession(server, hr.user.email);
         return findFirst('/me/sessions')({ hr });
     },
+    'POST /settlements/:id/record-repayment': lockOwingSettlement,
     '/employees': ({ hr, employee }) => hr.get(`/employees/${employee.id}`),
     'DELETE /employees/:id': addDraftEmployee,
     'POST /employees/:id/activate': addDraftEmployee,
@@ -116,6 +129,7 @@ export const PRIOR_VERBS = {
     'POST /settlements/:id/approve': ['submit'],
     'POST /settlements/:id/send-back': ['submit'],
     'POST /settlements/:id/mark-paid': ['submit', 'approve'],
+    'POST /reimbursements/:id/cancel': ['approve'],
     'POST /loans/:id/cancel': ['approve'],
     'POST /loans/:id/disburse': ['approve'],
     'POST /loans/:id/prepay': ['approve', 'disburse'],

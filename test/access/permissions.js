@@ -174,7 +174,7 @@ export const PERMISSIONS = {
     'GET /employees/:id/settlement': HR_AND_LEADER,
     'POST /settlements': HR,
     'DELETE /settlements/:id': HR,
-    ...allowVerbs('/settlements', ['compute', 'submit', 'mark-paid'], HR),
+    ...allowVerbs('/settlements', ['compute', 'submit', 'mark-paid', 'record-repayment'], HR),
     ...allowVerbs('/settlements', ['approve', 'send-back'], HR_AND_LEADER),
 
     'GET /loans': HR_AND_LEADER,
@@ -185,6 +185,7 @@ export const PERMISSIONS = {
     'GET /reimbursements': STAFF,
     'GET /reimbursements/:id': TEAM_READERS,
     'POST /reimbursements': HR,
+    'POST /reimbursements/:id/cancel': HR,
     ...allowVerbs('/reimbursements', ['approve', 'reject'], TEAM_WRITERS),
 
     'GET /compliance-calendar': HR_AND_LEADER,

@@ -2,6 +2,7 @@ import { shiftDate, toCompanyDate, toMonth } from '@mohar/core/dates.js';
 import { drawPhoto } from '../../dev/sample/drawings.js';
 import {
     approveMonth,
+    declineOpenRateUpdates,
     lockMonth,
     prepareMonth,
     submitMonth,
@@ -63,6 +64,7 @@ async function addClaim(company) {
 }
 
 async function submitSettlement({ hr, addEmployee }) {
+    await declineOpenRateUpdates(hr);
     const { id } = await hr.postVerb('/employees', await addEmployee(), 'exit', {
         lastDay: `${PAYROLL_MONTH}-20`,
     });

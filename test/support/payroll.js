@@ -1,6 +1,7 @@
 export {
     approveMonth,
     computeMonth,
+    declineOpenRateUpdates,
     lockMonth,
     prepareMonth,
     sendRunVerb,

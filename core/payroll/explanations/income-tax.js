@@ -9,16 +9,19 @@ import { createRow, createStep, describeSource, explainSum } from './steps.js';
 const PAISE_PER_LAKH = 10_000_000;
 const PAISE_PER_THOUSAND = 100_000;
 
+const isWholeThousands = (paise) => paise % PAISE_PER_THOUSAND === 0;
+
 function formatIncome(paise) {
-    return paise % PAISE_PER_THOUSAND === 0
-        ? `₹${paise / PAISE_PER_LAKH} lakh`
-        : formatPaise(paise);
+    return isWholeThousands(paise) ? `₹${paise / PAISE_PER_LAKH} lakh` : formatPaise(paise);
 }
 
 function describeSlab({ fromPaise, toPaise, ratePct }) {
-    return fromPaise === 0
-        ? `${ratePct === 0 ? 'Nil' : `${ratePct}%`} up to ${formatIncome(toPaise)}`
-        : `${ratePct}% from ${formatIncome(fromPaise)} to ${formatIncome(toPaise)}`;
+    if (fromPaise === 0) {
+        return `${ratePct === 0 ? 'Nil' : `${ratePct}%`} up to ${formatIncome(toPaise)}`;
+    }
+    return isWholeThousands(fromPaise) && isWholeThousands(toPaise)
+        ? `${ratePct}% from ₹${fromPaise / PAISE_PER_LAKH} to ${toPaise / PAISE_PER_LAKH} lakh`
+        : `${ratePct}% of the next ${formatPaise(toPaise - fromPaise)}`;
 }
 
 function createRoundedStep(fixedRows, optionalRows, total) {

@@ -74,7 +74,7 @@ function RehireForm({ employee }) {
                     name="joinDate"
                     label="New join date"
                     minDate={shiftDate(lastDay, 1)}
-                    hint={`They left on ${formatFullDate(lastDay)}. Their code and history stay.`}
+                    hint={`They left on ${formatFullDate(lastDay)}. Their code and history stay. Any final settlement must come first.`}
                 />
             </FormSection>
             <FormSection title="Salary">

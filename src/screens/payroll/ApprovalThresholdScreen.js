@@ -1,5 +1,6 @@
 import { formatInstant, formatRupees } from '@mohar/core/format.js';
 import { companySchema } from '@mohar/core/schemas/company.js';
+import { LeaderWaitNotice } from '../../components/approvals/LeaderWaitNotice.js';
 import { QueryView, Screen, ScrollBody } from '../../components/common/index.js';
 import { DialogButtons } from '../../components/common/OnlineButtons.js';
 import {
@@ -129,6 +130,7 @@ function ThresholdDetails({ company, requests, role }) {
             {pendingRequest ? (
                 <Card>
                     <Identity {...toIdentity(pendingRequest)} />
+                    {role === 'hr' ? <LeaderWaitNotice /> : null}
                     <DialogButtons actions={REQUEST_ACTIONS[role]} request={pendingRequest} />
                 </Card>
             ) : null}

@@ -43,6 +43,9 @@ export function describeChange({ totalNet, previous }) {
         return `Same as ${monthName}`;
     }
     const percent = Math.abs((100 * change) / previous.totalNet).toFixed(1);
+    if (percent === '0.0') {
+        return `Close to ${monthName}`;
+    }
     return `${percent}% ${change > 0 ? 'over' : 'under'} ${monthName}`;
 }
 

@@ -2,27 +2,33 @@ import { getFinancialYearRange, getMonthStart } from '@mohar/core/dates.js';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useServerAction } from '../../hooks/useServerData.js';
+import { getWriteCount } from '../../services/http.js';
 
 /**
  * Returns `openEditor({ screen, params })`, which opens a screen that changes an input of the pay
- * on view. `recompute` is called when the user comes back, so the figures follow the change.
+ * on view. `recompute` is called when the user comes back, if they saved anything.
  */
 export function useInputEditor(recompute) {
     const navigation = useNavigation();
-    const isEditingRef = useRef(false);
+    const writeCountAtOpenRef = useRef(Infinity);
     const { run: startRecompute } = useServerAction(recompute);
     useFocusEffect(
         useCallback(() => {
-            if (isEditingRef.current) {
-                isEditingRef.current = false;
+            if (getWriteCount() > writeCountAtOpenRef.current) {
                 startRecompute();
             }
+            writeCountAtOpenRef.current = Infinity;
         }, [startRecompute]),
     );
     return function openEditor({ screen, params }) {
-        isEditingRef.current = true;
+        writeCountAtOpenRef.current = getWriteCount();
         navigation.navigate(screen, params);
     };
+}
+
+export function getTaxTableLink(financialYear) {
+    const effectiveFrom = getMonthStart(getFinancialYearRange(financialYear).firstMonth);
+    return { screen: 'RateTableForm', params: { kind: 'tax', effectiveFrom } };
 }
 
 /** Returns the screen that mends a blocker of `line`, or null when the line itself must change. */
@@ -35,13 +41,8 @@ export function getFixLink(line, { kind, field, state, financialYear }) {
         return { screen: 'TaxYear', params };
     }
     if (kind === 'rateTable') {
-        const firstMonth = state ? line.month : getFinancialYearRange(financialYear).firstMonth;
-        const params = {
-            kind: state ? 'pt' : 'tax',
-            state,
-            effectiveFrom: getMonthStart(firstMonth),
-        };
-        return { screen: 'RateTableForm', params };
+        const params = { kind: 'pt', state, effectiveFrom: getMonthStart(line.month) };
+        return state ? { screen: 'RateTableForm', params } : getTaxTableLink(financialYear);
     }
     return null;
 }

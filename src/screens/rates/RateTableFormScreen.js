@@ -1,4 +1,10 @@
-import { getMonthStart, toMonth } from '@mohar/core/dates.js';
+import {
+    getFinancialYear,
+    getFinancialYearRange,
+    getMonthStart,
+    shiftMonth,
+    toMonth,
+} from '@mohar/core/dates.js';
 import { formatFullDate } from '@mohar/core/format.js';
 import { createRateTableSchema } from '@mohar/core/schemas/rates.js';
 import { useNavigation } from '@react-navigation/native';
@@ -25,7 +31,7 @@ import {
 } from '../../services/rates.service.js';
 import { useIsOffline } from '../../state/connection.js';
 import { RATE_SECTIONS } from './rate-fields.js';
-import { getTableHeading } from './rate-tables.js';
+import { findCurrentTable, getTableHeading } from './rate-tables.js';
 import { SlabsField } from './SlabsField.js';
 
 const FIELD_COMPONENTS = {
@@ -61,22 +67,32 @@ function clearEmptyLists({ femaleSlabs, collectionMonths, ...parameters }) {
     };
 }
 
-/** Corrects `table`, or adds one that starts as a copy of `latestTable`. */
-function RateTableForm({ kind, state = null, effectiveFrom, table, latestTable }) {
+/** A new table starts as a copy of the nearest of `tables`. A tax table is for the year after it. */
+function createDraftTable({ kind, state, effectiveFrom, tables }, today) {
+    const baseTable = effectiveFrom ? findCurrentTable(tables, effectiveFrom) : tables[0];
+    const baseYear = kind === 'tax' && baseTable && getFinancialYear(baseTable.effectiveFrom);
+    const firstMonth = baseYear
+        ? shiftMonth(getFinancialYearRange(baseYear).lastMonth, 1)
+        : toMonth(today);
+    return {
+        kind,
+        state,
+        effectiveFrom: effectiveFrom ?? getMonthStart(firstMonth),
+        source: baseYear ? `Based on the table for ${baseYear}` : '',
+        parameters: baseTable?.parameters ?? BLANK_PARAMETERS[kind],
+    };
+}
+
+/** Corrects `table`, or adds one to `tables`. */
+function RateTableForm({ kind, state = null, effectiveFrom, table, tables }) {
     const navigation = useNavigation();
     const isOffline = useIsOffline();
-    const monthStart = getMonthStart(toMonth(useToday()));
+    const today = useToday();
     const [isDeleting, setIsDeleting] = useState(false);
     const form = useSchemaForm({
         schema: createRateTableSchema(kind),
         record: table,
-        defaultValues: {
-            kind,
-            state,
-            effectiveFrom: effectiveFrom ?? monthStart,
-            source: '',
-            parameters: latestTable?.parameters ?? BLANK_PARAMETERS[kind],
-        },
+        defaultValues: createDraftTable({ kind, state, effectiveFrom, tables }, today),
         onSubmit({ parameters, ...details }) {
             const values = {
                 ...details,
@@ -142,7 +158,7 @@ export function RateTableFormScreen({ route }) {
                 <RateTableForm
                     {...params}
                     table={items.find((table) => table.id === id)}
-                    latestTable={items[0]}
+                    tables={items}
                 />
             )}
         </RecordLoader>

@@ -7,12 +7,15 @@ import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryRateTables } from '../../services/rates.service.js';
 import { useCurrentUser } from '../../state/session.js';
-import { findCurrentTable, getTableHeading } from './rate-tables.js';
+import { findCurrentTable, getTableHeading, hasExpired } from './rate-tables.js';
 import { RateParameters } from './RateParameters.js';
 
 function getTableBadge(table, currentTable, today) {
     if (table.effectiveFrom > today) {
         return { label: 'Upcoming', tone: 'info' };
+    }
+    if (hasExpired(table, today)) {
+        return { label: 'Year ended' };
     }
     return table === currentTable ? { label: 'Current', tone: 'good' } : { label: 'Replaced' };
 }

@@ -8,7 +8,7 @@ import { Heading, RowCard, SearchBar, StatusMessage } from '../../components/ui/
 import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryRateTables } from '../../services/rates.service.js';
-import { findCurrentTable } from './rate-tables.js';
+import { findCurrentTable, hasExpired } from './rate-tables.js';
 
 const NATIONAL_TILES = {
     pf: { icon: 'piggy-bank', tone: 'brand' },
@@ -58,11 +58,12 @@ function RateTableGroups({ tables }) {
             tables.filter((candidate) => candidate.kind === kind && candidate.state === state),
             today,
         );
-        const subtitle = table
-            ? TABLE_DESCRIBERS[kind]({ ...table, ...table.parameters })
-            : 'No table yet';
-        const subtitleColor = table ? 'muted' : 'waiting';
-        return { ...row, subtitle, subtitleColor, screen: 'RateTable', params: { kind, state } };
+        const link = { ...row, screen: 'RateTable', params: { kind, state } };
+        if (!table || hasExpired(table, today)) {
+            const subtitle = table ? `No table for ${getFinancialYear(today)} yet` : 'No table yet';
+            return { ...link, subtitle, subtitleColor: 'waiting' };
+        }
+        return { ...link, subtitle: TABLE_DESCRIBERS[kind]({ ...table, ...table.parameters }) };
     }
 
     return (

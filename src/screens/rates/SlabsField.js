@@ -64,6 +64,6 @@ export function SlabsField({ name, columns, ...frame }) {
 
 const styles = StyleSheet.create({
     headings: { paddingRight: MIN_TOUCH_SIZE + COLUMN_GAP },
-    boundColumn: { flex: 4 },
+    boundColumn: { flex: 4.5 },
     column: { flex: 3 },
 });

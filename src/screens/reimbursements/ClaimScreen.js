@@ -1,6 +1,8 @@
 import { formatFullDate, formatInstant, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { DecisionButtons, DecisionNotice } from '../../components/approvals/index.js';
 import { RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
+import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import { DecisionDialog } from '../../components/form/index.js';
 import {
     Badge,
     Card,
@@ -11,8 +13,9 @@ import {
     RowCard,
 } from '../../components/ui/index.js';
 import { KeyFigure } from '../../components/ui/KeyFigure.js';
-import { queryClaim } from '../../services/claims.service.js';
+import { cancelClaim, queryClaim } from '../../services/claims.service.js';
 import { findDecision, useDecisions } from '../../state/approvals.js';
+import { useCurrentUser } from '../../state/session.js';
 import { CLAIM_BADGES, DUPLICATE_NOTICE } from './claim-labels.js';
 import { ClaimRow } from './ClaimRow.js';
 import { ReceiptButton } from './ReceiptButton.js';
@@ -44,7 +47,30 @@ function ClaimSummary({ claim }) {
     );
 }
 
+function CancelClaimDialog({ claim, onClose }) {
+    return (
+        <DecisionDialog
+            title="Stop this payment?"
+            message={`${claim.employeeName}’s claim for ${formatRupees(claim.amount)} becomes rejected. They will see your reason.`}
+            reasonLabel="Reason"
+            submitLabel="Stop payment"
+            tone="bad"
+            successMessage="Claim cancelled"
+            onConfirm={(values) => cancelClaim(claim, values)}
+            onClose={onClose}
+        />
+    );
+}
+
+const CANCEL_ACTION = {
+    label: 'Stop this payment',
+    tone: 'bad',
+    variant: 'tinted',
+    Dialog: CancelClaimDialog,
+};
+
 function ClaimDetails({ claim }) {
+    const isHr = useCurrentUser().role === 'hr';
     const decision = findDecision(useDecisions(), claim);
     const { handlers, dialog } = useClaimDecision(claim);
     const isDecidable = claim.status === 'pending' && claim.canDecide;
@@ -72,6 +98,9 @@ function ClaimDetails({ claim }) {
                 <Card title="Receipt" aside="Tap to enlarge">
                     <ReceiptButton claim={claim} width="100%" height={200} />
                 </Card>
+                {isHr && claim.status === 'approved' && claim.canDecide ? (
+                    <DialogButtons actions={[CANCEL_ACTION]} claim={claim} />
+                ) : null}
             </ScrollBody>
             {dialog}
         </Screen>

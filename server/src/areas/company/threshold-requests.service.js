@@ -17,9 +17,9 @@ function selectPendingRequest(context) {
     return selectFrom(context, THRESHOLD_REQUEST.table).where({ status: 'pending' });
 }
 
-// A suspended leader counts, or HR could suspend them and raise the threshold alone.
+// Suspended and former leaders count, or HR could remove them and raise the threshold alone.
 function hasLeader(context) {
-    return hasRows(selectFrom(context, 'users').where({ role: 'leader' }));
+    return hasRows(selectFrom(context, 'users').whereRaw("(role = 'leader' or was_leader)"));
 }
 
 function describeRaise(thresholdPaise) {

@@ -55,6 +55,14 @@ test('a raise waits even when the only leader is suspended', async () => {
     expect(await getThreshold()).toBe(1_000_000);
 });
 
+test('a raise waits even after the only leader is given another role', async () => {
+    const leader = await company.addUser('leader');
+    const { id, version } = await company.hr.get(`/users/${leader.user.id}`);
+    await company.hr.patch(`/users/${id}`, { version, role: 'hr' });
+    await setThreshold(5_000_000);
+    expect(await getThreshold()).toBe(1_000_000);
+});
+
 test('a leader’s approval applies the raise', async () => {
     const { leader, request } = await requestRaise();
     await leader.postVerb('/threshold-requests', request, 'approve');

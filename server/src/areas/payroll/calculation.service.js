@@ -54,7 +54,11 @@ export async function prepareCalculation(context, month) {
         if (dueRates) {
             revisedRates[run.month] = dueRates;
         }
-        return createPeriod(run.month, dueRates ?? paidRates);
+        const rates = dueRates ?? paidRates;
+        return {
+            ...createPeriod(run.month, rates),
+            originalRates: rates === run.rates ? null : run.rates,
+        };
     });
     return {
         month,

@@ -9,7 +9,7 @@ import { enqueueJob } from '#platform/jobs.js';
 import { prepareCalculation } from './calculation.service.js';
 import { selectPayableEmployees } from './inputs.queries.js';
 import { createLineWriter } from './line-writer.js';
-import { findOrderBlocker, throwIfBlocked } from './run-blockers.js';
+import { findOrderBlocker, throwIfBlocked } from './run-blockers.service.js';
 import { calculateRun } from './run-calculation.js';
 import {
     assertRunOpen,

@@ -9,12 +9,13 @@ import { emitEvent } from '#platform/events.js';
 import { prepareCalculation } from './calculation.service.js';
 import { fetchLinePage } from './line-list.js';
 import {
+    findEmptyRunBlocker,
     findOrderBlocker,
     findRatesBlocker,
     findUpdateBlocker,
     INPUT_CHANGED_BLOCKER,
     throwIfBlocked,
-} from './run-blockers.js';
+} from './run-blockers.service.js';
 import { calculateRun } from './run-calculation.js';
 import { describeRun, lockRun, saveRun } from './run-records.service.js';
 import { getRun } from './run-view.js';
@@ -32,13 +33,6 @@ async function lockRunInStatus(context, { id, version }, statuses, participle) {
 }
 
 async function assertNoBlockedLines(context, run) {
-    // A later month may be empty, because no month can be skipped.
-    if (run.lineCount === 0 && !run.summary.previousMonth) {
-        throw new RuleError(
-            'run_empty',
-            'Nobody is paid in this run. Add or activate employees, then compute it again.',
-        );
-    }
     const { blocked } = run.summary.counts;
     if (blocked > 0) {
         const { items } = await fetchLinePage(context, run, { flag: 'blocked', limit: 1 });
@@ -60,6 +54,7 @@ export async function submitRun(context, request) {
     const calculation = await prepareCalculation(context, run.month);
     const summary = await calculateRun(context, calculation);
     throwIfBlocked(summary.checksum === run.summary.checksum ? null : INPUT_CHANGED_BLOCKER);
+    throwIfBlocked(findEmptyRunBlocker(run));
     await assertNoBlockedLines(context, run);
     throwIfBlocked(await findUpdateBlocker(context, summary));
     await saveRun(

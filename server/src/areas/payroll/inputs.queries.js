@@ -88,6 +88,12 @@ export async function loadSparseInputs(context, { month, runId }, employeeIds) {
         );
     return {
         settlements: indexBy(settlements, getEmployeeId),
+        repayments: indexBy(
+            await selectRows('settlements')
+                .where('repaidPaise', '>', 0)
+                .select('employeeId', 'repaidPaise'),
+            getEmployeeId,
+        ),
         decisions: indexBy(
             runId ? await selectRows('payslipLineDecisions').where({ runId }) : NONE,
             getEmployeeId,
@@ -171,6 +177,7 @@ export async function loadInputs(context, { period, lockedPeriods }, employees, 
         claims: sparseInputs.claims.get(employee.id) ?? NONE,
         decision: sparseInputs.decisions.get(employee.id),
         settlement: sparseInputs.settlements.get(employee.id),
+        repaidPaise: sparseInputs.repayments.get(employee.id)?.repaidPaise,
         arrears: NONE,
         historyChecksum: 0,
     }));

@@ -12,7 +12,7 @@ import { prepareEmployeeCalculation } from './calculation.service.js';
 import { fetchLinePage, selectWithDepartmentName } from './line-list.js';
 import { createLineWriter, encodeLine } from './line-writer.js';
 import { presentPayslip } from './payslips.service.js';
-import { findRatesBlocker, throwIfBlocked } from './run-blockers.js';
+import { findRatesBlocker, throwIfBlocked } from './run-blockers.service.js';
 import {
     assertRunOpen,
     isRunOpen,

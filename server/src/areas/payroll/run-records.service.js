@@ -59,6 +59,17 @@ export async function findFirstEditableMonth(context) {
     return frozenRun ? shiftMonth(frozenRun.month, 1) : findFirstOpenMonth(context);
 }
 
+/** Returns the employee's line in the run that is submitted or approved, if there is one. */
+export function findFrozenLine(context, employeeId) {
+    const frozenMonths = selectFrom(context, 'payrollRuns')
+        .whereIn('status', ['submitted', 'approved'])
+        .select('month');
+    return selectFrom(context, 'payslipLines')
+        .where({ employeeId })
+        .whereIn('month', frozenMonths)
+        .first('month', 'details');
+}
+
 /** Serializes the company's payroll writes, because each run depends on the one before it. */
 export function lockPayroll(context) {
     return acquireLock(context, 'payroll');

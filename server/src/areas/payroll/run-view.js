@@ -10,7 +10,7 @@ import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { fetchLinePage } from './line-list.js';
 import { listReviewItems } from './review-items.js';
-import { listRunBlockers } from './run-blockers.js';
+import { listRunBlockers } from './run-blockers.service.js';
 import { isComputing, isRunOpen, RUN } from './run-records.service.js';
 
 const BLOCKED_LINE_COUNT = 5;

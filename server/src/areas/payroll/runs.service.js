@@ -58,6 +58,13 @@ export async function listRuns(context, { status, month, ...page }) {
     };
 }
 
+/** Assumed openings cover the months before the first run, so they lapse when that month moves. */
+async function resetOpeningsIfFirst(context, month) {
+    if ((await listRunMonths(context)).every((run) => run.month >= month)) {
+        await clearAssumedOpenings(context);
+    }
+}
+
 export async function createRun(context, { month }) {
     await lockPayroll(context);
     const runs = await listRunMonths(context);
@@ -70,10 +77,7 @@ export async function createRun(context, { month }) {
             month: `${formatMonth(laterRun.month)} is already ${laterRun.status}. Choose a later month.`,
         });
     }
-    if (runs.every((run) => run.month > month)) {
-        // Assumed openings cover the months before the first run, and that month has now moved.
-        await clearAssumedOpenings(context);
-    }
+    await resetOpeningsIfFirst(context, month);
     const run = { id: createId(), month };
     await context.db('payrollRuns').insert({
         ...run,
@@ -92,6 +96,7 @@ export async function createRun(context, { month }) {
 export async function deleteRun(context, id) {
     const run = await lockRun(context, id);
     assertRunOpen(run);
+    await resetOpeningsIfFirst(context, run.month);
     await selectFrom(context, 'payslipLines').where({ runId: id }).delete();
     await selectFrom(context, 'payrollRuns').where({ id }).delete();
     recordAudit(context, {

@@ -104,6 +104,19 @@ describe('a run’s steps', () => {
         );
     });
 
+    test('a run computed before the previous month locked asks for another compute', async () => {
+        const run = await computeMonth(hr, MONTH);
+        await lockMonth(hr, '2026-12');
+        expect((await getRun(run)).runBlockers).toMatchObject([{ code: 'compute_again' }]);
+    });
+
+    test('an adjustment can be removed when nothing else keeps the line', async () => {
+        const run = await computeMonth(hr, MONTH);
+        await editLine(hr, run, employee, { adjustments: [BONUS] });
+        await hr.postVerb('/employees', employee, 'exit', { lastDay: '2026-12-31' });
+        expect((await editLine(hr, run, employee, { adjustments: [] })).gross).toBe(0);
+    });
+
     test('deleting a computed run frees its month', async () => {
         await hr.delete(`/payroll-runs/${(await computeMonth(hr, MONTH)).id}`);
         expect(await computeMonth(hr, MONTH)).toMatchObject({ version: 2, lineCount: 1 });

@@ -86,6 +86,17 @@ describe('rate updates', () => {
         expect((await computeMonth(hr, '2026-12')).totals.pfEmp).toBe(2_400);
     });
 
+    test('applied late with arrears, it takes back no ESI that was remitted', async () => {
+        const clerk = await company.addEmployee({
+            ...toSalary(20_000, 12_000),
+            hraMonthly: 8_000,
+            allowanceMonthly: 0,
+        });
+        await lockMonth(hr, '2026-06');
+        await decideUpdate('apply', { raisesArrears: true }, 'wage-code-2025');
+        expect((await getLine(hr, await computeMonth(hr, '2026-07'), clerk)).esiEmp).toBe(90);
+    });
+
     test('declining an applied update restores the earlier rates', async () => {
         await decideUpdate('apply');
         await decideUpdate('decline');

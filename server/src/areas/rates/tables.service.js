@@ -79,4 +79,10 @@ export async function deleteRateTable(context, id) {
     }
     await deleteRecord(context, RATE_TABLE, table);
     await assertKindStillCovered(context, table.kind);
+    if (!(await hasRows(selectFrom(context, 'rateTables').where({ kind: 'tax' })))) {
+        throw new RuleError(
+            'last_table',
+            'A new year’s table starts from this one, so correct it instead.',
+        );
+    }
 }

@@ -1,5 +1,5 @@
 // Whose PF and ESI a rate update changes in a whole month, and by how much.
-import { getMonthEnd } from '@mohar/core/dates.js';
+import { getMonthEnd, getMonthStart } from '@mohar/core/dates.js';
 import { computeEsi, computePf } from '@mohar/core/payroll/contributions.js';
 import { createFullMonthInputs } from '@mohar/core/payroll/estimate.js';
 import { createPeriod } from '@mohar/core/payroll/periods.js';
@@ -11,10 +11,10 @@ import { loadRateTables } from './rates.service.js';
 
 const NAMED_PEOPLE_COUNT = 100;
 
-function selectSalariedEmployees(context, date) {
+function selectSalariedEmployees(context, month) {
     const salary = selectFrom(context, 'salaries')
         .whereRaw('salaries.employee_id = employees.id')
-        .whereRaw('effective_from <= greatest(employees.join_date, ?)', [date])
+        .whereRaw('effective_from <= greatest(employees.join_date, ?)', [getMonthEnd(month)])
         .select(
             'basicMonthlyPaise as basicPaise',
             'hraMonthlyPaise as hraPaise',
@@ -24,7 +24,8 @@ function selectSalariedEmployees(context, date) {
         .limit(1);
     return selectFrom(context, 'employees')
         .joinRaw('cross join lateral ? as salary', [salary])
-        .where({ status: 'active' })
+        .whereNot({ status: 'draft' })
+        .whereRaw('(last_day is null or last_day >= ?)', [getMonthStart(month)])
         .select(
             'id',
             'name',
@@ -86,7 +87,7 @@ export async function measureUpdateEffects(context, updates, month) {
             people: [],
         },
     }));
-    const query = selectSalariedEmployees(context, getMonthEnd(month));
+    const query = selectSalariedEmployees(context, month);
     for await (const employees of fetchInBatches(query, ['name', 'id'])) {
         for (const comparison of comparisons) {
             employees.forEach((employee) => addEmployeeEffect(comparison, employee));

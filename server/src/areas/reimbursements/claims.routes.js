@@ -3,7 +3,7 @@ import { reasonSchema } from '@mohar/core/schemas/fields.js';
 import { claimListQuerySchema, claimSchema } from '@mohar/core/schemas/reimbursements.js';
 import { defineResourceRoutes } from '#platform/http/resource-routes.js';
 import { getClaim, listClaims } from './claims.queries.js';
-import { approveClaim, createClaim, rejectClaim } from './claims.service.js';
+import { approveClaim, cancelClaim, createClaim, rejectClaim } from './claims.service.js';
 
 export const claimRoutes = defineResourceRoutes({
     path: '/reimbursements',
@@ -19,6 +19,12 @@ export const claimRoutes = defineResourceRoutes({
             allow: STAFF_ROLES,
             body: reasonSchema,
             call: rejectClaim,
+        },
+        cancel: {
+            summary: 'Cancel an approved claim before it is paid',
+            allow: HR_ONLY,
+            body: reasonSchema,
+            call: cancelClaim,
         },
     },
 });

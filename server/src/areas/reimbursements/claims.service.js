@@ -1,3 +1,4 @@
+import { formatMonth } from '@mohar/core/format.js';
 import { toPaise } from '@mohar/core/money.js';
 import { assertTeamDecider, describeDecision } from '#areas/approvals/approvals.service.js';
 import {
@@ -5,6 +6,7 @@ import {
     getReferencedEmployee,
 } from '#areas/employees/directory.service.js';
 import { attachFile, loadFileBytes, storeFile } from '#areas/files/files.service.js';
+import { findFrozenLine, lockPayroll } from '#areas/payroll/run-records.service.js';
 import { hasRows, selectFrom } from '#platform/database/queries.js';
 import {
     assertVersion,
@@ -16,6 +18,11 @@ import {
 import { FieldError, RuleError } from '#platform/errors.js';
 import { getClaim } from './claims.queries.js';
 import { CLAIM } from './payouts.service.js';
+
+const WRONG_STATUS_MESSAGES = {
+    pending: 'This claim has already been decided',
+    approved: 'This claim isn’t waiting to be paid',
+};
 
 /** Another claim's receipt is copied, because a file has the readers of exactly one record. */
 async function attachReceipt(context, fileKey, claimId) {
@@ -73,15 +80,19 @@ export async function receiveClaim(context, { employee, payload, attachment }) {
     return insertClaim(context, employee, { ...payload, receiptKey: fileKey });
 }
 
-async function decideClaim(context, { id, version, reason }, { action, status }) {
+async function decideClaim(
+    context,
+    { id, version, reason },
+    { action, status, expectedStatus = 'pending', verb = status },
+) {
     const claim = await lockRecord(context, CLAIM, id);
     const employee = await getAccessibleEmployee(context, claim.employeeId);
     await assertTeamDecider(context, employee.id);
     assertVersion(claim, version);
-    if (claim.status !== 'pending') {
-        throw new RuleError('wrong_status', 'This claim has already been decided');
+    if (claim.status !== expectedStatus) {
+        throw new RuleError('wrong_status', WRONG_STATUS_MESSAGES[expectedStatus]);
     }
-    const summary = describeDecision(context, employee.id, `${status} ${employee.name}’s claim`);
+    const summary = describeDecision(context, employee.id, `${verb} ${employee.name}’s claim`);
     await updateRecord(
         context,
         CLAIM,
@@ -98,6 +109,25 @@ export function approveClaim(context, decision) {
 
 export function rejectClaim(context, decision) {
     return decideClaim(context, decision, { action: 'reject', status: 'rejected' });
+}
+
+/** Stops an approved claim from being paid. */
+export async function cancelClaim(context, decision) {
+    await lockPayroll(context);
+    const { employeeId } = await getClaim(context, decision.id);
+    const line = await findFrozenLine(context, employeeId);
+    if (line?.details.claims?.some((claim) => claim.id === decision.id)) {
+        throw new RuleError(
+            'run_frozen',
+            `The run for ${formatMonth(line.month)} pays this claim. Send it back first.`,
+        );
+    }
+    return decideClaim(context, decision, {
+        action: 'cancel',
+        status: 'rejected',
+        expectedStatus: 'approved',
+        verb: 'cancelled',
+    });
 }
 
 export async function authorizeReceiptView(context, id) {

@@ -1,6 +1,12 @@
 import { beforeEach, expect, test } from 'vitest';
 import { drawPhoto } from '../../../../dev/sample/drawings.js';
-import { approveMonth, getLine, lockMonth, sendRunVerb } from '../../../../test/support/payroll.js';
+import {
+    approveMonth,
+    computeMonth,
+    getLine,
+    lockMonth,
+    sendRunVerb,
+} from '../../../../test/support/payroll.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 
 const server = setUpTestServer();
@@ -127,4 +133,18 @@ test('a claim approved after a run was frozen waits for the next run', async () 
     const claim = await approveClaim(company.hr, await addClaim());
     await sendRunVerb(company.hr, run, 'lock');
     expect((await reloadClaim(claim)).status).toBe('approved');
+});
+
+const cancelClaim = (claim) =>
+    company.hr.postVerb('/reimbursements', claim, 'cancel', { reason: 'Paid in cash' });
+
+test('a cancelled claim is not paid', async () => {
+    await cancelClaim(await approveClaim(company.hr, await addClaim()));
+    expect((await computeMonth(company.hr, '2027-01')).totals.reimbursement).toBe(0);
+});
+
+test('a claim in an approved run cannot be cancelled', async () => {
+    const claim = await approveClaim(company.hr, await addClaim());
+    await approveMonth(company.hr, '2027-01');
+    await expect(cancelClaim(claim)).rejects.toMatchObject({ code: 'run_frozen' });
 });

@@ -4,9 +4,10 @@ import { getAccessibleEmployee, selectWithEmployee } from '#areas/employees/dire
 import { recordEncashment } from '#areas/leave/encashment.service.js';
 import { closeLoansOnSettlement } from '#areas/loans/repayments.service.js';
 import { assertCanApproveAmount } from '#areas/payroll/decisions.service.js';
+import { findUpdateBlocker, throwIfBlocked } from '#areas/payroll/run-blockers.service.js';
 import { lockPayroll } from '#areas/payroll/run-records.service.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { hasRows, selectFrom } from '#platform/database/queries.js';
+import { selectFrom } from '#platform/database/queries.js';
 import {
     assertVersion,
     deleteRecord,
@@ -18,6 +19,7 @@ import {
     describeSettlement,
     getSettlement,
     loadStatement,
+    needsAnotherApprover,
     saveStatement,
     SETTLEMENT,
 } from './settlements.service.js';
@@ -34,7 +36,7 @@ const APPROVED_FIELDS = [
     'issue',
 ];
 
-async function lockSettlement(context, { id, version }, expectedStatus) {
+export async function lockSettlement(context, { id, version }, expectedStatus) {
     await lockPayroll(context);
     const settlement = await lockRecord(context, SETTLEMENT, id);
     assertVersion(settlement, version ?? settlement.version);
@@ -47,7 +49,7 @@ async function lockSettlement(context, { id, version }, expectedStatus) {
     return { settlement, employee: await getAccessibleEmployee(context, settlement.employeeId) };
 }
 
-async function saveDecision(context, { settlement, employee }, changes, { verb, ...audit }) {
+export async function saveDecision(context, { settlement, employee }, changes, { verb, ...audit }) {
     await updateRecord(context, SETTLEMENT, settlement, changes, {
         ...audit,
         summary: `${verb} ${describeSettlement(employee.name)}`,
@@ -87,19 +89,9 @@ export async function recomputeSettlement(context, { id, version, ...terms }) {
 
 export async function submitSettlement(context, request) {
     const locked = await lockSettlement(context, request, 'draft');
-    await confirmStatement(context, locked);
+    throwIfBlocked(await findUpdateBlocker(context, await confirmStatement(context, locked)));
     const changes = { status: 'submitted', submittedBy: context.actor.id, sendBackReason: null };
     return saveDecision(context, locked, changes, { action: 'submit', verb: 'submitted' });
-}
-
-async function assertNotOwnSettlement(context, { employeeId }) {
-    const otherApprovers = selectFrom(context, 'users')
-        .where({ status: 'active' })
-        .whereIn('role', ['hr', 'leader'])
-        .whereNot({ id: context.actor.id });
-    if (context.actor.employeeId === employeeId && (await hasRows(otherApprovers))) {
-        throw new ForbiddenError('Not permitted: someone else must approve your own settlement');
-    }
 }
 
 /** Approval is final: it takes the encashed leave and closes the loans. */
@@ -107,7 +99,9 @@ export async function approveSettlement(context, request) {
     const locked = await lockSettlement(context, request, 'submitted');
     const { settlement, employee } = locked;
     assertCanApproveAmount(context, settlement.netPaise);
-    await assertNotOwnSettlement(context, settlement);
+    if (await needsAnotherApprover(context, settlement)) {
+        throw new ForbiddenError('Not permitted: someone else must approve your own settlement');
+    }
     const { encashments, line } = await confirmStatement(context, locked);
     await recordEncashment(context, employee, encashments);
     await closeLoansOnSettlement(context, {

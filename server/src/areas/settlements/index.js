@@ -1,10 +1,17 @@
 import { closeSettlementsOfRun } from './decisions.service.js';
+import { updateLeaverDues } from './dues.service.js';
 import { settlementRoutes } from './settlements.routes.js';
 import { getSettlementsHomeSummary, reconcileChangedExits } from './settlements.service.js';
 
 export const settlementsArea = {
     routes: settlementRoutes,
-    listeners: { employeesChanged: reconcileChangedExits, payrollRunLocked: closeSettlementsOfRun },
+    listeners: {
+        employeesChanged: reconcileChangedExits,
+        async payrollRunLocked(context, event) {
+            await closeSettlementsOfRun(context, event);
+            await updateLeaverDues(context, event);
+        },
+    },
     getHomeSummary: getSettlementsHomeSummary,
     constraintErrors: {
         settlements_month_unique: {

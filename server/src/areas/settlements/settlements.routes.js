@@ -1,14 +1,17 @@
 import { HR_AND_LEADERS, HR_ONLY } from '@mohar/core/roles.js';
 import { reasonSchema, versionSchema } from '@mohar/core/schemas/fields.js';
 import {
+    employeeSettlementQuerySchema,
     newSettlementSchema,
     settlementComputeSchema,
     settlementListQuerySchema,
     settlementPaymentSchema,
+    settlementRepaymentSchema,
 } from '@mohar/core/schemas/settlements.js';
 import { defineResourceRoutes } from '#platform/http/resource-routes.js';
 import { defineRoute } from '#platform/http/route.js';
 import * as decisions from './decisions.service.js';
+import { recordRepayment } from './dues.service.js';
 import * as settlements from './settlements.service.js';
 
 export const settlementRoutes = [
@@ -53,6 +56,12 @@ export const settlementRoutes = [
                 body: versionSchema.extend(settlementPaymentSchema.shape),
                 call: decisions.markSettlementPaid,
             },
+            'record-repayment': {
+                summary: 'Record that a leaver repaid some or all of what they owe',
+                allow: HR_ONLY,
+                body: versionSchema.extend(settlementRepaymentSchema.shape),
+                call: recordRepayment,
+            },
         },
     }),
     defineRoute({
@@ -60,6 +69,8 @@ export const settlementRoutes = [
         path: '/employees/:id/settlement',
         summary: 'Read an employee’s final settlement, if they have one',
         allow: HR_AND_LEADERS,
-        handler: (context, { params }) => settlements.getEmployeeSettlement(context, params.id),
+        query: employeeSettlementQuerySchema,
+        handler: (context, { params, query }) =>
+            settlements.getEmployeeSettlement(context, params.id, query),
     }),
 ];

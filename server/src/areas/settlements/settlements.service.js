@@ -10,6 +10,7 @@ import { lockPayroll } from '#areas/payroll/run-records.service.js';
 import { isManager } from '#platform/access.js';
 import {
     fetchPage,
+    hasRows,
     onForeignKey,
     selectFrom,
     whereContains,
@@ -36,13 +37,29 @@ function canApproveSettlement(context, { status, netPaise }) {
     return status === 'submitted' && canApproveAmount(context, netPaise);
 }
 
+/** Nobody approves their own settlement while someone else could. */
+export async function needsAnotherApprover(context, { employeeId }) {
+    const otherApprovers = selectFrom(context, 'users')
+        .where({ status: 'active' })
+        .whereIn('role', ['hr', 'leader'])
+        .whereNot({ id: context.actor.id });
+    return context.actor.employeeId === employeeId && hasRows(otherApprovers);
+}
+
 async function listActions(context, settlement) {
-    if (settlement.status === 'approved' && (await findFrozenRun(context, settlement.month))) {
+    const { status, month, runId, netPaise, owedPaise, repaidPaise } = settlement;
+    const isHr = context.actor.role === 'hr';
+    if (runId) {
+        return isHr && owedPaise > repaidPaise ? ['record-repayment'] : [];
+    }
+    if (status === 'approved' && (netPaise === 0 || (await findFrozenRun(context, month)))) {
         return [];
     }
-    const actions =
-        (context.actor.role === 'hr' ? HR_ACTIONS : LEADER_ACTIONS)[settlement.status] ?? [];
-    return canApproveSettlement(context, settlement) ? ['approve', ...actions] : actions;
+    const actions = (isHr ? HR_ACTIONS : LEADER_ACTIONS)[status] ?? [];
+    const canApprove =
+        canApproveSettlement(context, settlement) &&
+        !(await needsAnotherApprover(context, settlement));
+    return canApprove ? ['approve', ...actions] : actions;
 }
 
 export async function listSettlements(context, { q, status, employeeId, ...page }) {
@@ -90,12 +107,12 @@ export async function getSettlement(context, id) {
     };
 }
 
-/** `settlement` is that of the employee's current or last employment, or null. */
-export async function getEmployeeSettlement(context, employeeId) {
+/** `settlement` is that of the employment from `query.joinDate`, or else of the latest, or null. */
+export async function getEmployeeSettlement(context, employeeId, query) {
     const employee = await getAccessibleEmployee(context, employeeId);
     const { name, joinDate, lastDay } = employee;
     const settlement = await selectFrom(context, 'settlements')
-        .where({ employeeId, joinDate })
+        .where({ employeeId, joinDate: query.joinDate ?? joinDate })
         .first('id');
     return {
         employeeId,
@@ -125,7 +142,10 @@ export async function createSettlement(context, { employeeId, ...terms }) {
     return getSettlement(context, id);
 }
 
-/** A changed exit drops a settlement that is not yet approved, and is refused after that. */
+/**
+ * A changed exit drops a settlement that is not yet approved, and is refused after that. A rehire
+ * waits for the approval, because the earlier employment cannot be settled afterwards.
+ */
 export async function reconcileChangedExits(context, { employeeIds }) {
     const outdatedSettlements = await selectFrom(context, 'settlements')
         .join(...onForeignKey('employees', 'settlements.employeeId'))
@@ -140,7 +160,14 @@ export async function reconcileChangedExits(context, { employeeIds }) {
         );
     for (const { employeeName, currentJoinDate, ...settlement } of outdatedSettlements) {
         const isRehired = currentJoinDate > settlement.lastDay;
-        if (['draft', 'submitted'].includes(settlement.status)) {
+        const isUnapproved = ['draft', 'submitted'].includes(settlement.status);
+        if (isUnapproved && isRehired) {
+            throw new RuleError(
+                'settlement_open',
+                `${describeSettlement(employeeName)} isn’t approved yet. Approve or delete it first.`,
+            );
+        }
+        if (isUnapproved) {
             await deleteRecord(context, SETTLEMENT, settlement, {
                 summary: `dropped ${describeSettlement(employeeName)} by changing their dates`,
             });

@@ -1,6 +1,7 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
     computeMonth,
+    declineOpenRateUpdates,
     getLine,
     lockMonth,
     submitMonth,
@@ -36,8 +37,20 @@ async function prepareSettlement(terms) {
     return hr.post('/settlements', { employeeId: employee.id, ...terms });
 }
 
+async function submitSettlement(terms) {
+    await declineOpenRateUpdates(hr);
+    return sendVerb(await prepareSettlement(terms), 'submit');
+}
+
 async function approveSettlement(terms) {
-    return sendVerb(await sendVerb(await prepareSettlement(terms), 'submit'), 'approve');
+    return sendVerb(await submitSettlement(terms), 'approve');
+}
+
+function rehireEmployee() {
+    return hr.postVerb('/employees', employee, 'rehire', {
+        joinDate: '2027-02-01',
+        ...toSalary(52_000),
+    });
 }
 
 test('the statement has last pay, gratuity and notice recovery', async () => {
@@ -110,12 +123,12 @@ test('it cannot be paid ahead once the run that pays it is submitted', async () 
 });
 
 test('a run ignores a settlement that is not approved', async () => {
-    await sendVerb(await prepareSettlement(), 'submit');
+    await submitSettlement();
     expect((await computeMonth(hr, MONTH)).totalNet).toBe(50_000);
 });
 
 test('a changed input stops its approval', async () => {
-    const settlement = await sendVerb(await prepareSettlement(), 'submit');
+    const settlement = await submitSettlement();
     await addDeduction();
     await expect(sendVerb(settlement, 'approve')).rejects.toMatchObject({ code: 'compute_again' });
 });
@@ -139,5 +152,42 @@ test('the join date that gratuity rests on cannot change after approval', async 
     const changes = { version: employee.version, joinDate: '2019-01-01' };
     await expect(hr.patch(`/employees/${employee.id}`, changes)).rejects.toMatchObject({
         code: 'settled',
+    });
+});
+
+test('an open rate update that would change it stops its submission', async () => {
+    await expect(sendVerb(await prepareSettlement(), 'submit')).rejects.toMatchObject({
+        code: 'rate_update_open',
+    });
+});
+
+test('a rehire waits for its approval', async () => {
+    await prepareSettlement();
+    await expect(rehireEmployee()).rejects.toMatchObject({ code: 'settlement_open' });
+});
+
+describe('when 90 days of notice leave 16,000 owed', () => {
+    let settlement;
+
+    beforeEach(async () => {
+        const { id } = await approveSettlement({ noticeShortfallDays: 90 });
+        await lockMonth(hr, MONTH);
+        settlement = await hr.get(`/settlements/${id}`);
+    });
+
+    test('no more than that can be repaid', async () => {
+        await expect(
+            sendVerb(settlement, 'record-repayment', { amount: 16_001 }),
+        ).rejects.toHaveProperty('fields.amount', 'They owe ₹16,000');
+    });
+
+    test('a rehire’s pay recovers only what was not repaid, once', async () => {
+        await sendVerb(settlement, 'record-repayment', { amount: 10_000 });
+        await rehireEmployee();
+        expect([await lockMonth(hr, '2027-02'), await computeMonth(hr, '2027-03')]).toMatchObject([
+            // February's professional tax is 300.
+            { totalNet: 49_900 - 6_000 },
+            { totalNet: 50_000 },
+        ]);
     });
 });

@@ -108,6 +108,12 @@ export async function computeStatement(context, employee, terms) {
         rates: period.rates,
         encashments,
         changingUpdateKeys: openUpdates.filter(isChangedBy).map(({ key }) => key),
-        columns: { month, encashedDays, noticeShortfallDays, netPaise: line.payablePaise },
+        columns: {
+            month,
+            encashedDays,
+            noticeShortfallDays,
+            netPaise: line.payablePaise,
+            owedPaise: line.owedBalancePaise,
+        },
     };
 }

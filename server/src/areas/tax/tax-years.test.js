@@ -48,6 +48,13 @@ test('assumed figures are dropped when the first run moves to another month', as
     expect((await hr.get(path)).opening).toBeNull();
 });
 
+test('assumed figures are dropped when the first run is deleted', async () => {
+    const { id } = await assumeOpenings('2026-10');
+    await hr.post('/payroll-runs', { month: '2026-11' });
+    await hr.delete(`/payroll-runs/${id}`);
+    expect((await hr.get(path)).opening).toBeNull();
+});
+
 test('March is blocked until assumed figures are confirmed', async () => {
     const run = await assumeOpenings('2027-03');
     expect(run.blockedLines).toMatchObject([{ issue: 'assumed_tax_opening' }]);

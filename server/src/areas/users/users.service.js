@@ -146,9 +146,16 @@ export async function editUser(context, { id, version, ...changes }) {
     }
     await assertNotLastHrUser(context, user);
     const roleLabel = ROLE_LABELS[changes.role];
-    const edited = await updateRecord(context, USER, user, changes, {
-        summary: `changed ${user.name}’s role to ${roleLabel}`,
-    });
+    const wasLeader = user.wasLeader || user.role === 'leader';
+    const edited = await updateRecord(
+        context,
+        USER,
+        user,
+        { ...changes, wasLeader },
+        {
+            summary: `changed ${user.name}’s role to ${roleLabel}`,
+        },
+    );
     await sendAccessNotice(context, edited, `changed your role to ${roleLabel}`);
     await announceNewLeader(context, edited);
     return getUser(context, id);

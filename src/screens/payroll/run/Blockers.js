@@ -13,33 +13,7 @@ import {
 import { computeRun } from '../../../services/payroll.service.js';
 import { describeBlockedLines, getIssueIcon } from '../run-labels.js';
 import { getFixLink, useInputEditor } from '../useInputEditor.js';
-import { RateUpdatesSheet } from './RateUpdatesSheet.js';
-import { AssumeOpeningsDialog, ConfirmOpeningsDialog } from './RunDialogs.js';
 import { useOpenLines } from './useOpenLines.js';
-
-// `action` clears the blocker. One that `clearsLines` comes before mending lines one by one.
-export const RUN_BLOCKERS = {
-    earlier_month_open: { icon: 'calendar-alt', title: 'An earlier month is open' },
-    compute_interrupted: { icon: 'sync-alt', title: 'Compute again' },
-    rates_changed: { icon: 'sync-alt', title: 'Compute again' },
-    tax_openings_missing: {
-        icon: 'history',
-        title: 'Tax needs the year so far',
-        clearsLines: true,
-        action: { label: 'Assume same salary', Dialog: AssumeOpeningsDialog },
-    },
-    tax_openings_assumed: {
-        icon: 'history',
-        title: 'Assumed figures need confirming',
-        clearsLines: true,
-        action: { label: 'Confirm figures', Dialog: ConfirmOpeningsDialog },
-    },
-    rate_update_open: {
-        icon: 'gavel',
-        title: 'The law has changed',
-        action: { label: 'Decide rate updates', Dialog: RateUpdatesSheet },
-    },
-};
 
 export function BlockedLinesCard({ run }) {
     const navigation = useNavigation();
@@ -82,29 +56,21 @@ export function BlockedLinesCard({ run }) {
     );
 }
 
-export function RunBlockerCards({ run }) {
-    const openEditor = useInputEditor(() => computeRun(run.id));
-    const importAction = {
-        label: 'Import figures',
-        onPress: () => openEditor({ screen: 'Import', params: { kind: 'taxOpenings' } }),
-    };
-    return run.runBlockers.map(({ code, message }) => {
-        const { icon, title, action, clearsLines } = RUN_BLOCKERS[code];
-        const actions = clearsLines ? [action, importAction] : [action];
-        return (
-            <Card key={code}>
-                <Identity icon={icon} tone="waiting" title={title} subtitle={message} />
-                {action && run.actions.includes('compute') ? (
-                    <DialogButtons
-                        actions={actions.map((button) => ({
-                            ...button,
-                            variant: 'tinted',
-                            isCompact: true,
-                        }))}
-                        run={run}
-                    />
-                ) : null}
-            </Card>
-        );
-    });
+/** `blockers` are from useRunBlockers. */
+export function RunBlockerCards({ run, blockers }) {
+    return blockers.map(({ code, message, icon, title, actions }) => (
+        <Card key={code}>
+            <Identity icon={icon} tone="waiting" title={title} subtitle={message} />
+            {actions.length > 0 && run.actions.includes('compute') ? (
+                <DialogButtons
+                    actions={actions.map((button) => ({
+                        ...button,
+                        variant: 'tinted',
+                        isCompact: true,
+                    }))}
+                    run={run}
+                />
+            ) : null}
+        </Card>
+    ));
 }

@@ -1,7 +1,8 @@
 import { formatCount } from '@mohar/core/format.js';
 import { REVIEW_LABELS } from '@mohar/core/payroll/labels.js';
-import { useNavigation } from '@react-navigation/native';
 import { Badge, IconTile, Row, RowCard } from '../../../components/ui/index.js';
+import { computeRun } from '../../../services/payroll.service.js';
+import { useInputEditor } from '../useInputEditor.js';
 import { useOpenLines } from './useOpenLines.js';
 
 const REVIEW_ICONS = {
@@ -28,7 +29,7 @@ function ReviewRow({ icon = 'question', tone = 'waiting', ...row }) {
 }
 
 export function ReviewCard({ run }) {
-    const navigation = useNavigation();
+    const openEditor = useInputEditor(() => run.actions.includes('compute') && computeRun(run.id));
     const openLines = useOpenLines(run);
     const hasBlockers = run.counts.blocked + run.runBlockers.length > 0;
     const rows = run.reviewItems.map(({ code, title, detail }) => ({
@@ -42,7 +43,7 @@ export function ReviewCard({ run }) {
             icon: 'user-clock',
             title: formatCount(run.unexplainedAbsenceCount, 'unexplained absence'),
             subtitle: 'Paid in full unless HR records unpaid leave',
-            onPress: () => navigation.navigate('Absences', { month: run.month }),
+            onPress: () => openEditor({ screen: 'Absences', params: { month: run.month } }),
         });
     }
     return (

@@ -1,8 +1,8 @@
-import { formatCount, formatMonthName, formatRupees } from '@mohar/core/format.js';
+import { formatCount, formatMonth, formatMonthName, formatRupees } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DecisionDialog } from '../../../components/form/index.js';
-import { AmountRow, Card } from '../../../components/ui/index.js';
+import { AmountRow, Card, Notice } from '../../../components/ui/index.js';
 import { deleteRun, postRunVerb } from '../../../services/payroll.service.js';
 import { formatPeople } from '../run-labels.js';
 
@@ -109,6 +109,12 @@ export function LockRunDialog({ run, onClose }) {
             onConfirm={() => postRunVerb(run, 'lock')}
             onClose={onClose}
         >
+            {run.previous ? null : (
+                <Notice
+                    tone="waiting"
+                    message={`This is your first run. No month before ${formatMonth(run.month)} can be run afterwards.`}
+                />
+            )}
             <RunRecap run={run} />
         </DecisionDialog>
     );

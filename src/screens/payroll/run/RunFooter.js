@@ -6,7 +6,6 @@ import { Notice } from '../../../components/ui/index.js';
 import { useServerAction } from '../../../hooks/useServerData.js';
 import { computeRun } from '../../../services/payroll.service.js';
 import { APPROVE_BUTTON, SEND_BACK_BUTTON } from '../approval-actions.js';
-import { RUN_BLOCKERS } from './Blockers.js';
 import {
     ApproveRunDialog,
     LockRunDialog,
@@ -14,18 +13,17 @@ import {
     SubmitRunDialog,
 } from './RunDialogs.js';
 import { useOpenLines } from './useOpenLines.js';
+import { useRunBlockers } from './useRunBlockers.js';
 
 /** Returns the button for the first thing that stands between a computed run and submission. */
-function getSubmitAction(run, openLines) {
-    const blockers = run.runBlockers.map(({ code }) => RUN_BLOCKERS[code]);
-    const [firstBlocker] = blockers;
-    if (run.counts.blocked > 0 && !firstBlocker?.clearsLines) {
+function getSubmitAction(run, [firstBlocker], openLines) {
+    if (run.counts.blocked > 0 && !firstBlocker?.precedesLines) {
         return {
             label: `Fix ${formatCount(run.counts.blocked, 'line')} to submit`,
             onPress: () => openLines('Blocked lines', { flag: 'blocked' }),
         };
     }
-    return firstBlocker?.action ?? { label: 'Submit', Dialog: SubmitRunDialog };
+    return firstBlocker?.actions[0] ?? { label: 'Submit', Dialog: SubmitRunDialog };
 }
 
 function describeWait({ status, actions }) {
@@ -39,18 +37,20 @@ export function RunFooter({ run }) {
     const navigation = useNavigation();
     const openLines = useOpenLines(run);
     const compute = useServerAction(() => computeRun(run.id));
+    const blockers = useRunBlockers(run);
+    const isStale = blockers.some((blocker) => blocker.needsCompute);
     const isAllowed = (verb) => run.actions.includes(verb);
     const waitMessage = describeWait(run);
     const actions = [
         isAllowed('compute') && {
             ...(run.status === 'draft'
                 ? { label: 'Compute pay' }
-                : { label: 'Recompute', variant: 'tinted' }),
+                : { label: 'Recompute', variant: isStale ? 'filled' : 'tinted' }),
             icon: 'sync-alt',
             isBusy: compute.isBusy,
             onPress: compute.run,
         },
-        isAllowed('submit') && getSubmitAction(run, openLines),
+        isAllowed('submit') && !isStale && getSubmitAction(run, blockers, openLines),
         isAllowed('approve') && { ...APPROVE_BUTTON, Dialog: ApproveRunDialog },
         isAllowed('send-back') && { ...SEND_BACK_BUTTON, Dialog: SendRunBackDialog },
         isAllowed('lock') && { label: 'Lock run', icon: 'lock', Dialog: LockRunDialog },

@@ -17,6 +17,7 @@ import { BridgeCard } from './BridgeCard.js';
 import { ReviewCard } from './ReviewCard.js';
 import { RunStepper } from './RunStepper.js';
 import { TotalsCard } from './TotalsCard.js';
+import { useRunBlockers } from './useRunBlockers.js';
 
 function RunProgress({ doneCount, totalCount }) {
     return (
@@ -38,6 +39,7 @@ function RunProgress({ doneCount, totalCount }) {
 }
 
 export function UncomputedRun({ run }) {
+    const blockers = useRunBlockers(run);
     return (
         <ScrollBody>
             <Card>
@@ -52,6 +54,7 @@ export function UncomputedRun({ run }) {
                     </Text>
                 )}
             </Card>
+            <RunBlockerCards run={run} blockers={blockers} />
         </ScrollBody>
     );
 }
@@ -71,7 +74,13 @@ function SentBackNotice({ run }) {
     );
 }
 
+/** While such a blocker stands, the figures under it are not the ones that will be paid. */
+function invalidatesFigures({ precedesLines, needsCompute }) {
+    return precedesLines || needsCompute;
+}
+
 export function RunOverview({ run }) {
+    const blockers = useRunBlockers(run);
     const change = run.previous ? (
         <RowValue
             value={formatSignedRupees(run.totalNet - run.previous.totalNet)}
@@ -91,9 +100,13 @@ export function RunOverview({ run }) {
                     aside={change}
                 />
             </Card>
+            <RunBlockerCards run={run} blockers={blockers.filter(invalidatesFigures)} />
             {run.previous ? <BridgeCard run={run} /> : null}
             {run.counts.blocked > 0 ? <BlockedLinesCard run={run} /> : null}
-            <RunBlockerCards run={run} />
+            <RunBlockerCards
+                run={run}
+                blockers={blockers.filter((blocker) => !invalidatesFigures(blocker))}
+            />
             <ReviewCard run={run} />
             <TotalsCard totals={run.totals} />
         </ScrollBody>

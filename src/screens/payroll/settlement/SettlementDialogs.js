@@ -1,10 +1,17 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { formatCount, formatMonthName, formatRupees } from '@mohar/core/format.js';
-import { settlementPaymentSchema, settlementTermsSchema } from '@mohar/core/schemas/settlements.js';
+import {
+    settlementPaymentSchema,
+    settlementRepaymentSchema,
+    settlementTermsSchema,
+} from '@mohar/core/schemas/settlements.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import {
     DateField,
     DecisionDialog,
     FormDialog,
+    MoneyField,
     NumberField,
     TextField,
     useSchemaForm,
@@ -15,9 +22,12 @@ import {
     deleteSettlement,
     postSettlementVerb,
 } from '../../../services/settlements.service.js';
+import { getAmountDue } from './amount-due.js';
 
-function describePayment({ net, employeeName }) {
-    return `${formatRupees(net)} for ${employeeName}.`;
+function describePayment({ net, owed, employeeName }) {
+    return owed > 0
+        ? `${employeeName} owes ${formatRupees(owed)}.`
+        : `${formatRupees(net)} for ${employeeName}.`;
 }
 
 /** Prepares the settlement of `leaver`, or computes their draft `settlement` again. */
@@ -57,13 +67,25 @@ export function SettlementTermsDialog({ leaver, settlement, onClose }) {
 }
 
 export function SubmitSettlementDialog({ settlement, onClose }) {
+    const navigation = useNavigation();
+    const [hasOpenUpdate, setHasOpenUpdate] = useState(false);
+
+    async function submitSettlement() {
+        try {
+            await postSettlementVerb(settlement, 'submit');
+        } catch (error) {
+            setHasOpenUpdate(error.code === 'rate_update_open');
+            throw error;
+        }
+    }
+
     return (
         <DecisionDialog
             title="Submit this settlement?"
             message={`${describePayment(settlement)} ${settlement.needsLeader ? 'A leader' : 'HR or a leader'} approves it next.`}
-            submitLabel="Submit settlement"
-            successMessage="Settlement submitted"
-            onConfirm={() => postSettlementVerb(settlement, 'submit')}
+            submitLabel={hasOpenUpdate ? 'Decide rate updates' : 'Submit settlement'}
+            successMessage={hasOpenUpdate ? undefined : 'Settlement submitted'}
+            onConfirm={hasOpenUpdate ? () => navigation.navigate('RateUpdates') : submitSettlement}
             onClose={onClose}
         />
     );
@@ -97,6 +119,17 @@ export function SendSettlementBackDialog({ settlement, onClose }) {
     );
 }
 
+function PaymentReferenceField() {
+    return (
+        <TextField
+            name="paymentReference"
+            label="Bank reference"
+            isOptional
+            autoCapitalize="characters"
+        />
+    );
+}
+
 export function SettlementPaymentDialog({ settlement, onClose }) {
     const today = useToday();
     const form = useSchemaForm({
@@ -114,12 +147,28 @@ export function SettlementPaymentDialog({ settlement, onClose }) {
             onClose={onClose}
         >
             <DateField name="paidOn" label="Paid on" maxDate={today} />
-            <TextField
-                name="paymentReference"
-                label="Bank reference"
-                isOptional
-                autoCapitalize="characters"
-            />
+            <PaymentReferenceField />
+        </FormDialog>
+    );
+}
+
+export function SettlementRepaymentDialog({ settlement, onClose }) {
+    const form = useSchemaForm({
+        schema: settlementRepaymentSchema,
+        defaultValues: { amount: getAmountDue(settlement), paymentReference: '' },
+        onSubmit: (values) => postSettlementVerb(settlement, 'record-repayment', values),
+    });
+    return (
+        <FormDialog
+            form={form}
+            title="Record a repayment"
+            message={`Money that ${settlement.employeeName} has paid back.`}
+            submitLabel="Record repayment"
+            successMessage="Repayment recorded"
+            onClose={onClose}
+        >
+            <MoneyField name="amount" label="Amount received" />
+            <PaymentReferenceField />
         </FormDialog>
     );
 }

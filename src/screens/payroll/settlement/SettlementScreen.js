@@ -12,6 +12,7 @@ import {
     DeleteSettlementDialog,
     SendSettlementBackDialog,
     SettlementPaymentDialog,
+    SettlementRepaymentDialog,
     SettlementTermsDialog,
     SubmitSettlementDialog,
 } from './SettlementDialogs.js';
@@ -29,6 +30,7 @@ const BUTTONS_BY_VERB = {
     approve: { ...APPROVE_BUTTON, Dialog: ApproveSettlementDialog },
     'send-back': { ...SEND_BACK_BUTTON, Dialog: SendSettlementBackDialog },
     'mark-paid': { label: 'Record an early payment', Dialog: SettlementPaymentDialog },
+    'record-repayment': { label: 'Record a repayment', Dialog: SettlementRepaymentDialog },
 };
 
 function NoSettlement({ lastDay }) {
@@ -85,10 +87,7 @@ function LeaverSettlement({ leaver }) {
 
 export function SettlementScreen({ route }) {
     return (
-        <RecordLoader
-            query={queryEmployeeSettlement(route.params.employeeId)}
-            title="Final settlement"
-        >
+        <RecordLoader query={queryEmployeeSettlement(route.params)} title="Final settlement">
             {(leaver) => <LeaverSettlement leaver={leaver} />}
         </RecordLoader>
     );

@@ -7,10 +7,16 @@ import { postSettlementVerb } from '../../../services/settlements.service.js';
 import { LineIssues } from '../payslip/LineIssues.js';
 import { PayslipFigures } from '../payslip/PayslipFigures.js';
 import { RunStepper } from '../run/RunStepper.js';
+import { getAmountDue } from './amount-due.js';
 
-function describeProgress({ status, month, paidOn, paymentReference }) {
+function describeProgress({ status, month, net, paidOn, paymentReference }) {
     if (paidOn) {
         return `Paid on ${formatFullDate(paidOn)}${paymentReference ? ` · ${paymentReference}` : ''}`;
+    }
+    if (net === 0) {
+        return status === 'approved'
+            ? `Once the payroll for ${formatMonth(month)} is locked, HR records any repayment here.`
+            : null;
     }
     const messages = {
         approved: `The payroll for ${formatMonth(month)} pays it, unless it is paid ahead.`,
@@ -21,6 +27,7 @@ function describeProgress({ status, month, paidOn, paymentReference }) {
 
 export function SettlementStatement({ settlement }) {
     const { line, status, sendBackReason, submittedByName, approvedByName } = settlement;
+    const amountDue = getAmountDue(settlement);
     const progressMessage = describeProgress(settlement);
     return (
         <>
@@ -34,7 +41,12 @@ export function SettlementStatement({ settlement }) {
                     lastIcon="rupee-sign"
                 />
                 <Divider />
-                <KeyFigure label="Final payment" value={formatRupees(settlement.net)} />
+                {settlement.net > 0 || amountDue === 0 ? (
+                    <KeyFigure label="Final payment" value={formatRupees(settlement.net)} />
+                ) : null}
+                {amountDue > 0 ? (
+                    <KeyFigure label="They still owe" value={formatRupees(amountDue)} color="bad" />
+                ) : null}
                 <FactGrid>
                     <Fact label="Joined" value={formatFullDate(settlement.joinDate)} />
                     <Fact label="Last day" value={formatFullDate(settlement.lastDay)} />
@@ -42,6 +54,9 @@ export function SettlementStatement({ settlement }) {
                         <Fact label="Submitted by" value={submittedByName} />
                     )}
                     {approvedByName ? <Fact label="Approved by" value={approvedByName} /> : null}
+                    {settlement.repaid > 0 ? (
+                        <Fact label="Repaid" value={formatRupees(settlement.repaid)} />
+                    ) : null}
                 </FactGrid>
                 {status === 'submitted' && !settlement.actions.includes('approve') ? (
                     <LeaderWaitNotice />

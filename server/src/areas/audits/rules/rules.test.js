@@ -4,6 +4,7 @@ import { drawPhoto } from '../../../../../dev/sample/drawings.js';
 import { formCommittee, proposeMember } from '../../../../../test/support/committee.js';
 import { addLeaveFixture } from '../../../../../test/support/leave-fixture.js';
 import {
+    declineOpenRateUpdates,
     editLine,
     lockMonth,
     prepareMonth,
@@ -250,6 +251,7 @@ describe('compliance', () => {
         const overdue = await exitEmployee(await company.addEmployee(), '2027-01-13');
         await exitEmployee(await company.addEmployee(), '2027-01-14');
         const settled = await exitEmployee(await company.addEmployee(), '2027-01-08');
+        await declineOpenRateUpdates(hr);
         let settlement = await hr.post('/settlements', { employeeId: settled.id });
         for (const verb of ['submit', 'approve', 'mark-paid']) {
             settlement = await hr.postVerb('/settlements', settlement, verb, {

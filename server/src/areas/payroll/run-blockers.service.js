@@ -1,9 +1,10 @@
 // What stops a whole run from being submitted, besides its blocked lines.
 import { isDeepStrictEqual } from 'node:util';
+import { getFinancialYear } from '@mohar/core/dates.js';
 import { formatCount, formatMonth } from '@mohar/core/format.js';
 import { loadRates, loadRateUpdates } from '#areas/rates/rates.service.js';
 import { RuleError } from '#platform/errors.js';
-import { findFirstOpenMonth } from './run-records.service.js';
+import { findFirstOpenMonth, isRunOpen, listRunMonths } from './run-records.service.js';
 
 export const INPUT_CHANGED_BLOCKER = {
     code: 'compute_again',
@@ -19,11 +20,39 @@ export function throwIfBlocked(blocker) {
 
 export async function findOrderBlocker(context, run) {
     const month = await findFirstOpenMonth(context);
-    return month < run.month
+    if (month >= run.month) {
+        return null;
+    }
+    const runs = await listRunMonths(context);
+    const earlierRun = runs.find((other) => other.month === month);
+    const isDeletable = earlierRun === runs[0] && isRunOpen(earlierRun);
+    return {
+        code: 'earlier_month_open',
+        month,
+        runId: earlierRun?.id ?? null,
+        message: `Runs lock in month order. Lock the payroll for ${formatMonth(month)} first${isDeletable ? ', or delete it' : ''}.`,
+    };
+}
+
+/** Arrears, EMIs, claims and tax all start from the last locked run. */
+async function findPreviousRunBlocker(context, run) {
+    const lastLockedRun = (await listRunMonths(context)).findLast(
+        ({ status }) => status === 'locked',
+    );
+    return lastLockedRun && lastLockedRun.month !== run.summary.previousMonth
         ? {
-              code: 'earlier_month_open',
-              month,
-              message: `Runs lock in month order. Lock the payroll for ${formatMonth(month)} first.`,
+              code: 'compute_again',
+              message: `${formatMonth(lastLockedRun.month)} was locked after this run was computed.`,
+          }
+        : null;
+}
+
+/** A later month may be empty, because no month can be skipped. */
+export function findEmptyRunBlocker(run) {
+    return run.lineCount === 0 && !run.summary.previousMonth
+        ? {
+              code: 'run_empty',
+              message: `Nobody was employed in ${formatMonth(run.month)}. Add or activate employees and compute again, or delete this run.`,
           }
         : null;
 }
@@ -47,13 +76,20 @@ export async function findUpdateBlocker(context, { changingUpdateKeys }) {
     return {
         code: 'rate_update_open',
         keys: updates.map(({ key }) => key),
-        message: `${formatCount(updates.length, 'rate update')} would change this run’s figures. Apply or decline: ${updates.map(({ title }) => title).join('; ')}.`,
+        message: `${formatCount(updates.length, 'rate update')} would change these figures. Apply or decline: ${updates.map(({ title }) => title).join('; ')}.`,
     };
 }
 
-function listOpeningBlockers({ missing_tax_opening: missing, assumed_tax_opening: assumed }) {
+function listTaxBlockers({ month, summary: { issues } }) {
+    const { missing_tax_opening: missing, assumed_tax_opening: assumed } = issues;
+    const financialYear = getFinancialYear(month);
     const countPeople = ({ count }) => formatCount(count, 'person', 'people');
     return [
+        issues.missing_tax_table && {
+            code: 'tax_table_missing',
+            financialYear,
+            message: `There is no income tax table for ${financialYear}. Start from the nearest year’s, and change what the Budget changed.`,
+        },
         missing && {
             code: 'tax_openings_missing',
             count: missing.count,
@@ -71,8 +107,9 @@ function listOpeningBlockers({ missing_tax_opening: missing, assumed_tax_opening
 export async function listRunBlockers(context, run) {
     return [
         await findOrderBlocker(context, run),
-        await findRatesBlocker(context, run),
-        ...listOpeningBlockers(run.summary.issues),
+        (await findPreviousRunBlocker(context, run)) ?? (await findRatesBlocker(context, run)),
+        findEmptyRunBlocker(run),
+        ...listTaxBlockers(run),
         await findUpdateBlocker(context, run.summary),
     ].filter(Boolean);
 }
