@@ -11,6 +11,7 @@ export function TotalsCard({ totals }) {
         ['Income tax (TDS)', -totals.tds],
         ['Loan EMIs', -totals.loanEmi],
         ['Reimbursements', totals.reimbursement],
+        ['Carried forward as owed', totals.owedBalance],
     ];
     rows.push([
         'Other deductions',
