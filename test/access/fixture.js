@@ -2,7 +2,7 @@ import { drawPhoto } from '../../dev/sample/drawings.js';
 import { createSampleCompany } from '../../dev/sample/index.js';
 import { toSampleEmail } from '../../dev/sample/organisation.js';
 import { createApiClient } from '../../dev/server/api-client.js';
-import { proposeMember } from '../support/committee.js';
+import { CASES_PATH, proposeMember } from '../support/committee.js';
 import { startRollbackServer } from './rollback-server.js';
 
 /** Every name in the other company contains this. */
@@ -68,6 +68,10 @@ export async function createFixture(localServer) {
         externalMember: sample.users.external,
         externalWithoutSeat: await inviteUser('Usha Kiran', 'external'),
     };
+    const { presiding } = sample.users;
+    const cases = await Promise.all(
+        (await presiding.listAll(CASES_PATH)).map(({ id }) => presiding.get(`${CASES_PATH}/${id}`)),
+    );
     const server = await startRollbackServer(localServer);
     const connectCallers = (clients) =>
         Object.fromEntries(
@@ -83,6 +87,7 @@ export async function createFixture(localServer) {
         server,
         sample,
         photo,
+        cases,
         callers,
         hr: callers.hr,
         foreignCallers: connectCallers(foreign.callers),

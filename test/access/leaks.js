@@ -36,6 +36,16 @@ function listOtherDepartmentSecrets({ employees, users }, { departmentId }) {
         .flatMap(({ id, name }) => [id, name]);
 }
 
+function isOnCommittee(callerName) {
+    return PERMISSIONS['POST /harassment-cases'].includes(callerName);
+}
+
+function listCaseSecrets({ cases }, callerName) {
+    return isOnCommittee(callerName)
+        ? []
+        : cases.flatMap(({ id, number, summary }) => [id, number, summary]);
+}
+
 function listSecrets(fixture, route, callerName) {
     if (PERMISSIONS[route.name].includes('signedOut')) {
         return listPaySecrets(fixture);
@@ -47,9 +57,7 @@ function listSecrets(fixture, route, callerName) {
     if (user.role === 'hr' || user.role === 'leader') {
         return [];
     }
-    const isCommitteeWork =
-        route.path.startsWith('/harassment-cases') &&
-        PERMISSIONS['POST /harassment-cases'].includes(callerName);
+    const isCommitteeWork = route.path.startsWith('/harassment-cases') && isOnCommittee(callerName);
     return [
         ...listPaySecrets(fixture),
         ...(isCommitteeWork ? [] : listOtherDepartmentSecrets(fixture, user)),
@@ -58,5 +66,9 @@ function listSecrets(fixture, route, callerName) {
 
 /** Returns the field names, names, ids and numbers in `replyText` that the caller must not see. */
 export function findLeaks(fixture, route, callerName, replyText) {
-    return listSecrets(fixture, route, callerName).filter((secret) => replyText.includes(secret));
+    const secrets = [
+        ...listSecrets(fixture, route, callerName),
+        ...listCaseSecrets(fixture, callerName),
+    ];
+    return secrets.filter((secret) => replyText.includes(secret));
 }

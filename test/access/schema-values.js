@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 export const EXAMPLE_DATE = '2027-01-18';
 const EXAMPLE_TEXTS = ['Example', '2027-01', '10:00'];
-const EXAMPLES_BY_FORMAT = { date: EXAMPLE_DATE, 'date-time': `${EXAMPLE_DATE}T04:00:00Z` };
+const EXAMPLES_BY_FORMAT = {
+    date: EXAMPLE_DATE,
+    'date-time': `${EXAMPLE_DATE}T04:00:00Z`,
+    uuid: '00000000-0000-4000-8000-000000000000',
+};
 
 export function toJsonSchema(schema) {
     return z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });

@@ -1,10 +1,12 @@
 import { parse as parseCsv } from 'csv-parse/sync';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { recordAudit } from '#platform/audit/record.js';
+import { toText } from '../../../../test/support/routes.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 import { describeChanges } from './changes.js';
 
 const CASE_ID = '0194a1b2-0000-7000-8000-000000000001';
+const DRAFT_COMMENT = 'Misses deadlines';
 const server = setUpTestServer();
 let hr;
 let manager;
@@ -72,7 +74,7 @@ function recordDraftAppraisal(company, employeeId) {
         entityId: employeeId,
         employeeId,
         teamFields: ['status'],
-        after: { status: 'draft', rating: 2 },
+        after: { status: 'draft', comment: DRAFT_COMMENT },
     };
     return company.runAsSystem((context) => recordAudit(context, entry));
 }
@@ -85,14 +87,17 @@ test('a manager does not get entries about their own appraisal', async () => {
     expect(await appraisedManager.listAll('/audit-log')).toMatchObject([{ entity: 'employee' }]);
 });
 
-test('HR does not get the draft of their own appraisal', async () => {
-    const company = await server.createCompany();
-    const { id: employeeId } = await company.addEmployee();
-    const appraisedHr = await company.addUser('hr', { employeeId });
-    await recordDraftAppraisal(company, employeeId);
-    const [entry] = await appraisedHr.listAll('/audit-log', { entity: 'appraisal' });
-    expect(entry.after).toEqual({ status: 'draft' });
-});
+test.each(['/audit-log', '/audit-log/export', '/company/export'])(
+    '%s does not give HR the draft of their own appraisal',
+    async (path) => {
+        const company = await server.createCompany();
+        const { id: employeeId } = await company.addEmployee();
+        const appraisedHr = await company.addUser('hr', { employeeId });
+        await recordDraftAppraisal(company, employeeId);
+        expect(toText(await company.hr.get(path))).toContain(DRAFT_COMMENT);
+        expect(toText(await appraisedHr.get(path))).not.toContain(DRAFT_COMMENT);
+    },
+);
 
 test('an export holds the filtered range, oldest first', async () => {
     const rows = parseCsv(await hr.get('/audit-log/export', { from: '2027-01-20' }), {

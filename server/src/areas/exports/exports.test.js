@@ -122,8 +122,8 @@ describe('the whole company', () => {
 
         expect(cases).not.toEqual([]);
         expect(
-            [...cases.map(({ id }) => id), ',restricted,', 'ciphertext'].filter((marker) =>
-                text.includes(marker),
+            [...cases.map(({ id }) => id), ',restricted,', 'ciphertext', 'is_referred'].filter(
+                (marker) => text.includes(marker),
             ),
         ).toEqual([]);
     });

@@ -92,6 +92,9 @@ export const EXCLUDED_TABLES = {
     exportedAsFiles: ['file_contents'],
 };
 
+// A referral shows that the presiding member is a party to a case.
+const EXCLUDED_COLUMNS = { committee_members: ['is_referred'] };
+
 export const EXPORTED_FILE_TYPES = ['document', 'reimbursement', 'filing', 'incident'];
 
 export function selectExportedFiles(context) {
@@ -112,6 +115,10 @@ const ROW_SELECTORS = {
             'auditDetails.sequence',
             selectUnrestrictedEntries(context)
                 .where('auditEntries.sequence', context.db.ref('auditDetails.sequence'))
+                // The details of the actor's own appraisal hold its drafts.
+                .whereRaw("(entity, employee_id) is distinct from ('appraisal', cast(? as uuid))", [
+                    context.actor.employeeId,
+                ])
                 .select('sequence'),
         ),
 };
@@ -126,7 +133,7 @@ async function describeColumns(context, table) {
          order by key_position, attnum`,
         [table],
     );
-    return rows;
+    return rows.filter(({ name }) => !EXCLUDED_COLUMNS[table]?.includes(name));
 }
 
 function createColumn({ name }) {

@@ -1,10 +1,12 @@
 // Plants a marker in every field of a case, and looks for it wherever a non-member could.
-// The phone's storage is searched in test/journeys/harassment.journey.js.
+// The phone's storage is searched in test/journeys/harassment.journey.js, and the replies to other
+// areas' successful writes in test/access/every-route.test.js.
 import { randomUUID } from 'node:crypto';
 import { splitIntoChunks } from '@mohar/core/collections.js';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { drawPhoto } from '../../../../dev/sample/drawings.js';
 import { waitUntil } from '../../../../dev/server/company-driver.js';
+import { buildValue, toJsonSchema } from '../../../../test/access/schema-values.js';
 import {
     applySteps,
     CASES_PATH,
@@ -13,7 +15,7 @@ import {
     proposeMember,
     ROSTER_PATH,
 } from '../../../../test/support/committee.js';
-import { fillPath, ROUTES, toText } from '../../../../test/support/routes.js';
+import { ROUTES, sendRequest, toText } from '../../../../test/support/routes.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 
 // Requests search for the prefix only, so a reply that echoes its query does not hold the marker.
@@ -22,25 +24,12 @@ const MARKER = `${MARKER_PREFIX}marker`;
 const UNKNOWN_ID = randomUUID();
 const DATE = '2027-01-18';
 const CONCURRENT_REQUEST_COUNT = 8;
-const QUERY = `from=${DATE}&to=${DATE}&date=${DATE}&month=2027-01&year=2027&limit=200`;
-// Valid for every case route, so that a request reaches the route's access check.
-const BODY = {
-    ...Object.fromEntries(
-        ['noticeSentOn', 'repliedOn', 'date', 'inquiryEndedOn', 'reportIssuedOn', 'closedOn'].map(
-            (field) => [field, DATE],
-        ),
-    ),
-    ...Object.fromEntries(
-        ['reply', 'title', 'notes', 'note', 'findings', 'recommendation', 'closingNote'].map(
-            (field) => [field, 'Text'],
-        ),
-    ),
-    ...Object.fromEntries(['hearingId', 'fileKey', 'userId'].map((field) => [field, UNKNOWN_ID])),
-    version: 1,
-    time: '10:00',
-    attendeeIds: [],
-    kind: 'other',
-    actionTaken: 'other',
+const QUERY = { from: DATE, to: DATE, date: DATE, month: '2027-01', year: 2027, limit: 200 };
+const FIELD_VALUES = { email: 'probe@kaverilooms.example', financialYear: '2026-27', state: 'KA' };
+// Fields that a schema's refinement requires.
+const EXTRA_BODY_FIELDS = {
+    'POST /auth/sign-in': { code: '00000000' },
+    'POST /documents': { ownerId: UNKNOWN_ID },
 };
 
 const NON_MEMBER_KINDS = [
@@ -61,7 +50,13 @@ async function plantMarker() {
     const { presiding, member, external, maleMember } = committee;
     const attachment = Buffer.concat([photo, Buffer.from(MARKER)]);
     const respondentEmployeeId = maleMember.employee.id;
-    const texts = { complainantRef: MARKER, respondentRef: MARKER, summary: MARKER };
+    const texts = {
+        complainantRef: MARKER,
+        respondentRef: MARKER,
+        complainantName: MARKER,
+        respondentName: MARKER,
+        summary: MARKER,
+    };
     await company.sendEmployeeRequest({
         employeeId: (await company.addEmployee()).id,
         kind: 'complaint',
@@ -130,25 +125,25 @@ beforeAll(async () => {
     };
 });
 
-function buildBody(route) {
-    if (route.upload) {
-        const form = new FormData();
-        form.append('file', new Blob([photo]), 'photo.jpg');
-        return form;
-    }
-    const outcome = route.path.endsWith('close-early') ? 'withdrawn' : 'proved';
-    return route.body && { ...BODY, outcome };
+const buildExample = (schema) => schema && buildValue(toJsonSchema(schema), FIELD_VALUES);
+
+/** Fills the route's `:fileKey` with `fileKey`, and its other id parameters with `id`. */
+function buildProbe(route, { id, fileKey = id, q }) {
+    const typedParams = Object.entries(route.params ?? {}).map(([name, schema]) => [
+        name,
+        FIELD_VALUES[name] ?? buildExample(schema),
+    ]);
+    return {
+        params: { ...Object.fromEntries(typedParams), id, fileKey },
+        query: { ...buildExample(route.query), ...QUERY, q },
+        body: route.body && { ...buildExample(route.body), ...EXTRA_BODY_FIELDS[route.name] },
+        file: route.upload && { name: 'photo.jpg', bytes: photo },
+    };
 }
 
-/** Fills the route's `:fileKey` with `fileKey`, and its other parameters with `id`. */
-async function callRoute(client, route, { id, fileKey = id, query = QUERY }) {
-    const path = fillPath(route, { id, fileKey });
-    const { status, body } = await client.request(
-        route.method,
-        `${path}?${query}`,
-        buildBody(route),
-    );
-    return `${route.method} ${route.path} ${status} ${toText(body)}`;
+async function callRoute(client, route, values) {
+    const { status, body } = await sendRequest(client, route, buildProbe(route, values));
+    return `${route.name} ${status} ${toText(body)}`;
 }
 
 /** Returns the replies to `route` that are about the case, its respondent, or a search for it. */
@@ -158,17 +153,15 @@ async function probeRoute(client, route) {
     if (!route.allow.includes(client.user.role)) {
         return replies;
     }
-    const hasParameters = route.path.includes(':');
-    if (hasParameters) {
+    const hasIdParameter = /:(id|fileKey|\w+Id)\b/.test(route.path);
+    if (hasIdParameter) {
         expect(replies[0]).toBe(await callRoute(client, route, { id: UNKNOWN_ID }));
     }
-    if (hasParameters && route.method === 'get') {
+    if (hasIdParameter && route.method === 'get') {
         replies.push(await callRoute(client, route, { id: markedCase.respondent.id }));
     }
     if (route.query) {
-        replies.push(
-            await callRoute(client, route, { ...caseIds, query: `${QUERY}&q=${MARKER_PREFIX}` }),
-        );
+        replies.push(await callRoute(client, route, { ...caseIds, q: MARKER_PREFIX }));
     }
     return replies;
 }
@@ -211,6 +204,14 @@ describe('the audit log', () => {
             expect(entries.filter((entry) => entry.isRestricted)).toEqual([]);
         }
     });
+});
+
+test('every probe passes its route’s schemas, and so reaches the handler', () => {
+    const refusedRoutes = ROUTES.filter((route) => {
+        const { query, body } = buildProbe(route, { id: UNKNOWN_ID });
+        return route.query?.safeParse(query).error || route.body?.safeParse(body).error;
+    });
+    expect(refusedRoutes.map(({ name }) => name)).toEqual([]);
 });
 
 test.each(NON_MEMBER_KINDS)('no route gives the case away to %s', async (kind) => {
