@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useAreas } from '../hooks/useAreas.js';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced.js';
 import { SignInScreen } from '../screens/sign-in/SignInScreen.js';
 import { QueryCacheProvider } from '../state/query-cache.js';
 import { useCurrentUser } from '../state/session.js';
@@ -17,6 +18,7 @@ function renderScreenLayout({ children }) {
 }
 
 function ScreenStack({ screens, initialRouteName, ref, children }) {
+    const animation = useIsMotionReduced() ? 'fade' : 'default';
     return (
         <NavigationContainer
             ref={ref}
@@ -25,7 +27,7 @@ function ScreenStack({ screens, initialRouteName, ref, children }) {
         >
             <NativeStack.Navigator
                 initialRouteName={initialRouteName}
-                screenOptions={{ headerShown: false }}
+                screenOptions={{ headerShown: false, animation }}
                 screenLayout={renderScreenLayout}
             >
                 {Object.entries(screens).map(([name, component]) => (

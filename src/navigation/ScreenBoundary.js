@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Portal } from 'react-native-paper';
 import { Screen, ScrollBody } from '../components/common/index.js';
-import { StatusMessage } from '../components/ui/index.js';
+import { OverlayHost, StatusMessage } from '../components/ui/index.js';
 
 function CrashScreen({ resetErrorBoundary }) {
     const navigation = useNavigation();
@@ -26,7 +25,7 @@ function CrashScreen({ resetErrorBoundary }) {
 export function ScreenBoundary({ children }) {
     return (
         <ErrorBoundary FallbackComponent={CrashScreen}>
-            <Portal.Host>{children}</Portal.Host>
+            <OverlayHost>{children}</OverlayHost>
         </ErrorBoundary>
     );
 }

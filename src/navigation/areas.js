@@ -28,8 +28,10 @@ import { settingsArea } from '../screens/settings/index.js';
  *
  *   screens           component by route name
  *   HomeCard          a component, given `{ home, user }`, shown under Home's greeting
- *   HomeChart         a component, given `{ home }`, shown under Home's counters
- *   getHomeLinks      ({ home, user }) => links, each with a `section` of HomeScreen
+ *   HomeAlert         the same, shown under Home's counters
+ *   HomeChart         the same, shown under the alerts
+ *   getHomeLinks      ({ home, user }) => links, each with a `section` of HomeScreen; one that is
+ *                     opened less often has `isCompact`
  *   getWaitingLinks   ({ home, user }) => links, each with a `count`, that the bell lists
  *   getSettingsLinks  ({ user }) => links, each with a `section` of SettingsScreen
  *   employeeTabs      [{ value, label, roles, Component }]; Component is given `{ employee }`

@@ -3,8 +3,8 @@ import { importDirectory } from '../../dev/import-directory.js';
 /**
  * Each file in catalog/ exports `views`, the states of one area's screens in the sample company:
  *   name       unique within the file
- *   user       a key of `sample.users`, 'emptyHr' for the empty company, or null when signed out;
- *              the default is 'hr'
+ *   user       a key of `sample.users`, or null when signed out; the default is 'hr'. 'emptyHr' is in
+ *              the empty company, and 'extremeHr' and 'extremeLeader' are in extreme-company.js
  *   screen     the route name
  *   getParams  optional async (sample) => the route's params
  *   prepare    optional async (app, sample) => taps that open a tab or dialog; it saves nothing
@@ -25,9 +25,14 @@ export function createViewOpener(app, sample) {
             currentUser = view.user;
         }
         if (view.user !== null) {
-            await app.openScreen(view.screen, await view.getParams?.(sample));
+            await app.resetStack([{ name: view.screen, params: await view.getParams?.(sample) }]);
         }
         await app.waitForIdle();
+        // The previous view may have left a half-filled form, which asks before it closes.
+        if (await app.getButton('Discard').isVisible()) {
+            await app.tapButton('Discard');
+            await app.waitForIdle();
+        }
         if (view.prepare) {
             await view.prepare(app, sample);
             await app.waitForIdle();

@@ -48,16 +48,21 @@ export function createAppDriver(page, server) {
         await page.goto(`${server.url}/app.html`);
     }
 
-    /** Opens a screen directly, with only Home below it. */
-    async function openScreen(name, params) {
+    /** Replaces the navigation stack with `routes`, each `{ name, params? }`. */
+    async function resetStack(routes) {
         await page.waitForFunction(() => window.appNavigation?.isReady());
-        const routes = name === 'Home' ? [{ name }] : [{ name: 'Home' }, { name, params }];
         await page.evaluate((state) => window.appNavigation.reset(state), { routes });
+    }
+
+    /** Opens a screen directly, with only Home below it. */
+    function openScreen(name, params) {
+        return resetStack(name === 'Home' ? [{ name }] : [{ name: 'Home' }, { name, params }]);
     }
 
     return {
         page,
         launchApp,
+        resetStack,
         openScreen,
         waitForIdle,
         getDialog,

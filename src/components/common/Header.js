@@ -65,8 +65,7 @@ export function Header({
                             variant={titleIcon ? 'title' : 'header'}
                             color={colors.text}
                             align="center"
-                            numberOfLines={2}
-                            maxFontSizeMultiplier={1.4}
+                            numberOfLines={4}
                         >
                             {title}
                         </Text>
@@ -76,8 +75,7 @@ export function Header({
                             variant="caption"
                             color={colors.subtitle}
                             align="center"
-                            numberOfLines={2}
-                            maxFontSizeMultiplier={1.4}
+                            numberOfLines={4}
                         >
                             {subtitle}
                         </Text>

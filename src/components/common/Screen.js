@@ -2,8 +2,8 @@ import { createContext, useContext, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshData } from '../../hooks/useServerData.js';
-import { SPACE, useTheme } from '../../theme/index.js';
-import { AddButton, Stack } from '../ui/index.js';
+import { MAX_PINNED_FONT_SCALE, SPACE, useTheme } from '../../theme/index.js';
+import { AddButton, MaxFontScaleContext, Stack } from '../ui/index.js';
 import { Header } from './Header.js';
 import { OfflineBanner } from './OfflineBanner.js';
 
@@ -31,9 +31,11 @@ export function Screen({ headerContent, toolbar, footer, addAction, children, ..
             behavior="padding"
             style={[styles.screen, { backgroundColor: palette.page }]}
         >
-            <Header {...header}>{headerContent}</Header>
-            {toolbar}
-            <OfflineBanner />
+            <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+                <Header {...header}>{headerContent}</Header>
+                {toolbar}
+                <OfflineBanner />
+            </MaxFontScaleContext>
             <Stack fill gap={0}>
                 <BottomClearanceContext value={bodyInset + (addAction ? ADD_BUTTON_CLEARANCE : 0)}>
                     {children}
@@ -47,7 +49,9 @@ export function Screen({ headerContent, toolbar, footer, addAction, children, ..
             </Stack>
             {footer ? (
                 <Stack gap={8} style={[styles.footer, footerSurface]}>
-                    {footer}
+                    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+                        {footer}
+                    </MaxFontScaleContext>
                 </Stack>
             ) : null}
         </KeyboardAvoidingView>

@@ -1,4 +1,6 @@
+export { FilterSheet, useFilters } from './FilterSheet.js';
 export { LinkGroups, LinkRow } from './LinkGroups.js';
+export { DialogButtons, OnlineButton } from './OnlineButtons.js';
 export { PagedList } from './PagedList.js';
 export { QueryStatus, QueryView } from './QueryView.js';
 export { RecordLoader } from './RecordLoader.js';

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme } from '../../theme/index.js';
+import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { Chip, Inline, Stack, Text, Touchable } from '../ui/index.js';
 import { FieldFrame } from './FieldFrame.js';
 import { useFormField } from './useSchemaForm.js';
@@ -100,37 +99,6 @@ export function ChipField({ name, options, isMultiple, ...frame }) {
     );
 }
 
-/** A labelled switch outside a form. */
-export function SwitchRow({ label, hint, value, onChange, disabled }) {
-    return (
-        <Inline gap={SPACE.gap} style={styles.switchRow}>
-            <Stack fill gap={1}>
-                <Text variant="label">{label}</Text>
-                {hint ? (
-                    <Text variant="caption" color="muted">
-                        {hint}
-                    </Text>
-                ) : null}
-            </Stack>
-            <Switch
-                aria-label={label}
-                value={Boolean(value)}
-                onValueChange={onChange}
-                disabled={disabled}
-            />
-        </Inline>
-    );
-}
-
-export function SwitchField({ name, ...row }) {
-    const { value, onChange, error } = useFormField(name);
-    return (
-        <FieldFrame error={error}>
-            <SwitchRow value={value} onChange={onChange} {...row} />
-        </FieldFrame>
-    );
-}
-
 const styles = StyleSheet.create({
     radioCard: {
         flexDirection: 'row',
@@ -152,5 +120,4 @@ const styles = StyleSheet.create({
     },
     radioDot: { width: 10, height: 10, borderRadius: 5 },
     chips: { rowGap: 0 },
-    switchRow: { minHeight: MIN_TOUCH_SIZE },
 });

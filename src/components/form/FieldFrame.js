@@ -7,7 +7,7 @@ export function FieldFrame({ label, isOptional, hint, error, children }) {
     return (
         <Stack gap={6}>
             {label ? (
-                <Inline justify="space-between">
+                <Inline wrap gap={0} justify="space-between">
                     <Text variant="label">{label}</Text>
                     {isOptional ? (
                         <Text variant="caption" color="muted">

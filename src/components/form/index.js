@@ -1,4 +1,4 @@
-export { ChipField, RadioField, SwitchField, SwitchRow } from './ChoiceFields.js';
+export { ChipField, RadioField } from './ChoiceFields.js';
 export { DateField, DateSelect, MonthField, TimeField } from './DateFields.js';
 export { FieldFrame } from './FieldFrame.js';
 export { DecisionDialog, FormDialog } from './FormDialog.js';
@@ -6,5 +6,6 @@ export { FormScreen, FormSection } from './FormScreen.js';
 export { OptionSheet } from './OptionSheet.js';
 export { RecordField, RecordPickerSheet, RecordSelect } from './RecordFields.js';
 export { Select, SelectField, StateField, toOptions } from './SelectField.js';
+export { SwitchField, SwitchRow } from './SwitchFields.js';
 export { EmailField, MoneyField, NumberField, TextField } from './TextFields.js';
 export { FormContext, useFormField, useSchemaForm } from './useSchemaForm.js';

@@ -6,6 +6,8 @@ import { Icon } from './Icon.js';
 import { Text, useColor } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const MAX_HALF_WIDTH_LABEL_LENGTH = 13;
+
 function useButtonAppearance(variant, tone) {
     const { tones, palette } = useTheme();
     const textColor = tone === 'neutral' ? 'text' : tone;
@@ -48,13 +50,17 @@ export function Button({
     );
 }
 
-/** Lays buttons side by side, and stacks them when their labels do not fit. */
+/** Lays buttons side by side, in equal halves unless a label is long. They stack when they must. */
 export function ButtonRow({ children }) {
+    const buttons = Children.toArray(children);
+    const hasLongLabel = buttons.some(
+        ({ props }) => props.label?.length > MAX_HALF_WIDTH_LABEL_LENGTH,
+    );
     return (
         <View style={styles.row}>
-            {Children.toArray(children).map((child) => (
-                <View key={child.key} style={styles.rowCell}>
-                    {child}
+            {buttons.map((button) => (
+                <View key={button.key} style={[styles.rowCell, !hasLongLabel && styles.halfCell]}>
+                    {button}
                 </View>
             ))}
         </View>
@@ -95,13 +101,15 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         gap: 8,
         minHeight: 48,
-        paddingHorizontal: 14,
+        paddingHorizontal: 12,
         paddingVertical: 8,
         borderRadius: RADIUS.control,
     },
     compact: { minHeight: MIN_TOUCH_SIZE },
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-    rowCell: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginHorizontal: -4 },
+    rowCell: { flexGrow: 1, minWidth: '32%', maxWidth: '100%', paddingHorizontal: 4 },
+    // Just under half, so that rounding cannot wrap the second cell.
+    halfCell: { minWidth: '49.9%' },
     roundTarget: { ...centered, width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
     round: { ...centered, width: 42, height: 42, borderRadius: 21 },
     roundCount: { position: 'absolute', top: -3, right: -3 },

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { SPACE, useTheme } from '../../theme/index.js';
 import { Inline, Stack } from './Layout.js';
 import { Text } from './Text.js';
@@ -19,12 +20,13 @@ export function Fact({ label, value, color, emptyText = 'Not given' }) {
     );
 }
 
+/** Equal columns. A Fact that is wider than its column takes more of the line instead of breaking. */
 export function FactGrid({ columnCount = 2, children }) {
-    const width = `${Math.floor(100 / columnCount)}%`;
+    const minWidth = useIsLargeText() ? '100%' : `${Math.floor(100 / columnCount)}%`;
     return (
         <View style={styles.grid}>
             {Children.toArray(children).map((child) => (
-                <View key={child.key} style={[styles.cell, { width }]}>
+                <View key={child.key} style={[styles.cell, { minWidth }]}>
                     {child}
                 </View>
             ))}
@@ -35,12 +37,14 @@ export function FactGrid({ columnCount = 2, children }) {
 /** One line of arithmetic. `value` is formatted text. `isTotal` draws the rule above it. */
 export function AmountRow({ label, value, color, isTotal }) {
     const { palette } = useTheme();
+    const isLargeText = useIsLargeText();
     return (
         <Inline
+            wrap={isLargeText}
             align="flex-start"
             justify="space-between"
             gap={SPACE.gap}
-            style={isTotal ? [styles.total, { borderColor: palette.line }] : null}
+            style={[styles.amountRow, isTotal && [styles.total, { borderColor: palette.line }]]}
         >
             <Text variant={isTotal ? 'row' : 'body'}>{label}</Text>
             <Text
@@ -48,7 +52,7 @@ export function AmountRow({ label, value, color, isTotal }) {
                 color={color}
                 align="right"
                 isTabular
-                style={styles.amount}
+                style={isLargeText ? styles.wrappedAmount : styles.amount}
             >
                 {value}
             </Text>
@@ -58,7 +62,9 @@ export function AmountRow({ label, value, color, isTotal }) {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.gap },
-    cell: { paddingRight: 6 },
+    cell: { maxWidth: '100%', paddingRight: 6 },
+    amountRow: { rowGap: 0 },
     total: { borderTopWidth: 1, paddingTop: 8 },
     amount: { flexShrink: 0, maxWidth: '70%' },
+    wrappedAmount: { flexGrow: 1 },
 });

@@ -10,7 +10,7 @@ export function KeyFigure({ label, value, color, aside, align = 'flex-start' }) 
                 <Text variant="caption" color="muted">
                     {label}
                 </Text>
-                <Text variant="figure" color={color} maxFontSizeMultiplier={1.3}>
+                <Text variant="figure" color={color}>
                     {value}
                 </Text>
             </Stack>

@@ -1,19 +1,25 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { RoundButton } from './Button.js';
 import { Inline, Stack } from './Layout.js';
+import { useOverlayRegistration } from './OverlayHost.js';
 import { Row } from './Row.js';
-import { Text } from './Text.js';
+import { MaxFontScaleContext, Text } from './Text.js';
 
 // An overlay is open while it is mounted, so its state starts afresh each time.
 function Overlay({ title, onClose, layoutStyle, panelStyle, children }) {
     const { palette } = useTheme();
+    const { isCovered } = useOverlayRegistration();
     const surface = { backgroundColor: palette.card, borderColor: palette.cardEdge };
     return (
         <Portal>
-            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+            <KeyboardAvoidingView
+                aria-hidden={isCovered}
+                behavior="padding"
+                style={StyleSheet.absoluteFill}
+            >
                 <Stack fill>
                     <Modal
                         visible
@@ -36,6 +42,14 @@ function Overlay({ title, onClose, layoutStyle, panelStyle, children }) {
     );
 }
 
+function OverlayFooter({ children }) {
+    return (
+        <Stack gap={8} style={styles.footer}>
+            <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
+        </Stack>
+    );
+}
+
 /** A centred dialog. `footer` holds its buttons, and stays in view while the rest scrolls. */
 export function Dialog({ title, message, onClose, footer, children }) {
     return (
@@ -53,9 +67,7 @@ export function Dialog({ title, message, onClose, footer, children }) {
                 </Stack>
                 {children}
             </ScrollView>
-            <Stack gap={8} style={styles.footer}>
-                {footer}
-            </Stack>
+            <OverlayFooter>{footer}</OverlayFooter>
         </Overlay>
     );
 }
@@ -94,11 +106,7 @@ export function Sheet({ title, subtitle, onClose, footer, hasOwnScroll, children
                     {children}
                 </ScrollView>
             )}
-            {footer ? (
-                <Stack gap={8} style={styles.footer}>
-                    {footer}
-                </Stack>
-            ) : null}
+            {footer ? <OverlayFooter>{footer}</OverlayFooter> : null}
         </Overlay>
     );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { SPACE } from '../../theme/index.js';
 import { Avatar } from './Avatar.js';
 import { CountBadge } from './Badge.js';
@@ -9,7 +10,7 @@ import { Touchable } from './Touchable.js';
 
 /**
  * A tile (`icon`, `tone`), initials (`personName`) or any `leading` element; a title over a grey
- * line; and a `trailing` element, which wraps below them when the text is large.
+ * line; and a `trailing` element. Large text drops the tile or initials and moves `trailing` below.
  */
 export function Identity({
     icon,
@@ -22,13 +23,14 @@ export function Identity({
     trailing,
     fill,
 }) {
+    const isLargeText = useIsLargeText();
     return (
         <Inline gap={SPACE.gap} fill={fill}>
-            {icon ? <IconTile icon={icon} tone={tone} /> : null}
-            {personName ? <Avatar name={personName} /> : null}
+            {icon && !isLargeText ? <IconTile icon={icon} tone={tone} /> : null}
+            {personName && !isLargeText ? <Avatar name={personName} /> : null}
             {leading}
             <Inline fill wrap style={styles.content}>
-                <Stack gap={2} style={styles.titles}>
+                <Stack gap={2} style={isLargeText ? styles.fullWidth : styles.titles}>
                     <Text variant="row">{title}</Text>
                     {subtitle ? (
                         <Text variant="caption" color={subtitleColor}>
@@ -47,12 +49,14 @@ export function Identity({
  * it. `action` is a separate control at the right, outside the row's own touch target.
  */
 export function Row({ count, onPress, disabled, action, children, ...identity }) {
+    // Large text has room for a count or a chevron, but not for both.
+    const isCrowded = useIsLargeText() && count > 0;
     const content = (
         <>
             <Inline gap={10}>
                 <Identity fill {...identity} />
                 {count ? <CountBadge count={count} /> : null}
-                {onPress && !action ? (
+                {onPress && !action && !isCrowded ? (
                     <Icon name="chevron-right" size={12} color="outline" />
                 ) : null}
             </Inline>
@@ -75,8 +79,9 @@ export function Row({ count, onPress, disabled, action, children, ...identity })
 
 /** A Row's `trailing` figure, with an optional grey line under it. */
 export function RowValue({ value, note, color }) {
+    const isLargeText = useIsLargeText();
     return (
-        <Stack gap={2} align="flex-end">
+        <Stack gap={2} align={isLargeText ? 'flex-start' : 'flex-end'}>
             <Text variant="row" color={color} isTabular>
                 {value}
             </Text>
@@ -100,5 +105,6 @@ const styles = StyleSheet.create({
     },
     content: { rowGap: 4 },
     titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+    fullWidth: { width: '100%' },
     action: { paddingRight: 10 },
 });

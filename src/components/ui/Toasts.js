@@ -1,6 +1,7 @@
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useIsMotionReduced } from '../../hooks/useIsMotionReduced.js';
 import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Inline } from './Layout.js';
@@ -10,6 +11,7 @@ const SUCCESS_DURATION_MS = 2500;
 const FAILURE_DURATION_MS = 6000;
 // Clears a screen's pinned footer.
 const BOTTOM_OFFSET = 88;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastBody({ icon, surface, message }) {
     const { palette } = useTheme();
@@ -51,10 +53,12 @@ export function notifyFailure(message) {
 
 export function ToastHost() {
     const insets = useSafeAreaInsets();
+    const isMotionReduced = useIsMotionReduced();
     return (
         <Toast
             config={TOAST_TYPES}
             position="bottom"
+            animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
             bottomOffset={insets.bottom + BOTTOM_OFFSET}
         />
     );

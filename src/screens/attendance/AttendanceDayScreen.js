@@ -1,8 +1,7 @@
 import { toMonth } from '@mohar/core/dates.js';
 import { formatNumber } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { FilterSheet } from '../../components/common/FilterSheet.js';
-import { PagedList, Screen } from '../../components/common/index.js';
+import { FilterSheet, PagedList, Screen } from '../../components/common/index.js';
 import { DateSelect, RecordSelect } from '../../components/form/index.js';
 import { Button, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';

@@ -1,8 +1,7 @@
 import { splitIntoChunks } from '@mohar/core/collections.js';
 import { formatCount, formatNumber, formatWeekdayDate } from '@mohar/core/format.js';
 import { StyleSheet, View } from 'react-native';
-import { Card, Inline, LegendItem, Stack, Text } from '../../components/ui/index.js';
-import { KeyFigure } from '../../components/ui/KeyFigure.js';
+import { Card, Inline, KeyFigure, LegendItem, Stack, Text } from '../../components/ui/index.js';
 import { useTheme } from '../../theme/index.js';
 import { formatRate } from './day-labels.js';
 

@@ -38,6 +38,7 @@ function getHomeLinks({ home: { attendance } }) {
             icon: 'chart-bar',
             tone: 'teal',
             title: 'Monthly attendance',
+            isCompact: true,
             subtitle: 'Trends and the muster roll',
             screen: 'AttendanceTrend',
         },

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { useFilters } from '../../components/common/FilterSheet.js';
-import { Screen } from '../../components/common/index.js';
+import { Screen, useFilters } from '../../components/common/index.js';
 import { ExportButton } from '../../components/files/index.js';
 import { Button, ButtonRow, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';

@@ -1,4 +1,4 @@
-import { FilterSheet } from '../../components/common/FilterSheet.js';
+import { FilterSheet } from '../../components/common/index.js';
 import { DateSelect, RecordSelect, Select, SwitchRow } from '../../components/form/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { queryLoggedEntities } from '../../services/audit-log.service.js';

@@ -10,6 +10,7 @@ export const auditLogArea = {
             icon: 'history',
             tone: 'brand',
             title: 'Audit log',
+            isCompact: true,
             subtitle:
                 user.role === 'manager'
                     ? 'What changed in your team, and when'

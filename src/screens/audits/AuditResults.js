@@ -2,9 +2,9 @@ import { toCompanyDate } from '@mohar/core/dates.js';
 import { formatCount, formatInstant, formatNumber, formatShortDate } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { LinkRow } from '../../components/common/index.js';
-import { ColumnChart } from '../../components/ui/ColumnChart.js';
 import {
     Card,
+    ColumnChart,
     Icon,
     Inline,
     ProgressRing,

@@ -31,6 +31,7 @@ export const auditsArea = {
             icon: 'clipboard-check',
             tone: 'cyan',
             title: 'Audits',
+            isCompact: true,
             subtitle: 'Data quality and compliance',
             screen: 'Audits',
         },

@@ -4,16 +4,13 @@ import { describeTenure } from '@mohar/core/employees.js';
 import { formatCount } from '@mohar/core/format.js';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Inline, Stack, Text } from '../../components/ui/index.js';
+import { Inline, PersonHero, Stack, Text } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryEmployeeBalances } from '../../services/leave.service.js';
 import { queryAttendanceMonth } from '../../services/punches.service.js';
-import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
+import { RADIUS, useTheme } from '../../theme/index.js';
 import { EmployeeStatusBadge } from './EmployeeRow.js';
-
-// The hero does not scroll, so its text must leave room for the tab below it.
-const MAX_FONT_SCALE = 1.3;
 
 /** Loads the hero's leave and attendance figures. It takes an id, so they load beside the record. */
 export function useActivityFigures(employeeId) {
@@ -44,20 +41,10 @@ function HeroFigures({ figures }) {
                         <View style={[styles.rule, { backgroundColor: tones.brand.bar }]} />
                     ) : null}
                     <Stack fill gap={0}>
-                        <Text
-                            variant="row"
-                            color="onDark"
-                            align="center"
-                            maxFontSizeMultiplier={MAX_FONT_SCALE}
-                        >
+                        <Text variant="row" color="onDark" align="center">
                             {value ?? '–'}
                         </Text>
-                        <Text
-                            variant="caption"
-                            color="onDarkMuted"
-                            align="center"
-                            maxFontSizeMultiplier={MAX_FONT_SCALE}
-                        >
+                        <Text variant="caption" color="onDarkMuted" align="center">
                             {label}
                         </Text>
                     </Stack>
@@ -71,35 +58,16 @@ export function EmployeeHero({ employee, activityFigures }) {
     const today = useToday();
     const tenure = { label: 'With us', value: describeTenure(employee, today) };
     return (
-        <Stack style={styles.hero}>
-            <Inline gap={SPACE.gap}>
-                <Avatar name={employee.name} tone="brand" size={64} />
-                <Stack fill gap={0}>
-                    <Text
-                        variant="title"
-                        color="onDark"
-                        numberOfLines={2}
-                        maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    >
-                        {employee.name}
-                    </Text>
-                    <Text
-                        color="onDarkMuted"
-                        numberOfLines={2}
-                        maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    >
-                        {[employee.designation, employee.code].filter(Boolean).join(' · ')}
-                    </Text>
-                </Stack>
-                <EmployeeStatusBadge employee={employee} today={today} />
-            </Inline>
+        <PersonHero
+            employee={employee}
+            badge={<EmployeeStatusBadge employee={employee} today={today} />}
+        >
             <HeroFigures figures={[tenure, ...activityFigures]} />
-        </Stack>
+        </PersonHero>
     );
 }
 
 const styles = StyleSheet.create({
-    hero: { paddingHorizontal: SPACE.page, paddingTop: 4, paddingBottom: SPACE.card },
     figures: { paddingVertical: 9, borderRadius: RADIUS.control },
     rule: { width: 1, height: 28 },
 });

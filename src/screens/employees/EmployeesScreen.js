@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { FilterSheet, useFilters } from '../../components/common/FilterSheet.js';
-import { PagedList, Screen } from '../../components/common/index.js';
+import { FilterSheet, PagedList, Screen, useFilters } from '../../components/common/index.js';
 import { ListExportSheet } from '../../components/files/index.js';
 import { FieldFrame, RecordSelect } from '../../components/form/index.js';
 import { ChipBar, MenuSheet, SearchBar } from '../../components/ui/index.js';

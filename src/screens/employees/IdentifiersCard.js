@@ -5,12 +5,11 @@ import {
     Card,
     Divider,
     Fact,
-    Icon,
+    IconNote,
     IconTile,
     Inline,
     notifyFailure,
     Stack,
-    Text,
     Touchable,
 } from '../../components/ui/index.js';
 import { revealIdentifier } from '../../services/employees.service.js';
@@ -47,14 +46,7 @@ export function MaskedIdentifier({ employee, field, revealedValue, isForEditing,
 
 export function IdentifiersCard({ employee }) {
     const [revealedValues, setRevealedValues] = useState({});
-    const loggingNote = (
-        <Inline gap={6}>
-            <Icon name="lock" size={10} color="muted" />
-            <Text variant="caption" color="muted">
-                Reveals are logged
-            </Text>
-        </Inline>
-    );
+    const loggingNote = <IconNote icon="lock">Reveals are logged</IconNote>;
     return (
         <Card title="Bank and statutory IDs" aside={loggingNote} gap={7}>
             {Object.keys(SECRET_IDENTIFIER_LABELS).map((field) => (

@@ -1,7 +1,7 @@
 import { describeFiling } from '@mohar/core/filings/kinds.js';
 import { formatCount, formatFullDate, formatRupees } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import { DialogButtons } from '../../components/common/index.js';
 import { FileThumbnail } from '../../components/files/index.js';
 import { DecisionDialog } from '../../components/form/index.js';
 import { Card, Fact, FactGrid, Notice, Row, RowCard } from '../../components/ui/index.js';

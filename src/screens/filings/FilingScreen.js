@@ -2,8 +2,15 @@ import { getFinancialYear } from '@mohar/core/dates.js';
 import { formatFilingPeriod, getTaxFormNames, isPaymentKind } from '@mohar/core/filings/kinds.js';
 import { formatMonth, formatRupees } from '@mohar/core/format.js';
 import { RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
-import { AmountRow, Card, Heading, Notice, Stack, Text } from '../../components/ui/index.js';
-import { KeyFigure } from '../../components/ui/KeyFigure.js';
+import {
+    AmountRow,
+    Card,
+    Heading,
+    KeyFigure,
+    Notice,
+    Stack,
+    Text,
+} from '../../components/ui/index.js';
 import { queryFiling } from '../../services/filings.service.js';
 import { useCurrentUser } from '../../state/session.js';
 import { FiledDetails } from './FiledDetails.js';

@@ -127,7 +127,7 @@ export const filingsArea = {
         FilingSettings: FilingSettingsScreen,
         ReminderSettings: ReminderSettingsScreen,
     },
-    HomeCard: OverdueHomeCard,
+    HomeAlert: OverdueHomeCard,
     getHomeLinks,
     getWaitingLinks,
     getSettingsLinks,

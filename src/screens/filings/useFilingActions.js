@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import { DialogButtons } from '../../components/common/index.js';
 import { useCurrentUser } from '../../state/session.js';
 import { DueDateDialog } from './DueDateDialog.js';
 import { KIND_APPEARANCES } from './presentation.js';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RecordLoader, Screen } from '../../components/common/index.js';
 import { FormScreen, TextField } from '../../components/form/index.js';
-import { Icon, Inline, Text } from '../../components/ui/index.js';
+import { Icon, IconNote, Inline, Text } from '../../components/ui/index.js';
 import { queryCase } from '../../services/harassment.service.js';
 import { useIsOffline } from '../../state/connection.js';
 import { SPACE, useTheme } from '../../theme/index.js';
@@ -53,12 +53,9 @@ export function CaseLoader({ id, children }) {
 
 export function PrivacyNote({ children }) {
     return (
-        <Inline justify="center" style={styles.note}>
-            <Icon name="eye-slash" size={12} color="muted" />
-            <Text variant="caption" color="muted">
-                {children}
-            </Text>
-        </Inline>
+        <IconNote icon="eye-slash" justify="center" style={styles.note}>
+            {children}
+        </IconNote>
     );
 }
 

@@ -37,6 +37,7 @@ export const harassmentArea = {
             ...COMMITTEE_LINK,
             section: 'governance',
             title: 'Internal committee',
+            isCompact: true,
             subtitle: 'Who hears harassment complaints',
             count: home.committee?.waitingCount,
         },

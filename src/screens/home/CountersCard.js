@@ -28,7 +28,7 @@ function Counter({ link }) {
             onPress={() => navigation.navigate(link.screen, link.params)}
             style={styles.counter}
         >
-            <Inline>
+            <Inline gap={6}>
                 <IconTile icon={link.icon} tone={isZero ? 'neutral' : link.tone} size={32} />
                 <Text variant="title" color={isZero ? 'muted' : valueColor}>
                     {valueText}
@@ -67,7 +67,7 @@ export function CountersCard({ links, isEmptyCompany }) {
                     icon="inbox"
                     tone="neutral"
                     title="Nothing to approve yet"
-                    subtitle="Requests from the employee app land here."
+                    subtitle="Employees’ requests land here"
                 />
             </Card>
         );

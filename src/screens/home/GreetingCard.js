@@ -1,5 +1,5 @@
 import { toCompanyTime } from '@mohar/core/dates.js';
-import { formatWeekdayFullDate } from '@mohar/core/format.js';
+import { formatWeekdayDate } from '@mohar/core/format.js';
 import { ROLE_LABELS } from '@mohar/core/roles.js';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Card, Inline, Stack, Text, Touchable } from '../../components/ui/index.js';
@@ -26,7 +26,7 @@ export function GreetingCard({ user, isEmptyCompany }) {
                         {greeting}, {firstName}
                     </Text>
                     <Text variant="caption" color="muted">
-                        {formatWeekdayFullDate(today)} · {user.companyName} ·{' '}
+                        {formatWeekdayDate(today)} · {user.companyName} ·{' '}
                         <Text variant="tag" color="brand">
                             {ROLE_LABELS[user.role]}
                         </Text>

@@ -18,8 +18,15 @@ const MENU_SECTIONS = {
     governance: { title: 'Governance', icon: 'shield-alt', tone: 'info' },
 };
 
+/** Renders the component that each area declares under the key `name`. */
+function AreaSlot({ name, home }) {
+    const user = useCurrentUser();
+    return useAreas().map(({ [name]: Component }, index) =>
+        Component ? <Component key={index} home={home} user={user} /> : null,
+    );
+}
+
 export function HomeScreen({ navigation }) {
-    const areas = useAreas();
     const user = useCurrentUser();
     const { query, links, waitingLinks } = useHome();
     const home = query.data;
@@ -46,15 +53,10 @@ export function HomeScreen({ navigation }) {
                 {home ? (
                     <>
                         <SetupCard home={home} />
-                        {areas.map(({ HomeCard }, index) =>
-                            HomeCard && !isEmptyCompany ? (
-                                <HomeCard key={index} home={home} user={user} />
-                            ) : null,
-                        )}
+                        {isEmptyCompany ? null : <AreaSlot name="HomeCard" home={home} />}
                         <CountersCard links={links} isEmptyCompany={isEmptyCompany} />
-                        {areas.map(({ HomeChart }, index) =>
-                            HomeChart ? <HomeChart key={index} home={home} /> : null,
-                        )}
+                        <AreaSlot name="HomeAlert" home={home} />
+                        <AreaSlot name="HomeChart" home={home} />
                         <LinkGroups sections={MENU_SECTIONS} links={links} />
                     </>
                 ) : (

@@ -14,7 +14,7 @@ export function listSetupSteps(setup) {
         },
         {
             title: 'Add departments',
-            subtitle: 'Each manager sees only their own department',
+            subtitle: 'A manager sees only their own',
             screen: 'Departments',
             isDone: setup.hasDepartments,
             buttons: [{ label: 'Add a department', icon: 'plus', screen: 'DepartmentForm' }],

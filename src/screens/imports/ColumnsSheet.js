@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { OnlineButton } from '../../components/common/OnlineButtons.js';
+import { OnlineButton } from '../../components/common/index.js';
 import { Select } from '../../components/form/index.js';
 import { Notice, Sheet } from '../../components/ui/index.js';
 

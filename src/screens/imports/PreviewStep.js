@@ -1,8 +1,7 @@
 import { formatCount } from '@mohar/core/format.js';
 import { IMPORT_KINDS } from '@mohar/core/imports/kinds.js';
 import { useState } from 'react';
-import { Screen } from '../../components/common/index.js';
-import { OnlineButton } from '../../components/common/OnlineButtons.js';
+import { OnlineButton, Screen } from '../../components/common/index.js';
 import { FileSourceButtons } from '../../components/files/index.js';
 import { Notice, Row, RowCard, Tabs } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';

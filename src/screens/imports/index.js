@@ -5,7 +5,7 @@ const IMPORT_LINK = {
     icon: 'file-import',
     tone: 'teal',
     title: 'Import',
-    subtitle: 'People, pay and leave from your spreadsheets',
+    subtitle: 'People, pay and leave from Excel',
     screen: 'Import',
 };
 const EXPORT_LINK = {
@@ -22,6 +22,6 @@ function listLinks(user, section, links) {
 
 export const importsArea = {
     screens: { Import: ImportScreen, Export: ExportScreen },
-    getHomeLinks: ({ user }) => listLinks(user, 'people', [IMPORT_LINK]),
+    getHomeLinks: ({ user }) => listLinks(user, 'people', [{ ...IMPORT_LINK, isCompact: true }]),
     getSettingsLinks: ({ user }) => listLinks(user, 'data', [IMPORT_LINK, EXPORT_LINK]),
 };

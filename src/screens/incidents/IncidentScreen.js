@@ -1,8 +1,13 @@
 import { formatInstant } from '@mohar/core/format.js';
 import { SEVERITY_LABELS } from '@mohar/core/incidents.js';
 import { HR_AND_MANAGERS } from '@mohar/core/roles.js';
-import { LinkRow, QueryView, Screen, ScrollBody } from '../../components/common/index.js';
-import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import {
+    DialogButtons,
+    LinkRow,
+    QueryView,
+    Screen,
+    ScrollBody,
+} from '../../components/common/index.js';
 import {
     Badge,
     Card,

@@ -68,7 +68,7 @@ export const incidentsArea = {
         RcaForm: RcaFormScreen,
         OwnActions: OwnActionsScreen,
     },
-    HomeCard: OverdueActionsCard,
+    HomeAlert: OverdueActionsCard,
     getHomeLinks,
     getWaitingLinks: ({ home }) => [getOverdueLink(home)],
 };

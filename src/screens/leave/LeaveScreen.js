@@ -1,7 +1,6 @@
 import { formatCount } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { FilterSheet, useFilters } from '../../components/common/FilterSheet.js';
-import { Screen } from '../../components/common/index.js';
+import { FilterSheet, Screen, useFilters } from '../../components/common/index.js';
 import { RecordSelect, SwitchRow } from '../../components/form/index.js';
 import { Button, ButtonRow, Tabs } from '../../components/ui/index.js';
 import { usePagedList, usePollingOptions } from '../../hooks/useServerData.js';

@@ -30,9 +30,9 @@ function getHomeLinks({ home }) {
             ...link,
             section: 'time',
             title: 'Leave requests',
-            subtitle: 'Inbox, team calendar and balances',
+            subtitle: 'Inbox, calendar and balances',
         },
-        { ...HOLIDAYS_LINK, section: 'time' },
+        { ...HOLIDAYS_LINK, section: 'time', isCompact: true },
     ];
 }
 

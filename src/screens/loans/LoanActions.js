@@ -1,5 +1,5 @@
-import { LeaderWaitNotice } from '../../components/approvals/LeaderWaitNotice.js';
-import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import { LeaderWaitNotice } from '../../components/approvals/index.js';
+import { DialogButtons } from '../../components/common/index.js';
 import { Notice } from '../../components/ui/index.js';
 import { useCurrentUser } from '../../state/session.js';
 import {

@@ -1,6 +1,6 @@
 import { formatCount, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { OnlineButton } from '../../components/common/OnlineButtons.js';
+import { OnlineButton } from '../../components/common/index.js';
 import { Button, IconTile, Row, RowCard, RowValue } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
 import { postLoanVerb } from '../../services/loans.service.js';

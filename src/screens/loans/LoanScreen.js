@@ -7,10 +7,10 @@ import {
     Divider,
     Fact,
     FactGrid,
+    KeyFigure,
     Notice,
     ProgressBar,
 } from '../../components/ui/index.js';
-import { KeyFigure } from '../../components/ui/KeyFigure.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { queryLoan } from '../../services/loans.service.js';
 import { describeRate, LOAN_BADGES } from './loan-labels.js';

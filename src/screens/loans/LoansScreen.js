@@ -42,7 +42,7 @@ function LoanList({ status }) {
     return (
         <PagedList
             list={list}
-            header={<SearchBar placeholder="Name or employee code" onSearch={setSearchText} />}
+            header={<SearchBar placeholder="Search by name or code" onSearch={setSearchText} />}
             isFiltered={Boolean(searchText)}
             empty={empty}
             renderRow={(loan) => (

@@ -18,6 +18,7 @@ export const loansArea = {
             {
                 ...LOANS_LINK,
                 section: 'pay',
+                isCompact: true,
                 subtitle: 'Requests, EMIs and balances',
                 count: loans.pendingCount,
                 params: { status: loans.pendingCount > 0 ? 'requested' : 'active' },

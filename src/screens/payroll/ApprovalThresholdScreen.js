@@ -1,16 +1,14 @@
 import { formatInstant, formatRupees } from '@mohar/core/format.js';
 import { companySchema } from '@mohar/core/schemas/company.js';
-import { LeaderWaitNotice } from '../../components/approvals/LeaderWaitNotice.js';
-import { QueryView, Screen, ScrollBody } from '../../components/common/index.js';
-import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import { LeaderWaitNotice } from '../../components/approvals/index.js';
+import { DialogButtons, QueryView, Screen, ScrollBody } from '../../components/common/index.js';
 import {
     DecisionDialog,
     FormDialog,
     MoneyField,
     useSchemaForm,
 } from '../../components/form/index.js';
-import { Badge, Card, Identity, Row, RowCard, Text } from '../../components/ui/index.js';
-import { KeyFigure } from '../../components/ui/KeyFigure.js';
+import { Badge, Card, Identity, KeyFigure, Row, RowCard, Text } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { editCompany, queryCompany } from '../../services/company.service.js';
 import { postThresholdVerb, queryThresholdRequests } from '../../services/threshold.service.js';

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import {
     Card,
     Icon,
+    IconNote,
     Identity,
     Inline,
     RowValue,
@@ -134,12 +135,7 @@ export function FeedbackCard({ review }) {
                     {groups.map((group) => (
                         <FeedbackGroup key={group.relation} review={review} group={group} />
                     ))}
-                    <Inline>
-                        <Icon name="eye-slash" size={12} color="muted" />
-                        <Text variant="caption" color="muted">
-                            Peers and reports are never named.
-                        </Text>
-                    </Inline>
+                    <IconNote icon="eye-slash">Peers and reports are never named.</IconNote>
                 </View>
             ) : null}
         </Card>

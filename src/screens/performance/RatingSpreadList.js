@@ -4,9 +4,9 @@ import { toPercentage } from '@mohar/core/percentages.js';
 import { RATING_LABELS, RATINGS } from '@mohar/core/performance.js';
 import { useState } from 'react';
 import { PagedList } from '../../components/common/index.js';
-import { ColumnChart } from '../../components/ui/ColumnChart.js';
 import {
     Card,
+    ColumnChart,
     Inline,
     LegendItem,
     Row,

@@ -19,6 +19,7 @@ export const performanceArea = {
     getHomeLinks: ({ home: { performance } }) => [
         performance && {
             section: 'people',
+            isCompact: true,
             icon: 'bullseye',
             tone: 'leave',
             title: 'Performance',

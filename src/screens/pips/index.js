@@ -11,6 +11,7 @@ export const pipsArea = {
             icon: 'user-clock',
             tone: 'people',
             title: 'Improvement plans',
+            isCompact: true,
             subtitle: 'PIPs, their check-ins and outcomes',
             screen: 'Pips',
         },

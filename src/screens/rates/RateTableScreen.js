@@ -1,7 +1,6 @@
 import { formatFullDate } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { QueryView, Screen, ScrollBody } from '../../components/common/index.js';
-import { OnlineButton } from '../../components/common/OnlineButtons.js';
+import { OnlineButton, QueryView, Screen, ScrollBody } from '../../components/common/index.js';
 import { Badge, Card, ChipBar, Fact, StatusMessage } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';

@@ -7,7 +7,7 @@ import {
 } from '@mohar/core/format.js';
 import { COMPONENT_LABELS } from '@mohar/core/payroll/labels.js';
 import { applyRateUpdateSchema } from '@mohar/core/schemas/rates.js';
-import { OnlineButton } from '../../components/common/OnlineButtons.js';
+import { OnlineButton } from '../../components/common/index.js';
 import {
     ChipField,
     FormContext,

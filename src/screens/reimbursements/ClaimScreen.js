@@ -1,7 +1,6 @@
 import { formatFullDate, formatInstant, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { DecisionButtons, DecisionNotice } from '../../components/approvals/index.js';
-import { RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
-import { DialogButtons } from '../../components/common/OnlineButtons.js';
+import { DialogButtons, RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
 import { DecisionDialog } from '../../components/form/index.js';
 import {
     Badge,
@@ -9,10 +8,10 @@ import {
     Divider,
     Fact,
     FactGrid,
+    KeyFigure,
     Notice,
     RowCard,
 } from '../../components/ui/index.js';
-import { KeyFigure } from '../../components/ui/KeyFigure.js';
 import { cancelClaim, queryClaim } from '../../services/claims.service.js';
 import { findDecision, useDecisions } from '../../state/approvals.js';
 import { useCurrentUser } from '../../state/session.js';

@@ -4,7 +4,7 @@ import { RUN_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { OnlineButton } from '../../../components/common/OnlineButtons.js';
+import { OnlineButton } from '../../../components/common/index.js';
 import {
     Card,
     Identity,

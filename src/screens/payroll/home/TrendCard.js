@@ -9,14 +9,14 @@ import {
     AmountRow,
     Card,
     Chip,
+    ColumnChart,
     Divider,
     Heading,
     Inline,
+    KeyFigure,
     ProgressBar,
     Stack,
 } from '../../../components/ui/index.js';
-import { ColumnChart } from '../../../components/ui/ColumnChart.js';
-import { KeyFigure } from '../../../components/ui/KeyFigure.js';
 import { formatPeople } from '../run-labels.js';
 
 const CHART_MONTH_COUNT = 6;

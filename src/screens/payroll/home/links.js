@@ -45,6 +45,7 @@ export function getBatchLinks({ home, user }) {
         {
             ...SETTLEMENTS_LINK,
             section: 'pay',
+            isCompact: true,
             subtitle: 'Last pay, leave and gratuity',
             count: settlements.pendingCount,
         },

@@ -1,6 +1,6 @@
 // What HR has decided for one line, and the buttons that change it.
 import { formatSignedRupees } from '@mohar/core/format.js';
-import { DialogButtons } from '../../../components/common/OnlineButtons.js';
+import { DialogButtons } from '../../../components/common/index.js';
 import { Notice, RoundButton, Row, RowCard } from '../../../components/ui/index.js';
 import { useServerAction } from '../../../hooks/useServerData.js';
 import { editLine } from '../../../services/payroll.service.js';

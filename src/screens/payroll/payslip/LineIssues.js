@@ -1,4 +1,4 @@
-import { DialogButtons } from '../../../components/common/OnlineButtons.js';
+import { DialogButtons } from '../../../components/common/index.js';
 import { Card, Identity } from '../../../components/ui/index.js';
 import { getIssueIcon } from '../run-labels.js';
 import { getFixLink, useInputEditor } from '../useInputEditor.js';

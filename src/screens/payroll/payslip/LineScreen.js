@@ -2,8 +2,7 @@ import { formatMonthName, formatNumber, formatRupees } from '@mohar/core/format.
 import { useState } from 'react';
 import { LinkRow, RecordLoader, Screen, ScrollBody } from '../../../components/common/index.js';
 import { ExportSheet } from '../../../components/files/index.js';
-import { Badge, Card, Notice, RowCard, Text } from '../../../components/ui/index.js';
-import { KeyFigure } from '../../../components/ui/KeyFigure.js';
+import { Badge, Card, KeyFigure, Notice, RowCard, Text } from '../../../components/ui/index.js';
 import { computeRun, getPayslipPath, queryLine } from '../../../services/payroll.service.js';
 import { getRunBadge } from '../run-labels.js';
 import { useRun } from '../run/useRun.js';

@@ -1,6 +1,6 @@
 import { formatNumber } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { DialogButtons } from '../../../components/common/OnlineButtons.js';
+import { DialogButtons } from '../../../components/common/index.js';
 import {
     Button,
     Card,

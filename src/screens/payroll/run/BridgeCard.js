@@ -9,9 +9,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../../components/ui/index.js';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../theme/index.js';
 
-const BAR_HEIGHT = 14;
+const BAR_HEIGHT = 22;
 const DOT_SIZE = 10;
-const ROW_HEIGHT = 26;
+const TOTAL_ROW_HEIGHT = 30;
 const CHARACTER_WIDTH = 8.5;
 // Above this text scale the figures need the chart's width.
 const MAX_FONT_SCALE_WITH_CHART = 1.2;
@@ -53,19 +53,17 @@ function WaterfallStep({ from, to }) {
     );
 }
 
-// A row is too low to be a button. "By person" reaches the same lists through full-size controls.
-function CauseShortcut(props) {
-    return <Touchable role="none" tabIndex={-1} {...props} />;
-}
-
 function BridgeRow({ label, count, value, valueLength, color, onPress, ...levels }) {
     const { fontScale } = useWindowDimensions();
     const hasChart = fontScale <= MAX_FONT_SCALE_WITH_CHART;
-    const Container = onPress ? CauseShortcut : View;
+    const Container = onPress ? Touchable : View;
     // Equal columns in every row keep the steps of the waterfall aligned.
     const valueColumn = { width: valueLength * CHARACTER_WIDTH * fontScale };
     return (
-        <Container onPress={onPress} style={styles.row}>
+        <Container
+            onPress={onPress}
+            style={[styles.row, onPress && styles.causeRow, !hasChart && styles.wrappedRow]}
+        >
             <Text variant={onPress ? 'body' : 'label'} style={hasChart ? styles.label : null}>
                 {label}
                 {count ? (
@@ -78,7 +76,7 @@ function BridgeRow({ label, count, value, valueLength, color, onPress, ...levels
                 color={color}
                 align="right"
                 isTabular
-                style={[styles.value, valueColumn]}
+                style={hasChart ? [styles.value, valueColumn] : styles.wrappedValue}
             >
                 {value}
             </Text>
@@ -141,12 +139,15 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',
-        gap: 8,
-        minHeight: ROW_HEIGHT,
+        columnGap: 8,
+        minHeight: TOTAL_ROW_HEIGHT,
     },
-    label: { width: 140, flexShrink: 0 },
+    causeRow: { minHeight: MIN_TOUCH_SIZE },
+    wrappedRow: { flexWrap: 'wrap', alignContent: 'center' },
+    label: { width: 132 },
+    wrappedValue: { flexGrow: 1 },
     value: { flexShrink: 0 },
-    plot: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+    plot: { flex: 1, minWidth: 40, alignSelf: 'stretch', justifyContent: 'center' },
     bar: { height: BAR_HEIGHT, minWidth: 2, borderRadius: 3 },
     dot: {
         width: DOT_SIZE,

@@ -1,7 +1,6 @@
 import { formatRupees, formatSignedRupees } from '@mohar/core/format.js';
 import { ScrollBody } from '../../../components/common/index.js';
-import { AmountRow, Badge, Card, Stack, Text } from '../../../components/ui/index.js';
-import { KeyFigure } from '../../../components/ui/KeyFigure.js';
+import { AmountRow, Badge, Card, KeyFigure, Stack, Text } from '../../../components/ui/index.js';
 import { describeChange, formatPeople, getRunBadge } from '../run-labels.js';
 import { BanksCard } from './BanksCard.js';
 import { BlockedLinesCard } from './Blockers.js';

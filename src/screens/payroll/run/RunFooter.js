@@ -1,7 +1,7 @@
 import { formatCount } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { LeaderWaitNotice } from '../../../components/approvals/LeaderWaitNotice.js';
-import { DialogButtons } from '../../../components/common/OnlineButtons.js';
+import { LeaderWaitNotice } from '../../../components/approvals/index.js';
+import { DialogButtons } from '../../../components/common/index.js';
 import { Notice } from '../../../components/ui/index.js';
 import { useServerAction } from '../../../hooks/useServerData.js';
 import { computeRun } from '../../../services/payroll.service.js';

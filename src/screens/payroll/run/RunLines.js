@@ -1,7 +1,6 @@
 import { formatCount, formatMonth, formatMonthName } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { FilterSheet, useFilters } from '../../../components/common/FilterSheet.js';
-import { PagedList, Screen } from '../../../components/common/index.js';
+import { FilterSheet, PagedList, Screen, useFilters } from '../../../components/common/index.js';
 import { RecordSelect } from '../../../components/form/index.js';
 import { ChipBar, SearchBar } from '../../../components/ui/index.js';
 import { usePagedList } from '../../../hooks/useServerData.js';
@@ -49,7 +48,7 @@ export function RunLines({ run }) {
                 header={
                     <>
                         <SearchBar
-                            placeholder="Name or employee code"
+                            placeholder="Search by name or code"
                             onSearch={setSearchText}
                             onOpenFilters={() => setIsFilterOpen(true)}
                             filterCount={filters.activeCount}
@@ -96,7 +95,7 @@ export function FilteredLinesScreen({ route }) {
         <Screen title={title} subtitle={`Payroll for ${formatMonth(month)}`}>
             <PagedList
                 list={list}
-                header={<SearchBar placeholder="Name or employee code" onSearch={setSearchText} />}
+                header={<SearchBar placeholder="Search by name or code" onSearch={setSearchText} />}
                 isFiltered={Boolean(searchText)}
                 empty={{ icon: 'check', tone: 'good', title: 'No one is left here' }}
                 renderRow={renderLine}

@@ -4,13 +4,13 @@ import {
     Card,
     Divider,
     Heading,
+    KeyFigure,
     Notice,
     ProgressBar,
     RowValue,
     Stack,
     Text,
 } from '../../../components/ui/index.js';
-import { KeyFigure } from '../../../components/ui/KeyFigure.js';
 import { describeChange, formatPeople } from '../run-labels.js';
 import { BlockedLinesCard, RunBlockerCards } from './Blockers.js';
 import { BridgeCard } from './BridgeCard.js';

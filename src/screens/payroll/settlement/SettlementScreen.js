@@ -1,7 +1,11 @@
 import { formatFullDate } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { RecordLoader, Screen, ScrollBody } from '../../../components/common/index.js';
-import { DialogButtons } from '../../../components/common/OnlineButtons.js';
+import {
+    DialogButtons,
+    RecordLoader,
+    Screen,
+    ScrollBody,
+} from '../../../components/common/index.js';
 import { StatusMessage } from '../../../components/ui/index.js';
 import { queryEmployeeSettlement } from '../../../services/settlements.service.js';
 import { useIsOffline } from '../../../state/connection.js';

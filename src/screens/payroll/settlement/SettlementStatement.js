@@ -1,8 +1,7 @@
 import { formatFullDate, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { SETTLEMENT_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
-import { LeaderWaitNotice } from '../../../components/approvals/LeaderWaitNotice.js';
-import { Card, Divider, Fact, FactGrid, Notice } from '../../../components/ui/index.js';
-import { KeyFigure } from '../../../components/ui/KeyFigure.js';
+import { LeaderWaitNotice } from '../../../components/approvals/index.js';
+import { Card, Divider, Fact, FactGrid, KeyFigure, Notice } from '../../../components/ui/index.js';
 import { postSettlementVerb } from '../../../services/settlements.service.js';
 import { LineIssues } from '../payslip/LineIssues.js';
 import { PayslipFigures } from '../payslip/PayslipFigures.js';

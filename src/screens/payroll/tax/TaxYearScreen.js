@@ -9,6 +9,7 @@ import {
     Badge,
     Card,
     Divider,
+    KeyFigure,
     PeriodStepper,
     ProgressBar,
     Row,
@@ -16,7 +17,6 @@ import {
     RowValue,
     Text,
 } from '../../../components/ui/index.js';
-import { KeyFigure } from '../../../components/ui/KeyFigure.js';
 import { useServerData } from '../../../hooks/useServerData.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { getTaxComputationPath, queryTaxYear } from '../../../services/tax.service.js';
