@@ -3,6 +3,9 @@ import notifee, { AuthorizationStatus, TriggerType } from '@notifee/react-native
 // Android allows 50 trigger notifications at a time, and iOS allows 64.
 const MAX_REMINDER_COUNT = 50;
 
+// Notifee warns at each background event without a handler. Pressing a reminder only opens the app.
+notifee.onBackgroundEvent(async () => {});
+
 function isAuthorized({ authorizationStatus }) {
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }

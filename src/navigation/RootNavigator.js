@@ -27,7 +27,8 @@ function ScreenStack({ screens, initialRouteName, ref, children }) {
         >
             <NativeStack.Navigator
                 initialRouteName={initialRouteName}
-                screenOptions={{ headerShown: false, animation }}
+                // From iOS 26 the back gesture is full-screen by default, over swipe-to-approve.
+                screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
                 screenLayout={renderScreenLayout}
             >
                 {Object.entries(screens).map(([name, component]) => (

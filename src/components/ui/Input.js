@@ -13,6 +13,8 @@ export function Input({ icon, multiline, minHeight = 84, style, ...props }) {
                 mode="outlined"
                 dense
                 multiline={multiline}
+                // iOS scrolls the page to a multiline input's caret only if the input cannot scroll.
+                scrollEnabled={false}
                 style={styles.input}
                 outlineStyle={styles.outline}
                 contentStyle={[

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PINNED_FONT_SCALE, RADIUS, SPACE, useTheme } from '../../theme/index.js';
@@ -13,6 +14,10 @@ function Overlay({ title, onClose, layoutStyle, panelStyle, children }) {
     const { palette } = useTheme();
     const { isCovered } = useOverlayRegistration();
     const surface = { backgroundColor: palette.card, borderColor: palette.cardEdge };
+    // KeyboardAvoidingView does not react to a keyboard that was open before it mounted.
+    useEffect(() => {
+        Keyboard.dismiss();
+    }, []);
     return (
         <Portal>
             <KeyboardAvoidingView

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced.js';
@@ -39,7 +39,10 @@ const TOAST_TYPES = {
 };
 
 function presentToast(type, message, visibilityTime) {
-    Toast.show({ type, text1: message, visibilityTime });
+    // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+    const isKeyboardInFront = Platform.OS === 'android' && Keyboard.isVisible();
+    const bottomOffset = isKeyboardInFront ? Keyboard.metrics().height + BOTTOM_OFFSET : undefined;
+    Toast.show({ type, text1: message, visibilityTime, bottomOffset });
     AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -3,6 +3,8 @@ import {
     CODE_LIFETIME_MINUTES,
     codeSignInSchema,
 } from '@mohar/core/schemas/sign-in.js';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { FormContext, TextField, useSchemaForm } from '../../components/form/index.js';
 import { Button, ButtonRow, Notice, Stack, Text } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
@@ -18,6 +20,19 @@ export function CodeStep({ email, onChangeEmail, onSignIn }) {
         successMessage: 'A new code is on its way',
     });
     const submitCode = () => form.submitForm(() => {});
+
+    // The steps share one route, so Android's back button would otherwise close the app.
+    useEffect(() => {
+        if (Platform.OS !== 'android') {
+            return undefined;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onChangeEmail();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onChangeEmail]);
+
     return (
         <FormContext value={form}>
             <Stack gap={20}>
@@ -36,6 +51,7 @@ export function CodeStep({ email, onChangeEmail, onSignIn }) {
                     keyboardType="number-pad"
                     autoComplete="one-time-code"
                     autoFocus
+                    returnKeyType="go"
                     onSubmitEditing={submitCode}
                 />
                 {form.failure ? <Notice tone="bad" message={form.failure.message} /> : null}

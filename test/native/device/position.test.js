@@ -19,3 +19,11 @@ test('a timeout is thrown', async () => {
     failWith({ code: 3, message: 'Timed out' });
     await expect(position.readPosition()).rejects.toThrow('Timed out');
 });
+
+test('the network’s position is used when GPS has none', async () => {
+    const coords = { latitude: 12.97, longitude: 77.59, accuracy: 40 };
+    Geolocation.getCurrentPosition.mockImplementation((onSuccess, onError, options) =>
+        options.enableHighAccuracy ? onError({ code: 3 }) : onSuccess({ coords }),
+    );
+    expect(await position.readPosition()).toEqual({ lat: 12.97, lng: 77.59, accuracyMeters: 40 });
+});

@@ -20,13 +20,15 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
-    <!-- The React Native Gradle plugin sets usesCleartextTraffic to false in release builds. -->
+    <!-- The React Native Gradle plugin sets usesCleartextTraffic to false in release builds.
+         react-native-screens does not support predictive back (enableOnBackInvokedCallback). -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
         android:icon="@mipmap/ic_launcher"
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
+        android:enableOnBackInvokedCallback="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         android:supportsRtl="false"

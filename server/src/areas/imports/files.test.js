@@ -181,3 +181,12 @@ describe('the uploaded sheet', () => {
         expect(await selectRows('importBatches')).toEqual([]);
     });
 });
+
+test.each([
+    ['Staff%20list%20%E2%82%B9.csv', 'Staff list ₹.csv'],
+    ['Hike 10%.csv', 'Hike 10%.csv'],
+])('a file uploaded as %s is shown as %s', async (fileName, expected) => {
+    const upload = { path: '/imports', fileName, kind: 'employees' };
+    const preview = await hr.uploadFile(Buffer.from(formatText()), upload);
+    expect(preview.fileName).toBe(expected);
+});

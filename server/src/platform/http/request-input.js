@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 import { idField } from '@mohar/core/schemas/fields.js';
 import express from 'express';
@@ -50,6 +51,11 @@ async function readMultipartBody(request, response, { maxBytes }) {
     }
 }
 
+// React Native's FormData percent-encodes the file name. `unescape` leaves a bare % as it is.
+function toUploadedFile({ originalname, buffer }) {
+    return { name: querystring.unescape(originalname), bytes: buffer };
+}
+
 function parsePathParameters(route, request) {
     const params = {};
     for (const [name, value] of Object.entries(request.params)) {
@@ -74,7 +80,7 @@ export async function readRequestInput(route, request, response) {
         params,
         query: route.query && parseInput(route.query, request.query),
         body: route.body && parseInput(route.body, request.body ?? {}),
-        file: request.file && { name: request.file.originalname, bytes: request.file.buffer },
+        file: request.file && toUploadedFile(request.file),
         userAgent: request.get('User-Agent'),
     };
 }
