@@ -105,3 +105,11 @@ test('a leader approves a batch above the threshold', async ({ app, company }) =
     await tapButtons(app, ['Batches: 1', 'Approve', 'Approve run']);
     await expect(app.getText('Approved. HR locks it next.')).toBeVisible();
 });
+
+test('a new year’s tax table starts from last year’s', async ({ app, company }) => {
+    await company.addEmployee(toSalary(150_000));
+    await prepareMonth(company.hr, '2027-04');
+    await app.launchApp(company.hr);
+    await tapButtons(app, ['Review run', 'Add tax table', 'Save rates']);
+    await expect(app.getText('−₹12,567')).toBeVisible();
+});

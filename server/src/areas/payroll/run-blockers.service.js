@@ -1,6 +1,6 @@
 // What stops a whole run from being submitted, besides its blocked lines.
 import { isDeepStrictEqual } from 'node:util';
-import { getFinancialYear } from '@mohar/core/dates.js';
+import { getFinancialYear, shiftMonth } from '@mohar/core/dates.js';
 import { formatCount, formatMonth } from '@mohar/core/format.js';
 import { loadRates, loadRateUpdates } from '#areas/rates/rates.service.js';
 import { RuleError } from '#platform/errors.js';
@@ -18,7 +18,15 @@ export function throwIfBlocked(blocker) {
     }
 }
 
+function isComputedOnPreviousMonth({ month, summary }) {
+    return summary?.previousMonth === shiftMonth(month, -1);
+}
+
 export async function findOrderBlocker(context, run) {
+    // A run that was computed on the month before it is next, since a lock is never undone.
+    if (isComputedOnPreviousMonth(run)) {
+        return null;
+    }
     const month = await findFirstOpenMonth(context);
     if (month >= run.month) {
         return null;
@@ -67,6 +75,9 @@ export async function findRatesBlocker(context, run) {
 }
 
 export async function findUpdateBlocker(context, { changingUpdateKeys }) {
+    if (changingUpdateKeys.length === 0) {
+        return null;
+    }
     const updates = (await loadRateUpdates(context)).filter(
         ({ key, status }) => status === 'open' && changingUpdateKeys.includes(key),
     );
