@@ -111,7 +111,8 @@ function* mutateValue(schemaNode, current, path, findForeignId) {
     for (const badValue of [...wrongTypes, ...edgeValues]) {
         yield { path, badValue, value: badValue };
     }
-    if (node.format === 'uuid') {
+    // A list item's own `id` refers to no record: an unknown one marks the item as new.
+    if (node.format === 'uuid' && !path.endsWith('.0.id')) {
         const foreignId = findForeignId(path);
         yield { path, badValue: foreignId, value: foreignId, isForeignId: true };
     }

@@ -12,6 +12,8 @@ import { findLeaks } from './leaks.js';
 import { PERMISSIONS } from './permissions.js';
 
 const QUICK_REQUESTS_PER_ROUTE = 3;
+// The full run lists slower replies. Timing fails no test.
+const SLOW_REPLY_MS = 1_000;
 const DENIED_STATUSES = [401, 403, 404];
 const ID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/;
 const INTERNAL_WORDING =
@@ -141,8 +143,8 @@ describe('bad input causes no 500, no change and no leak', { timeout: 600_000 },
                 tally.addOutcome(
                     reply.status < 400 ? 'valid, and accepted' : `refused with ${reply.status}`,
                 );
-                if (performance.now() - startedAt > 1_000) {
-                    tally.addOutcome(`slower than 1 s: ${route.name} ${input}`);
+                if (performance.now() - startedAt > SLOW_REPLY_MS) {
+                    tally.addOutcome(`over ${SLOW_REPLY_MS} ms, ${route.name} ${input}`);
                 }
                 const fault = findFault(route, badRequest, reply);
                 if (fault) {

@@ -2,8 +2,15 @@ import { once } from 'node:events';
 import { API_PREFIX } from '@mohar/server/platform/http/app.js';
 import { createApp } from '@mohar/server/server.js';
 
-// A refused attempt is counted in these tables by design.
-const ATTEMPT_TABLES = ['rate_limits', 'sign_in_codes'];
+const IN_FAILED_TRANSACTION = '25P02';
+// A refused attempt is counted in rate_limits and sign_in_codes by design.
+const WRITE_COUNTS_SQL = `
+    select cast(cast(oid as regclass) as text) as name, count
+    from pg_class, lateral (
+        select pg_stat_get_xact_tuples_inserted(oid) + pg_stat_get_xact_tuples_updated(oid)
+            + pg_stat_get_xact_tuples_deleted(oid) as count
+    ) writes
+    where relkind = 'r' and count > 0 and relname not in ('rate_limits', 'sign_in_codes')`;
 
 /**
  * Serves `server`'s API from one transaction that is never committed, so that thousands of
@@ -15,6 +22,8 @@ export async function startRollbackServer(server) {
     const services = { ...server.services, db };
     const listener = createApp(services).listen(0, '127.0.0.1');
     await once(listener, 'listening');
+    await db.raw(`prepare write_counts as ${WRITE_COUNTS_SQL}`);
+    const writeCounts = new Map();
 
     async function runAndRollBack(work) {
         await db.raw('savepoint test_start');
@@ -25,55 +34,45 @@ export async function startRollbackServer(server) {
         }
     }
 
-    /** Counts include writes that were rolled back, so they only say which tables to compare. */
-    async function readWriteCounts() {
-        const { rows } = await db.raw(
-            `select relid::regclass::text as name, n_tup_ins + n_tup_upd + n_tup_del as count
-             from pg_stat_xact_user_tables
-             where relname <> all(?) and n_tup_ins + n_tup_upd + n_tup_del > 0`,
-            [ATTEMPT_TABLES],
-        );
-        return new Map(rows.map(({ name, count }) => [name, count]));
+    /** PostgreSQL also counts writes that were rolled back, so these tables may be unchanged. */
+    async function listTablesWrittenSinceLastCall() {
+        const { rows } = await db.raw('execute write_counts').catch((error) => {
+            // A read has no savepoint of its own, so one that PostgreSQL refuses aborts the transaction.
+            if (error.code !== IN_FAILED_TRANSACTION) {
+                throw error;
+            }
+            return { rows: [] };
+        });
+        const written = rows.filter(({ name, count }) => count !== writeCounts.get(name));
+        written.forEach(({ name, count }) => writeCounts.set(name, count));
+        return written.map(({ name }) => name);
     }
 
-    async function readChecksums(tables) {
-        const checksums = [];
-        for (const table of tables) {
-            const { rows } = await db.raw(`select sum(hashtext(ctid::text)) from ${table}`);
-            checksums.push(rows[0].sum);
-        }
-        return checksums;
+    // Any insert, update or delete changes the set of visible row addresses.
+    async function readChecksum(table) {
+        const { rows } = await db.raw(`select sum(hashtid(ctid)) from ${table}`);
+        return rows[0].sum;
     }
 
     /** Rolls back `sendRequest`. A refusal's reply gains `changedTables`, which it would have committed. */
     async function observeRequest(sendRequest) {
-        const countsBefore = await readWriteCounts();
-        let tables = [];
-        let checksumsAfter = [];
+        const checksums = new Map();
         const reply = await runAndRollBack(async () => {
             const result = await sendRequest();
-            if (result.status >= 400 && (await isTransactionUsable())) {
-                const counts = await readWriteCounts();
-                tables = [...counts.keys()].filter(
-                    (name) => counts.get(name) !== countsBefore.get(name),
-                );
-                checksumsAfter = await readChecksums(tables);
+            for (const table of result.status >= 400
+                ? await listTablesWrittenSinceLastCall()
+                : []) {
+                checksums.set(table, await readChecksum(table));
             }
             return result;
         });
-        const checksumsBefore = await readChecksums(tables);
-        const changedTables = tables.filter(
-            (_, index) => checksumsBefore[index] !== checksumsAfter[index],
-        );
+        const changedTables = [];
+        for (const [table, checksum] of checksums) {
+            if ((await readChecksum(table)) !== checksum) {
+                changedTables.push(table);
+            }
+        }
         return { ...reply, changedTables };
-    }
-
-    // A read has no savepoint of its own, so one that PostgreSQL refuses aborts the transaction.
-    function isTransactionUsable() {
-        return db.raw('select 1').then(
-            () => true,
-            () => false,
-        );
     }
 
     async function stop() {
