@@ -4,15 +4,16 @@
  *
  * @param {object} options.keys SQL type by column of `source`; `company_id` is always a key
  * @param {object} options.counts by column, the boolean or integer expression that is summed
+ * @param {string} [options.join] a lateral join that turns a row of `source` into several
  */
-export function createCounterTable({ table, source, keys, counts }) {
+export function createCounterTable({ table, source, keys, counts, join = '' }) {
     const keyList = ['company_id', ...Object.keys(keys)].join(', ');
     const keyColumns = Object.entries(keys).map(([name, type]) => `${name} ${type}`);
     const joinCounts = (toSql, separator = ', ') => Object.keys(counts).map(toSql).join(separator);
 
     function selectDeltas(rows, sign) {
         const deltas = joinCounts((name) => `${sign} * (${counts[name]})::integer as ${name}`);
-        return `select ${keyList}, ${deltas} from ${rows}`;
+        return `select ${keyList}, ${deltas} from ${rows} ${join}`;
     }
 
     // Groups are locked in key order, so concurrent statements cannot deadlock.

@@ -1,5 +1,6 @@
 // Who may decide a request. The rules are SQL conditions, so that lists, counts and decisions
 // agree. Each condition needs `employees` and `departments` in the query; see selectWithEmployee.
+import { HR_AND_LEADERS } from '@mohar/core/roles.js';
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { ForbiddenError } from '#platform/errors.js';
 
@@ -64,11 +65,15 @@ export function buildLoanDeciderCondition(context, amountColumn) {
     return buildCondition(context, LOAN_CONDITIONS, { amountColumn, thresholdPaise });
 }
 
+/** For HR or a leader. */
+export function getApprovalLimitPaise({ actor, company }) {
+    return actor.role === 'leader' ? Number.MAX_SAFE_INTEGER : company.approvalThresholdPaise;
+}
+
 /** Payroll runs: HR or a leader up to the company's threshold, only a leader above it. */
-export function canApproveAmount({ actor, company }, amountPaise) {
+export function canApproveAmount(context, amountPaise) {
     return (
-        actor.role === 'leader' ||
-        (actor.role === 'hr' && amountPaise <= company.approvalThresholdPaise)
+        HR_AND_LEADERS.includes(context.actor.role) && amountPaise <= getApprovalLimitPaise(context)
     );
 }
 

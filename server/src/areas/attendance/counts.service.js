@@ -29,7 +29,7 @@ async function loadCountRows(context, { dates }, departmentIds = null) {
          from (
              select date, ${groupColumns}, 0 as employed_count,
                  present_count, on_time_count, late_count, outside_count, on_leave_count
-             from attendance_counts
+             from ${departmentIds ? 'attendance_counts' : 'office_attendance_counts'}
              where ${isInScope} and date = any(:dates)
              union all
              select unnest(cast(:dates as date[])), ${groupColumns},

@@ -71,6 +71,8 @@ export const EXCLUDED_TABLES = {
     derived: [
         'headcounts',
         'attendance_counts',
+        'office_attendance_counts',
+        'leave_counts',
         'policy_ack_counts',
         'cycle_counts',
         'cycle_participants',

@@ -1,5 +1,6 @@
 import { listDates } from '@mohar/core/dates.js';
 import { buildTeamDeciderCondition } from '#areas/approvals/approvals.service.js';
+import { countPendingTeamRequests } from '#areas/approvals/pending-counts.service.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
@@ -39,6 +40,11 @@ function selectFilteredRequests(context, { q, status, date, canDecide, ...ids })
     return query;
 }
 
+function countPending(context, query, { status, canDecide, ...otherFilters }) {
+    const isWholeInbox = canDecide && !Object.values(otherFilters).some(Boolean);
+    return isWholeInbox ? countPendingTeamRequests(context, 'leaveRequests') : countRows(query);
+}
+
 /** Pending requests come soonest first, and their first page has `totalCount`. Others come latest first. */
 export async function listLeaveRequests(context, { limit, cursor, ...filters }) {
     const query = selectFilteredRequests(context, filters);
@@ -59,7 +65,7 @@ export async function listLeaveRequests(context, { limit, cursor, ...filters }) 
     }
     const [page, totalCount] = await Promise.all([
         fetchInboxPage(),
-        cursor ? undefined : countRows(query),
+        cursor ? undefined : countPending(context, query, filters),
     ]);
     return { ...page, totalCount };
 }
@@ -88,6 +94,5 @@ export async function getLeaveRequest(context, id) {
 }
 
 export async function getLeaveSummary(context) {
-    const query = selectFilteredRequests(context, { status: 'pending', canDecide: true });
-    return { leave: { pendingCount: await countRows(query) } };
+    return { leave: { pendingCount: await countPendingTeamRequests(context, 'leaveRequests') } };
 }

@@ -3,7 +3,6 @@ import { getMonthEnd, getMonthStart, listDates } from '@mohar/core/dates.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { selectFrom, whereDefined } from '#platform/database/queries.js';
-import { ACTIVE_STATUSES } from './requests.queries.js';
 
 function selectTeamRows(context, table, departmentId) {
     return selectFrom(context, table)
@@ -13,43 +12,42 @@ function selectTeamRows(context, table, departmentId) {
 
 // An overlap is two or more people of one department on the same date.
 function countAwayByDate(context, { from, to, departmentId }) {
-    const { db } = context;
-    const departmentCounts = selectTeamRows(context, 'leaveRequests', departmentId)
-        .joinRaw('cross join jsonb_array_elements_text(working_dates) as date')
-        .whereIn('status', ACTIVE_STATUSES)
-        .where('from', '<=', to)
-        .where('to', '>=', from)
-        .groupBy('date', 'departmentId')
-        .select(
-            'date',
-            db.raw("count(*) as away, count(*) filter (where status = 'pending') as pending"),
-        );
-    return db
-        .from(departmentCounts.as('counts'))
+    return selectTeamRows(context, 'leaveCounts', departmentId)
+        .whereBetween('date', [from, to])
         .groupBy('date')
-        .select(
-            'date',
-            db.raw(
-                'sum(away - pending) as approved_count, sum(pending) as pending_count, max(away) > 1 as has_overlap',
-            ),
-        );
+        .select('date', context.db.raw('max(approved_count + pending_count) > 1 as has_overlap'))
+        .sum({ approvedCount: 'approvedCount', pendingCount: 'pendingCount' });
 }
 
-/** Counts the team by office, and by the part of the period for which they are employed. */
-function countEmployed(context, { from, to, departmentId }) {
-    return selectTeamRows(context, 'employees', departmentId)
-        .whereNot({ status: 'draft' })
+/**
+ * Returns `[{ officeId, firstDay, lastDay, count }]`, which add up to each date's headcount: the
+ * active employees, less the joiners before they joined, plus the leavers until they left.
+ */
+async function countEmployed(context, { from, to, departmentId }) {
+    const { db } = context;
+    const active = await selectTeamRows(context, 'headcounts', departmentId)
+        .where('activeCount', '>', 0)
+        .groupBy('officeId')
+        .select('officeId')
+        .sum({ count: 'activeCount' });
+    const selectGroups = (columnsSql, bindings) =>
+        selectTeamRows(context, 'employees', departmentId)
+            .select('officeId', db.raw(columnsSql, bindings))
+            .groupByRaw('1, 2, 3');
+    const joiners = selectGroups(
+        'cast(? as date) as first_day, join_date - 1 as last_day, -count(*) as count',
+        [from],
+    )
+        .where({ status: 'active' })
+        .where('joinDate', '>', from);
+    const leavers = selectGroups('greatest(join_date, ?), last_day, count(*)', [from])
+        .where({ status: 'exited' })
         .where('joinDate', '<=', to)
-        .whereRaw('coalesce(last_day >= ?, true)', [from])
-        .select(
-            'officeId',
-            context.db.raw('greatest(join_date, ?) as first_day, least(last_day, ?) as last_day', [
-                from,
-                to,
-            ]),
-        )
-        .count()
-        .groupByRaw('1, 2, 3');
+        .where('lastDay', '>=', from);
+    return [
+        ...active.map((group) => ({ ...group, firstDay: from, lastDay: to })),
+        ...(await db.unionAll([joiners, leavers], true)),
+    ];
 }
 
 /** Returns, for each day of `month`, how many of the team are due at work and how many are away. */

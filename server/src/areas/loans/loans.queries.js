@@ -2,6 +2,7 @@ import { shiftMonth, toMonth } from '@mohar/core/dates.js';
 import { planSchedule, projectSchedule } from '@mohar/core/loans.js';
 import { HR_AND_LEADERS } from '@mohar/core/roles.js';
 import { buildLoanDeciderCondition } from '#areas/approvals/approvals.service.js';
+import { countPendingLoans } from '#areas/approvals/pending-counts.service.js';
 import { selectWithEmployee } from '#areas/employees/directory.service.js';
 import {
     countRows,
@@ -93,11 +94,7 @@ export async function getLoansSummary(context) {
         return undefined;
     }
     const [pendingCount, undisbursedCount] = await Promise.all([
-        countRows(
-            selectWithEmployee(context, 'loans')
-                .where('loans.status', 'requested')
-                .where(buildDeciderCondition(context)),
-        ),
+        countPendingLoans(context),
         countRows(selectFrom(context, 'loans').where({ status: 'approved' })),
     ]);
     return { loans: { pendingCount, undisbursedCount } };

@@ -1,7 +1,7 @@
 import { buildTeamDeciderCondition } from '#areas/approvals/approvals.service.js';
+import { countPendingTeamRequests } from '#areas/approvals/pending-counts.service.js';
 import { selectWithEmployee } from '#areas/employees/directory.service.js';
 import {
-    countRows,
     fetchPage,
     onForeignKey,
     whereContains,
@@ -57,10 +57,6 @@ export async function getClaim(context, id) {
 }
 
 export async function getClaimsSummary(context) {
-    const pendingCount = await countRows(
-        selectWithEmployee(context, 'reimbursements')
-            .where('reimbursements.status', 'pending')
-            .where(buildTeamDeciderCondition(context)),
-    );
+    const pendingCount = await countPendingTeamRequests(context, 'reimbursements');
     return { reimbursements: { pendingCount } };
 }

@@ -24,21 +24,25 @@ function memoizeByName(convert) {
 export const toColumnName = memoizeByName((name) => (name === '*' ? name : snakeCase(name)));
 const toFieldName = memoizeByName(camelCase);
 
+/** Returns copies of `rows` that have only `sourceKeys`, under the names in `targetKeys`. */
+export function renameKeys(rows, sourceKeys, targetKeys) {
+    // V8 turns a wide object that is built key by key into a hash table; a copy stays compact.
+    const emptyRow = { ...Object.fromEntries(targetKeys.map((key) => [key, null])) };
+    return rows.map((row) => {
+        const renamed = { ...emptyRow };
+        for (let index = 0; index < sourceKeys.length; index += 1) {
+            renamed[targetKeys[index]] = row[sourceKeys[index]];
+        }
+        return renamed;
+    });
+}
+
 function convertRows(rows) {
     if (rows[0]?.constructor !== Object) {
         return rows;
     }
     const columns = Object.keys(rows[0]);
-    const fields = columns.map(toFieldName);
-    // V8 turns a wide object that is built key by key into a hash table; a copy stays compact.
-    const emptyRow = { ...Object.fromEntries(fields.map((field) => [field, null])) };
-    return rows.map((row) => {
-        const converted = { ...emptyRow };
-        for (let index = 0; index < columns.length; index += 1) {
-            converted[fields[index]] = row[columns[index]];
-        }
-        return converted;
-    });
+    return renameKeys(rows, columns, columns.map(toFieldName));
 }
 
 function convertResult(result) {
@@ -62,7 +66,8 @@ export function toConnectionOptions(databaseUrl) {
 export function connectDatabase(databaseUrl) {
     return knex({
         client: 'pg',
-        connection: toConnectionOptions(databaseUrl),
+        // PostgreSQL's JIT takes longer to compile a large company's queries than they take to run.
+        connection: { ...toConnectionOptions(databaseUrl), options: '-c jit=off' },
         pool: { min: 0, max: POOL_SIZE },
         acquireConnectionTimeout: ACQUIRE_TIMEOUT_MS,
         compileSqlOnError: false,

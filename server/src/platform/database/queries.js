@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '@mohar/core/collections.js';
 import { ApiError } from '../errors.js';
-import { toColumnName } from './connection.js';
+import { renameKeys, toColumnName } from './connection.js';
 
 const INSERT_CHUNK_SIZE = 5_000;
 
@@ -84,11 +84,7 @@ export async function fetchPage(query, { limit, cursor }, sortColumns, direction
 
 /** Returns the `fields` of `rows` as an argument of json_populate_recordset. */
 export function toRecordset(rows, fields) {
-    return JSON.stringify(
-        rows.map((row) =>
-            Object.fromEntries(fields.map((field) => [toColumnName(field), row[field]])),
-        ),
-    );
+    return JSON.stringify(renameKeys(rows, fields, fields.map(toColumnName)));
 }
 
 /** Bulk-inserts `rows`, which all have the same fields, for the context's company. */
