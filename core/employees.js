@@ -6,6 +6,34 @@ import { formatCount, formatFullDate } from './format.js';
 
 const MIN_WORKING_AGE = 14;
 
+/** All that a manager reads, a list carries and the phone stores of a record. */
+export const DIRECTORY_FIELDS = [
+    'code',
+    'name',
+    'email',
+    'phone',
+    'designation',
+    'departmentId',
+    'managerId',
+    'officeId',
+    'state',
+    'status',
+    'joinDate',
+    'lastDay',
+];
+
+/** The stored status is 'exited' from the day that an exit is recorded. This splits it by date. */
+export function getDatedStatus({ status, lastDay }, today) {
+    if (status !== 'exited') {
+        return status;
+    }
+    return lastDay >= today ? 'leaving' : 'left';
+}
+
+export function isCurrentEmployee(employee, today) {
+    return ['active', 'leaving'].includes(getDatedStatus(employee, today));
+}
+
 /** Returns a message by field for each of the whole record's dates that contradicts another. */
 export function findDateConflicts({ birthDate, joinDate, lastDay, pastEmployments = [] }) {
     const conflicts = {};

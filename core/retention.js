@@ -15,7 +15,8 @@ export function describeRetention(retainedUntil) {
     const deadline = retainedUntil ? `, so at least until ${formatFullDate(retainedUntil)}` : '';
     return (
         `The law makes the company keep an employee’s payroll records for ${RETENTION_YEARS} years${deadline}: ` +
-        'name, PAN, UAN, ESI number, salary, payslips, tax, leave and days worked.'
+        'name, PAN, UAN, ESI number, salary, payslips with the account that was paid, tax, loans, ' +
+        'paid claims, leave and days worked.'
     );
 }
 

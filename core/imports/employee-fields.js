@@ -4,6 +4,12 @@ import { BOOLEAN, createChoiceType, DATE, IDENTIFIER, PERCENTAGE, TEXT } from '.
 import { STATE } from './places.js';
 import { SALARY_AMOUNT_FIELDS } from './salary-fields.js';
 
+// A lookup formula shows an empty cell as 0 or, in a date column, as day 0 of January 1900.
+const NO_NUMBER =
+    /^(0|applied( for)?|pending|awaited|exempt(ed)?|(not|to be) [a-z]+|pannotavbl|cash|cheque)$/i;
+const NO_DATE = /^(0|00?\W(0?1|jan)\W(19)?00|1900-01-00)$/i;
+const NO_MANAGER = /^(0|self)$/i;
+
 const STATUS = createChoiceType(
     { active: 'Active', draft: 'Draft', exited: 'Exited' },
     {
@@ -16,8 +22,19 @@ const STATUS = createChoiceType(
                 'Permanent',
                 'On notice',
                 'Notice period',
+                'Serving notice',
+                'Live',
+                'Existing',
             ],
-            exited: ['Inactive', 'Left', 'Resigned', 'Relieved', 'Separated', 'Terminated'],
+            exited: [
+                'Inactive',
+                'Left',
+                'Resigned',
+                'Relieved',
+                'Separated',
+                'Terminated',
+                'Retired',
+            ],
         },
     },
 );
@@ -92,6 +109,7 @@ const PROFILE_FIELDS = {
         label: 'Phone',
         headings: ['Mobile', 'Mobile number', 'Mobile phone', 'Phone number', 'Contact number'],
         type: IDENTIFIER,
+        blankPattern: NO_NUMBER,
         example: '98450 12345',
     },
     gender: {
@@ -110,6 +128,7 @@ const PROFILE_FIELDS = {
         label: 'Date of birth',
         headings: ['DOB', 'Birthday'],
         type: DATE,
+        blankPattern: NO_DATE,
         example: '15/06/1990',
     },
     designation: { label: 'Job title', headings: ['Position'], type: TEXT, example: 'Sales lead' },
@@ -146,6 +165,7 @@ const PROFILE_FIELDS = {
             'Supervisor',
         ],
         type: IDENTIFIER,
+        blankPattern: NO_MANAGER,
         example: 'Their code, e-mail or full name',
     },
     joinDate: {
@@ -179,6 +199,7 @@ const PROFILE_FIELDS = {
             'Relieving date',
         ],
         type: DATE,
+        blankPattern: NO_DATE,
         example: '31/12/2026, for someone who has left',
     },
     exitKind: {
@@ -198,12 +219,14 @@ const PROFILE_FIELDS = {
             'Account',
         ],
         type: IDENTIFIER,
+        blankPattern: NO_NUMBER,
         example: '000123456789',
     },
     ifsc: {
         label: 'IFSC',
         headings: ['IFSC code', 'Bank IFSC', 'Bank IFSC code', 'IFS code', 'IFSC No'],
         type: IDENTIFIER,
+        blankPattern: NO_NUMBER,
         example: 'HDFC0001234',
     },
     pan: {
@@ -216,18 +239,27 @@ const PROFILE_FIELDS = {
             'Permanent account number',
         ],
         type: IDENTIFIER,
+        blankPattern: NO_NUMBER,
         example: 'ABCPN1234K',
     },
     uan: {
         label: 'UAN',
         headings: ['UAN No', 'UAN number', 'PF UAN', 'Universal account number'],
         type: IDENTIFIER,
+        blankPattern: NO_NUMBER,
         example: '100900001234',
     },
     esicNo: {
         label: 'ESI number',
-        headings: ['IP number', 'ESI IP number', 'ESIC IP number', 'ESI insurance number'],
+        headings: [
+            'ESI No',
+            'IP number',
+            'ESI IP number',
+            'ESIC IP number',
+            'ESI insurance number',
+        ],
         type: IDENTIFIER,
+        blankPattern: NO_NUMBER,
         example: '3100001234',
     },
     isPfMember: {

@@ -6,6 +6,7 @@
 //   schema        the rule that the same value obeys in a form
 //   isRequired    every row must give it
 //   isLiteral     "NA" or "Nil" is the value, not a blank
+//   blankPattern  matches other texts that stand for a blank
 //   valueName     the field whose value it gives, after `convert`
 //   example       for the template, which leaves out a field without one
 import { PAY_ITEM_KIND_LABELS } from '../payroll/labels.js';

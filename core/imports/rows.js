@@ -8,7 +8,7 @@ const FORCED_TEXT = /^'(?=[\d=+@-])(.*)$|^="(.*)"$/;
 const EXCEL_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#+)$/;
 const UNKNOWN_PLACEHOLDER = /^(n[/.]?a\.?|null|not (available|applicable))$/i;
 const NOTHING_PLACEHOLDER = /^([₹?] ?)?[-–—]+$|^(nil|none)$/i;
-const TOTAL_LABEL = /^(grand |sub[ -]?)?totals?:?$/i;
+const TOTAL_LABEL = /^(grand |sub[ -]?)?totals?( employees| staff)?( ?: ?\d*)?$/i;
 
 /** Removes stray spaces, invisible characters, and the marks that force a cell to be text. */
 export function cleanCellText(text) {
@@ -42,8 +42,8 @@ export function listMatchedColumns(fields, headings, mapping) {
 }
 
 /** Returns undefined for a blank cell. */
-function parseCell({ type, isLiteral, convert }, text, today) {
-    if (!text || (!isLiteral && UNKNOWN_PLACEHOLDER.test(text))) {
+function parseCell({ type, isLiteral, blankPattern, convert }, text, today) {
+    if (!text || blankPattern?.test(text) || (!isLiteral && UNKNOWN_PLACEHOLDER.test(text))) {
         return undefined;
     }
     if (!isLiteral && NOTHING_PLACEHOLDER.test(text)) {

@@ -38,3 +38,7 @@ export const documentListSchema = listQuerySchema.extend({
     needsRenewal: flagField.optional(),
     sort: z.enum(['newest', 'oldest', 'title']).default('newest'),
 });
+
+export const previewQuerySchema = z.object({
+    page: z.coerce.number().int().min(1).max(10_000).default(1),
+});

@@ -37,6 +37,9 @@ export const SECRET_IDENTIFIER_LABELS = {
 
 const statusField = z.enum(['draft', 'active', 'exited'], 'Choose draft, active or exited');
 
+// The stored statuses, and those that depend on today's date; see whereHasStatus.
+const statusFilterField = z.enum([...statusField.options, 'leaving', 'left', 'current', 'recent']);
+
 const VOLUNTARY_PF_MESSAGE = 'Enter a share from 0 to 88%';
 
 export const salaryAmountsSchema = z.object({
@@ -121,7 +124,7 @@ export const employeeListQuerySchema = listQuerySchema.extend({
     code: employeeProfileSchema.shape.code.optional(),
     email: emailField.optional(),
     state: stateField.optional(),
-    status: statusField.optional(),
+    status: statusFilterField.optional(),
 });
 
 export const employeeQuerySchema = z.object({ masked: flagField.default(false) });

@@ -36,6 +36,8 @@ export function up(knex) {
             user_id uuid not null,
             kind text not null,
             title text not null,
+            -- The title ends with this user's name, which is joined so that an erasure reaches it.
+            owner_id uuid,
             note text,
             primary key (company_id, incident_id, id),
             foreign key (company_id, incident_id) references incidents,

@@ -1,12 +1,23 @@
+import { DIRECTORY_FIELDS } from '@mohar/core/employees.js';
 import { sendRequest, sendWrite } from './http.js';
 import { defineQuery } from './query.js';
+
+const STORED_FIELDS = [
+    'id',
+    'version',
+    ...DIRECTORY_FIELDS,
+    'departmentName',
+    'managerName',
+    'officeName',
+];
 
 const sendEmployeeVerb = ({ id, version }, verb, values) =>
     sendWrite('post', `/employees/${id}/${verb}`, { ...values, version });
 
 export const queryEmployees = (filters) => defineQuery('/employees', filters, { offline: true });
 /** Bank and ID numbers arrive masked. */
-export const queryEmployee = (id) => defineQuery(`/employees/${id}`, { masked: true });
+export const queryEmployee = (id) =>
+    defineQuery(`/employees/${id}`, { masked: true }, { offline: { keptFields: STORED_FIELDS } });
 export const revealIdentifier = ({ id }, field) =>
     sendRequest({ url: `/employees/${id}/identifiers/${field}` });
 

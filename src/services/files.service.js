@@ -7,7 +7,7 @@ const UPLOAD_TIMEOUT_MS = 300_000;
 
 export const getFilePath = (fileKey) => `/files/${fileKey}`;
 export const queryThumbnail = (fileKey) => defineQuery(`/files/${fileKey}/thumbnail`);
-export const queryPreview = (fileKey) => defineQuery(`/files/${fileKey}/preview`);
+export const queryPreview = (fileKey, page) => defineQuery(`/files/${fileKey}/preview`, { page });
 
 /** Posts a local `file` and `fields` as multipart. `onProgress` receives a fraction from 0 to 1. */
 export function sendUpload({ path, file, fields = {}, idempotencyKey, signal, onProgress }) {

@@ -1,4 +1,5 @@
 // Decides what of TanStack Query's cache is written to the phone's unencrypted storage.
+import { pickFields } from '@mohar/core/collections.js';
 
 // Android reads a stored value through a 2 MB cursor window.
 const MAX_STORED_CHARACTERS = 800_000;
@@ -24,7 +25,10 @@ function limitPages(data) {
 }
 
 function serializeData({ meta, state }) {
-    const omittedFields = meta.offline.omittedFields ?? [];
+    const { keptFields, omittedFields = [] } = meta.offline;
+    if (keptFields) {
+        return JSON.stringify({ ...pickFields(state.data, keptFields), isPartial: true });
+    }
     return JSON.stringify(limitPages(state.data), (field, value) =>
         omittedFields.includes(field) ? undefined : value,
     );

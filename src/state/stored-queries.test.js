@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { queryEmployee } from '../services/employees.service.js';
 import { queryHome } from '../services/home.service.js';
 import { isStorableQuery, serializeCache } from './stored-queries.js';
 
@@ -30,6 +31,19 @@ test('Home is stored without the committee’s summary', () => {
     const data = { leave: { pendingCount: 2 }, committee: { waitingCount: 1 } };
     expect(getStoredData([createQuery({ data }, queryHome().offline)])).toEqual([
         { leave: { pendingCount: 2 } },
+    ]);
+});
+
+test('an employee is stored without pay, bank, ID or birth fields', () => {
+    const data = {
+        name: 'Meera Nair',
+        ctcAnnual: 480_000,
+        ifsc: 'HDFC0001234',
+        pan: '••••••234L',
+        birthDate: '1990-06-15',
+    };
+    expect(getStoredData([createQuery({ data }, queryEmployee('id').offline)])).toEqual([
+        { name: 'Meera Nair', isPartial: true },
     ]);
 });
 

@@ -51,6 +51,17 @@ test('an upload retried after a lost connection arrives whole', async ({ app, co
     expect(await saveExport(app)).toEqual({ name: 'Factory licence.pdf', bytes: pdf });
 });
 
+test('a form is not submitted while its file is uploading', async ({ app, company }) => {
+    await app.launchApp(company.hr);
+    await app.openScreen('ReimbursementForm');
+    // A route handler that never answers keeps the upload in flight.
+    await app.page.route('**/files', () => {});
+    await chooseFile(app, pickedPdf);
+    await app.getButton('Cancel upload').waitFor();
+    await app.tapButton('Save claim');
+    await expect(app.getText('Finish or cancel the upload first')).toBeVisible();
+});
+
 test('a locked PDF opens only with its password', async ({ app, company }) => {
     await addCompanyDocument(
         company,

@@ -10,7 +10,6 @@
  *   leaveDaysChanged   { employeeIds, from, to }: leave approved, cancelled or recounted
  *   payrollRunLocked   { run }
  *   employeeErased     { employeeId }: remove the personal data that the law lets go
- *   userErased         { userId }
  */
 export async function emitEvent(context, name, payload) {
     for (const area of context.areas) {

@@ -5,15 +5,17 @@ import { Screen } from './Screen.js';
 /**
  * For a screen that needs its record before it can draw its own header, such as an edit form.
  * Shows the states of `query`, from defineQuery, under `title`, and then `children(record)`.
+ * The partial copy of a record that the phone stored counts only with `acceptsPartial`.
  */
-export function RecordLoader({ query, title, variant, children }) {
+export function RecordLoader({ query, title, variant, acceptsPartial, children }) {
     const result = useServerData(query);
-    if (result.data === undefined) {
+    const data = result.data?.isPartial && !acceptsPartial ? undefined : result.data;
+    if (data === undefined) {
         return (
             <Screen title={title} variant={variant}>
-                <QueryView query={result} />
+                <QueryView query={{ ...result, data }} />
             </Screen>
         );
     }
-    return children(result.data);
+    return children(data);
 }

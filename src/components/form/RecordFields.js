@@ -1,3 +1,4 @@
+import { formatFullDate } from '@mohar/core/format.js';
 import { ROLE_LABELS } from '@mohar/core/roles.js';
 import { useState } from 'react';
 import { usePagedList, useServerData } from '../../hooks/useServerData.js';
@@ -16,12 +17,13 @@ import { PickerFrame } from './FieldFrame.js';
 import { OptionSheet } from './OptionSheet.js';
 import { useFormField } from './useSchemaForm.js';
 
-function toEmployeeOption({ id, name, code, departmentName }) {
+function toEmployeeOption({ id, name, code, departmentName, lastDay }) {
+    const exitText = lastDay && `Last day ${formatFullDate(lastDay)}`;
     return {
         value: id,
         label: name,
         personName: name,
-        description: `${code} · ${departmentName}`,
+        description: [code, departmentName, exitText].filter(Boolean).join(' · '),
     };
 }
 
@@ -43,7 +45,7 @@ const RECORD_SOURCES = {
         empty: { icon: 'building', title: 'No offices yet', message: 'HR adds them in Settings.' },
     },
     employee: {
-        queryList: (filters) => queryEmployees({ status: 'active', ...filters }),
+        queryList: (filters) => queryEmployees({ status: 'recent', ...filters }),
         queryRecord: queryEmployee,
         toOption: toEmployeeOption,
         empty: {

@@ -130,7 +130,7 @@ export function DeletionRequestsScreen() {
                 <RecordPickerSheet
                     kind="employee"
                     title="Former employee"
-                    filters={{ status: 'exited' }}
+                    filters={{ status: 'left' }}
                     onSelect={creation.run}
                     onClose={() => setIsPicking(false)}
                 />

@@ -94,6 +94,7 @@ function EmployeeLinkField(props) {
         <RecordField
             name="employeeId"
             kind="employee"
+            filters={{ status: 'current' }}
             label="Their employee record"
             isOptional
             hint="It keeps them from deciding their own requests."

@@ -1,8 +1,10 @@
+import { getDatedStatus } from '@mohar/core/employees.js';
 import { formatCount } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
 import { Badge, Row, RowCard, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
+import { useToday } from '../../hooks/useToday.js';
 import { queryFolders } from '../../services/documents.service.js';
 import { FolderScreen } from './FolderScreen.js';
 import { describeRenewals } from './labels.js';
@@ -14,8 +16,9 @@ function describeFileCount(count) {
 }
 
 function EmployeeFolderRow({ folder, onPress }) {
-    const { name, code, status, documentCount, renewalCount } = folder;
-    const facts = [code, status === 'exited' && 'Exited', describeFileCount(documentCount)];
+    const { name, code, documentCount, renewalCount } = folder;
+    const hasLeft = getDatedStatus(folder, useToday()) === 'left';
+    const facts = [code, hasLeft && 'Exited', describeFileCount(documentCount)];
     return (
         <Row
             personName={name}

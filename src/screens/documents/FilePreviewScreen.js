@@ -1,8 +1,11 @@
 import { PDF_MIME } from '@mohar/core/files.js';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { QueryView, Screen } from '../../components/common/index.js';
+import { PeriodStepper } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { queryPreview } from '../../services/files.service.js';
+import { SPACE } from '../../theme/index.js';
 import { FileExportSheet } from './FileExportSheet.js';
 import { PdfPreview } from './PdfPreview.js';
 import { PhotoPreview } from './PhotoPreview.js';
@@ -11,8 +14,9 @@ import { PhotoPreview } from './PhotoPreview.js';
 export function FilePreviewScreen({ route }) {
     const { fileKey, title, isConfidential } = route.params;
     const [isExporting, setIsExporting] = useState(false);
-    // The server logs each request as a viewing, so there is exactly one for each visit.
-    const preview = useServerData(queryPreview(fileKey), {
+    const [page, setPage] = useState(1);
+    // The server logs each request as a viewing, so a page on screen is never reloaded.
+    const preview = useServerData(queryPreview(fileKey, page), {
         enabled: route.params.mime !== PDF_MIME,
         staleTime: 'static',
         gcTime: 0,
@@ -36,7 +40,21 @@ export function FilePreviewScreen({ route }) {
                 <PdfPreview fileKey={fileKey} canCopyText={!isConfidential} />
             ) : (
                 <QueryView query={preview}>
-                    {({ imageUri }) => <PhotoPreview imageUri={imageUri} label={title} />}
+                    {({ imageUri, pageCount }) => (
+                        <>
+                            {pageCount > 1 ? (
+                                <PeriodStepper
+                                    title={`Page ${page} of ${pageCount}`}
+                                    unit="page"
+                                    hasPrevious={page > 1}
+                                    hasNext={page < pageCount}
+                                    onStep={(step) => setPage(page + step)}
+                                    style={styles.pageStepper}
+                                />
+                            ) : null}
+                            <PhotoPreview imageUri={imageUri} label={title} />
+                        </>
+                    )}
                 </QueryView>
             )}
             {isExporting ? (
@@ -48,3 +66,7 @@ export function FilePreviewScreen({ route }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    pageStepper: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.gap },
+});

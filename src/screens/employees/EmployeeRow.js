@@ -1,16 +1,16 @@
+import { getDatedStatus } from '@mohar/core/employees.js';
 import { useNavigation } from '@react-navigation/native';
 import { Badge, Row } from '../../components/ui/index.js';
 
 const STATUS_BADGES = {
     draft: { label: 'Draft', icon: 'pen', tone: 'waiting' },
     active: { label: 'Active', icon: 'check', tone: 'good' },
-    exited: { label: 'Exited', icon: 'sign-out-alt', tone: 'neutral' },
+    leaving: { label: 'Leaving', icon: 'hourglass-half', tone: 'waiting' },
+    left: { label: 'Exited', icon: 'sign-out-alt', tone: 'neutral' },
 };
-const LEAVING_BADGE = { label: 'Leaving', icon: 'hourglass-half', tone: 'waiting' };
 
 export function EmployeeStatusBadge({ employee, today }) {
-    const isServingNotice = employee.status === 'exited' && employee.lastDay >= today;
-    return <Badge {...(isServingNotice ? LEAVING_BADGE : STATUS_BADGES[employee.status])} />;
+    return <Badge {...STATUS_BADGES[getDatedStatus(employee, today)]} />;
 }
 
 export function EmployeeRow({ employee, today }) {

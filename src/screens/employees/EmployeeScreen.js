@@ -52,7 +52,7 @@ export function EmployeeScreen({ navigation, route }) {
         onPress: () => navigation.navigate('EmployeeForm', { id }),
     };
     return (
-        <RecordLoader query={queryEmployee(id)} title="Employee" variant="hero">
+        <RecordLoader query={queryEmployee(id)} title="Employee" variant="hero" acceptsPartial>
             {(employee) => (
                 <Screen
                     title="Employee"

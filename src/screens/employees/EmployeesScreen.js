@@ -11,9 +11,10 @@ import { EmployeeRow } from './EmployeeRow.js';
 
 const STATUS_OPTIONS = [
     { value: null, label: 'Everyone' },
-    { value: 'active', label: 'Active' },
+    { value: 'current', label: 'Active' },
+    { value: 'leaving', label: 'Leaving' },
     { value: 'draft', label: 'Draft' },
-    { value: 'exited', label: 'Exited' },
+    { value: 'left', label: 'Exited' },
 ];
 
 function EmployeeFilterSheet({ filters, onClose }) {

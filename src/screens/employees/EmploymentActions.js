@@ -1,3 +1,4 @@
+import { getDatedStatus } from '@mohar/core/employees.js';
 import { employeeExitSchema, EXIT_KIND_LABELS } from '@mohar/core/schemas/employees.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,6 +12,7 @@ import {
     useSchemaForm,
 } from '../../components/form/index.js';
 import { Row, RowCard } from '../../components/ui/index.js';
+import { useToday } from '../../hooks/useToday.js';
 import { deleteEmployee, exitEmployee, withdrawExit } from '../../services/employees.service.js';
 
 function ExitDialog({ employee, onClose }) {
@@ -72,64 +74,66 @@ function DeleteDraftDialog({ employee, onClose }) {
 }
 
 // Each action is Row props, plus the `screen` or the `Dialog` that it opens.
+const ACTIONS = {
+    deleteDraft: {
+        icon: 'trash-alt',
+        tone: 'bad',
+        title: 'Delete this draft',
+        subtitle: 'Possible only until they are active',
+        Dialog: DeleteDraftDialog,
+    },
+    reviseSalary: {
+        icon: 'rupee-sign',
+        tone: 'payroll',
+        title: 'Revise salary',
+        subtitle: 'From any date, with arrears',
+        screen: 'SalaryForm',
+    },
+    transfer: {
+        icon: 'exchange-alt',
+        tone: 'info',
+        title: 'Transfer',
+        subtitle: 'Another department, office or manager',
+        screen: 'TransferForm',
+    },
+    exit: {
+        icon: 'sign-out-alt',
+        tone: 'bad',
+        title: 'Record an exit',
+        subtitle: 'They stay on until their last day',
+        Dialog: ExitDialog,
+    },
+    rehire: {
+        icon: 'user-plus',
+        tone: 'good',
+        title: 'Rehire',
+        subtitle: 'A new join date and salary, same record',
+        screen: 'RehireForm',
+    },
+    withdrawExit: {
+        icon: 'undo',
+        tone: 'info',
+        title: 'Withdraw the exit',
+        subtitle: 'They are staying, or the date was wrong',
+        Dialog: WithdrawExitDialog,
+    },
+};
+
 const ACTIONS_BY_STATUS = {
-    draft: [
-        {
-            icon: 'trash-alt',
-            tone: 'bad',
-            title: 'Delete this draft',
-            subtitle: 'Possible only until they are active',
-            Dialog: DeleteDraftDialog,
-        },
-    ],
-    active: [
-        {
-            icon: 'rupee-sign',
-            tone: 'payroll',
-            title: 'Revise salary',
-            subtitle: 'From any date, with arrears',
-            screen: 'SalaryForm',
-        },
-        {
-            icon: 'exchange-alt',
-            tone: 'info',
-            title: 'Transfer',
-            subtitle: 'Another department, office or manager',
-            screen: 'TransferForm',
-        },
-        {
-            icon: 'sign-out-alt',
-            tone: 'bad',
-            title: 'Record an exit',
-            subtitle: 'The record is kept, and no longer active',
-            Dialog: ExitDialog,
-        },
-    ],
-    exited: [
-        {
-            icon: 'user-plus',
-            tone: 'good',
-            title: 'Rehire',
-            subtitle: 'A new join date and salary, same record',
-            screen: 'RehireForm',
-        },
-        {
-            icon: 'undo',
-            tone: 'info',
-            title: 'Withdraw the exit',
-            subtitle: 'They are staying, or the date was wrong',
-            Dialog: WithdrawExitDialog,
-        },
-    ],
+    draft: [ACTIONS.deleteDraft],
+    active: [ACTIONS.reviseSalary, ACTIONS.transfer, ACTIONS.exit],
+    leaving: [ACTIONS.reviseSalary, ACTIONS.transfer, ACTIONS.withdrawExit],
+    left: [ACTIONS.rehire, ACTIONS.withdrawExit],
 };
 
 export function EmploymentActions({ employee }) {
     const navigation = useNavigation();
     const [openAction, setOpenAction] = useState(null);
+    const actions = ACTIONS_BY_STATUS[getDatedStatus(employee, useToday())];
     return (
         <>
             <RowCard>
-                {ACTIONS_BY_STATUS[employee.status].map(({ screen, Dialog, ...row }) => (
+                {actions.map(({ screen, Dialog, ...row }) => (
                     <Row
                         key={row.title}
                         {...row}

@@ -3,9 +3,10 @@ import { EXIT_KIND_LABELS, GENDER_LABELS } from '@mohar/core/schemas/employees.j
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollBody } from '../../components/common/index.js';
-import { Card, Fact, FactGrid, Notice } from '../../components/ui/index.js';
+import { Card, Fact, FactGrid, Notice, Skeleton } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
 import { activateEmployee } from '../../services/employees.service.js';
+import { useIsOffline } from '../../state/connection.js';
 import { useCurrentUser } from '../../state/session.js';
 import { EmploymentActions } from './EmploymentActions.js';
 import { IdentifiersCard } from './IdentifiersCard.js';
@@ -73,10 +74,38 @@ function PersonalCard({ employee, canSeePrivateFacts }) {
     );
 }
 
+function PayCards({ employee }) {
+    const isOffline = useIsOffline();
+    if (employee.isPartial) {
+        return isOffline ? (
+            <Notice
+                icon="lock"
+                title="Pay, bank and ID details need a connection"
+                message="They are never stored on this phone."
+            />
+        ) : (
+            <Skeleton />
+        );
+    }
+    return (
+        <>
+            <IdentifiersCard key={employee.version} employee={employee} />
+            <Card
+                title="Monthly salary"
+                aside={`CTC ${formatRupees(employee.ctcAnnual)} a year`}
+                gap={6}
+            >
+                <SalaryRows salary={employee} />
+            </Card>
+        </>
+    );
+}
+
 export function ProfileTab({ employee }) {
     const { role } = useCurrentUser();
     const isHr = role === 'hr';
     const canSeePay = role !== 'manager';
+    const canSeePrivateFacts = canSeePay && !employee.isPartial;
     return (
         <ScrollBody>
             {employee.status === 'draft' ? (
@@ -93,19 +122,8 @@ export function ProfileTab({ employee }) {
                     <Fact label="Work state" value={STATE_NAMES[employee.state]} />
                 </FactGrid>
             </Card>
-            {canSeePay ? (
-                <>
-                    <IdentifiersCard key={employee.version} employee={employee} />
-                    <Card
-                        title="Monthly salary"
-                        aside={`CTC ${formatRupees(employee.ctcAnnual)} a year`}
-                        gap={6}
-                    >
-                        <SalaryRows salary={employee} />
-                    </Card>
-                </>
-            ) : null}
-            <PersonalCard employee={employee} canSeePrivateFacts={canSeePay} />
+            {canSeePay ? <PayCards employee={employee} /> : null}
+            <PersonalCard employee={employee} canSeePrivateFacts={canSeePrivateFacts} />
             {isHr ? <EmploymentActions employee={employee} /> : null}
         </ScrollBody>
     );

@@ -1,6 +1,15 @@
 import { formatDayOrdinal, formatRupees } from '@mohar/core/format.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 
+// An employee sheet also creates the departments that it names.
+const IMPORT_BUTTON = {
+    label: 'Import a spreadsheet',
+    icon: 'file-import',
+    variant: 'outlined',
+    screen: 'Import',
+    params: { kind: 'employees' },
+};
+
 /** A step's row opens its `screen`. Its `buttons` show only while it is the next step. */
 export function listSetupSteps(setup) {
     // Amounts are not stored offline.
@@ -17,7 +26,10 @@ export function listSetupSteps(setup) {
             subtitle: 'A manager sees only their own',
             screen: 'Departments',
             isDone: setup.hasDepartments,
-            buttons: [{ label: 'Add a department', icon: 'plus', screen: 'DepartmentForm' }],
+            buttons: [
+                { label: 'Add a department', icon: 'plus', screen: 'DepartmentForm' },
+                IMPORT_BUTTON,
+            ],
         },
         {
             title: 'Set leave types',
@@ -33,13 +45,7 @@ export function listSetupSteps(setup) {
             isDone: setup.hasEmployees,
             buttons: [
                 { label: 'Add an employee', icon: 'plus', screen: 'EmployeeForm' },
-                {
-                    label: 'Import a spreadsheet',
-                    icon: 'file-import',
-                    variant: 'outlined',
-                    screen: 'Import',
-                    params: { kind: 'employees' },
-                },
+                IMPORT_BUTTON,
             ],
         },
         {

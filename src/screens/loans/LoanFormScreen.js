@@ -33,7 +33,12 @@ export function LoanFormScreen({ navigation, route }) {
             onSaved={({ id }) => navigation.replace('Loan', { id })}
         >
             <FormSection>
-                <RecordField name="employeeId" kind="employee" label="Employee" />
+                <RecordField
+                    name="employeeId"
+                    kind="employee"
+                    filters={{ status: 'active' }}
+                    label="Employee"
+                />
                 <TextField name="purpose" label="Purpose" isOptional />
             </FormSection>
             <FormSection>

@@ -129,6 +129,7 @@ function FeedbackRequestForm({ cycleId, reviewers: { subject, asked, suggested, 
             {isPicking ? (
                 <RecordPickerSheet
                     kind="employee"
+                    filters={{ status: 'current' }}
                     title="Reviewer"
                     onSelect={addReviewer}
                     onClose={() => setIsPicking(false)}

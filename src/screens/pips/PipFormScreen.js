@@ -39,7 +39,14 @@ function PipForm({ pip }) {
             onSaved={pip ? undefined : ({ id }) => navigation.replace('Pip', { id })}
         >
             <FormSection>
-                {pip ? null : <RecordField name="employeeId" kind="employee" label="Employee" />}
+                {pip ? null : (
+                    <RecordField
+                        name="employeeId"
+                        kind="employee"
+                        filters={{ status: 'active' }}
+                        label="Employee"
+                    />
+                )}
                 <TextField
                     name="goals"
                     label="Goals"

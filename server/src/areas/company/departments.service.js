@@ -1,3 +1,4 @@
+import { whereHasStatus } from '#areas/employees/directory.service.js';
 import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
 import { fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
 import {
@@ -16,9 +17,13 @@ export const DEPARTMENT = {
 };
 
 function selectDepartments(context) {
+    const leavingCount = selectFrom(context, 'employees')
+        .where('employees.departmentId', context.db.ref('departments.id'))
+        .modify(whereHasStatus, context, 'leaving')
+        .count();
     const activeCount = selectFrom(context, 'headcounts')
         .where('headcounts.departmentId', context.db.ref('departments.id'))
-        .select(context.db.raw('coalesce(sum(active_count), 0)'));
+        .select(context.db.raw('coalesce(sum(active_count), 0) + ?', [leavingCount]));
     return selectFrom(context, 'departments')
         .leftJoin(...onForeignKey('users as heads', 'departments.headUserId'))
         .select('departments.*', 'heads.name as headName', { activeCount });

@@ -2,8 +2,11 @@ import { getRenewalCutoff } from '@mohar/core/documents.js';
 import { isManager } from '#platform/access.js';
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 
-// The papers of someone who has left are not renewed.
-const NEEDS_RENEWAL_SQL = `documents.expires_on <= ? and employees.status is distinct from 'exited'`;
+// A leaver's paper is renewed only while they work here, and if it expires before their last day.
+const NEEDS_RENEWAL_SQL = `documents.expires_on <= ? and (
+    employees.last_day is null
+    or (employees.last_day >= ? and employees.last_day > documents.expires_on)
+)`;
 
 /** Knex modifier that hides HR-only documents from every other role. */
 export function limitToShared(query, context) {
@@ -15,7 +18,7 @@ export function limitToShared(query, context) {
 /** Knex modifier for a query that has `employees` in scope. */
 export function whereNeedsRenewal(query, context, needsRenewal = true) {
     const sql = needsRenewal ? NEEDS_RENEWAL_SQL : `(${NEEDS_RENEWAL_SQL}) is not true`;
-    query.whereRaw(sql, [getRenewalCutoff(context.today)]);
+    query.whereRaw(sql, [getRenewalCutoff(context.today), context.today]);
 }
 
 export function selectReadableDocuments(context) {

@@ -28,7 +28,7 @@ function fetchEmployeeFolders(context, { q, ...page }) {
         .count();
     const renewalCount = documentCount.clone().modify(whereNeedsRenewal, context);
     const query = selectFrom(context, 'employees')
-        .select('id', 'name', 'code', 'status', { documentCount, renewalCount })
+        .select('id', 'name', 'code', 'status', 'lastDay', { documentCount, renewalCount })
         .modify(limitToDepartment, context)
         .modify(whereMatchesEveryTerm, q);
     return fetchPage(query, page, ['employees.name', 'employees.id']);

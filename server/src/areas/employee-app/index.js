@@ -1,4 +1,5 @@
 import { grantEmployeeAppAccess } from './access.service.js';
+import { eraseResultMessages } from './intake.queries.js';
 
 const grantCommand = {
     name: 'grant-employee-app',
@@ -10,4 +11,7 @@ const grantCommand = {
     },
 };
 
-export const employeeAppArea = { adminCommands: [grantCommand] };
+export const employeeAppArea = {
+    adminCommands: [grantCommand],
+    listeners: { employeeErased: eraseResultMessages },
+};

@@ -89,3 +89,8 @@ export function saveResults(db, results) {
         [JSON.stringify(results), results.map(({ key }) => key)],
     );
 }
+
+/** A refusal's message can quote the request. */
+export function eraseResultMessages({ db }, { employeeId }) {
+    return db('employeeApp.requests').where({ employeeId }).update({ message: null });
+}

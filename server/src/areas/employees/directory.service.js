@@ -1,4 +1,6 @@
 // What every other area needs to know of an employee. It imports no area, so any area may use it.
+import { shiftDate } from '@mohar/core/dates.js';
+import { DIRECTORY_FIELDS } from '@mohar/core/employees.js';
 import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
@@ -7,6 +9,9 @@ import { FieldError } from '#platform/errors.js';
 const SEARCH_TEXT =
     "(' ' || employees.name || ' ' || employees.code || ' ' || coalesce(employees.email, ''))";
 const TRIGRAM_LENGTH = 3;
+// Leave, claims and pay still arrive for someone who left within this many days.
+const RECENT_EXIT_DAYS = 90;
+const EMPLOYED_SINCE_SQL = "(employees.status = 'active' or employees.last_day >= ?)";
 
 export const EMPLOYEE = {
     table: 'employees',
@@ -15,20 +20,7 @@ export const EMPLOYEE = {
     getEmployeeId: (employee) => employee.id,
     jsonFields: ['pastEmployments'],
     maskedFields: ['pan', 'uan', 'esicNo', 'bankAccount'],
-    teamFields: [
-        'code',
-        'name',
-        'email',
-        'phone',
-        'designation',
-        'departmentId',
-        'managerId',
-        'officeId',
-        'state',
-        'status',
-        'joinDate',
-        'lastDay',
-    ],
+    teamFields: DIRECTORY_FIELDS,
 };
 
 /** Returns the whole row, for the server's use. Throws a 403 outside a manager's department. */
@@ -64,6 +56,23 @@ export function selectWithEmployee(context, table) {
             'employees.departmentId',
             'departments.name as departmentName',
         );
+}
+
+/**
+ * Knex modifier for `employees`. `status` is a stored one, 'leaving' or 'left' (see getDatedStatus),
+ * 'current' (active or leaving), or 'recent' (current, or left within RECENT_EXIT_DAYS).
+ */
+export function whereHasStatus(query, { today }, status) {
+    const datedConditions = {
+        leaving: ["employees.status = 'exited' and employees.last_day >= ?", today],
+        left: ["employees.status = 'exited' and employees.last_day < ?", today],
+        current: [EMPLOYED_SINCE_SQL, today],
+        recent: [EMPLOYED_SINCE_SQL, shiftDate(today, -RECENT_EXIT_DAYS)],
+    };
+    if (status) {
+        const [sql, value] = datedConditions[status] ?? ['employees.status = ?', status];
+        query.whereRaw(sql, [value]);
+    }
 }
 
 /**

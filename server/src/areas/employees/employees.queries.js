@@ -1,9 +1,8 @@
 import { getMonthStart, toMonth } from '@mohar/core/dates.js';
 import { limitToDepartment } from '#platform/access.js';
 import { countRows, fetchPage, selectFrom, whereDefined } from '#platform/database/queries.js';
-import { EMPLOYEE, whereMatchesEveryTerm } from './directory.service.js';
+import { EMPLOYEE, whereHasStatus, whereMatchesEveryTerm } from './directory.service.js';
 
-/** What a manager may read, and all that a list carries. */
 export const DIRECTORY_COLUMNS = ['id', 'version', ...EMPLOYEE.teamFields];
 
 // Unlike a join, a subquery in the select list runs only for the rows of the page.
@@ -24,22 +23,31 @@ export function selectEmployees(context, columns) {
         });
 }
 
-export function listEmployees(context, { q, limit, cursor, ...filters }) {
+export function listEmployees(context, { q, status, limit, cursor, ...filters }) {
     const query = selectEmployees(context, DIRECTORY_COLUMNS)
         .modify(limitToDepartment, context)
         .modify(whereDefined, filters)
+        .modify(whereHasStatus, context, status)
         .modify(whereMatchesEveryTerm, q);
     return fetchPage(query, { limit, cursor }, ['employees.name', 'employees.id']);
 }
 
+/** `activeCount` includes those who are serving notice. */
 export async function countEmployees(context) {
     const { activeCount } = await selectFrom(context, 'headcounts')
         .modify(limitToDepartment, context, 'departmentId')
         .sum('activeCount as activeCount')
         .first();
-    const joiners = selectFrom(context, 'employees')
-        .modify(limitToDepartment, context)
-        .where({ status: 'active' })
-        .whereBetween('joinDate', [getMonthStart(toMonth(context.today)), context.today]);
-    return { activeCount: activeCount ?? 0, joinedThisMonthCount: await countRows(joiners) };
+    const selectByStatus = (status) =>
+        selectFrom(context, 'employees')
+            .modify(limitToDepartment, context)
+            .modify(whereHasStatus, context, status);
+    const joiners = selectByStatus('current').whereBetween('joinDate', [
+        getMonthStart(toMonth(context.today)),
+        context.today,
+    ]);
+    return {
+        activeCount: (activeCount ?? 0) + (await countRows(selectByStatus('leaving'))),
+        joinedThisMonthCount: await countRows(joiners),
+    };
 }

@@ -62,10 +62,11 @@ export const employeeRoutes = [
     defineRoute({
         method: 'get',
         path: '/employees/:id',
-        summary: 'Read an employee',
+        summary: 'Read an employee; logged unless masked',
         allow: STAFF_ROLES,
         query: schemas.employeeQuerySchema,
-        handler: (context, { params, query }) => employees.getEmployee(context, params.id, query),
+        handler: (context, { params, query }) =>
+            employees.readEmployee(context, { ...params, ...query }),
     }),
     defineRoute({
         method: 'get',

@@ -61,29 +61,43 @@ async function findOfficeState(context, officeId) {
     return office?.state;
 }
 
-export async function getEmployee(context, id, { masked = false } = {}) {
+async function getEmployee(context, id) {
     const columns = isManager(context) ? DIRECTORY_COLUMNS : '*';
     const employee = assertFound(await selectEmployees(context, columns).where({ id }).first());
     assertDepartmentAccess(context, employee.departmentId);
     if (isManager(context)) {
         return employee;
     }
-    return {
-        ...(masked ? maskIdentifiers(employee) : employee),
-        ...(await getCurrentSalary(context, employee)),
-    };
+    return { ...employee, ...(await getCurrentSalary(context, employee)) };
 }
 
-export async function revealIdentifier(context, { id, field }) {
-    const employee = await getRecord(context, EMPLOYEE, id);
-    const label = field === 'bankAccount' ? 'bank account' : SECRET_IDENTIFIER_LABELS[field];
+function recordReveal(context, { id, name }, label) {
     recordAudit(context, {
         action: 'reveal',
         entity: EMPLOYEE.name,
         entityId: id,
         employeeId: id,
-        summary: `revealed ${employee.name}’s ${label}`,
+        summary: `revealed ${name}’s ${label}`,
     });
+}
+
+/** A read that returns a whole bank or ID number is logged as a reveal. */
+export async function readEmployee(context, { id, masked }) {
+    const employee = await getEmployee(context, id);
+    if (!EMPLOYEE.maskedFields.some((field) => employee[field])) {
+        return employee;
+    }
+    if (masked) {
+        return maskIdentifiers(employee);
+    }
+    recordReveal(context, employee, 'bank and ID numbers');
+    return employee;
+}
+
+export async function revealIdentifier(context, { id, field }) {
+    const employee = await getRecord(context, EMPLOYEE, id);
+    const label = field === 'bankAccount' ? 'bank account' : SECRET_IDENTIFIER_LABELS[field];
+    recordReveal(context, employee, label);
     return { value: employee[field] };
 }
 

@@ -104,6 +104,12 @@ describe('reading', () => {
         ]);
     });
 
+    test('an unmasked read is logged as a reveal', async () => {
+        await hr.get(`/employees/${meera.id}`);
+        const [latestEntry] = await hr.listAll('/audit-log', { action: 'reveal' });
+        expect(latestEntry.summary).toBe('revealed Meera Nair’s bank and ID numbers');
+    });
+
     test('the employee app’s view leaves drafts out', async () => {
         const names = await server
             .db('employeeApp.employees')
@@ -125,6 +131,42 @@ describe('reading', () => {
             basicMonthly: 10_000,
         });
         expect(preview).toMatchObject({ grossMonthly: 20_000, takeHome: 18_650 });
+    });
+});
+
+describe('around a last day', () => {
+    const LAST_DAYS_BY_NAME = {
+        'Last day today': '2027-01-18',
+        'Left in June': '2026-06-30',
+        'Left yesterday': '2027-01-17',
+    };
+
+    beforeAll(async () => {
+        await createCompany();
+        await company.addEmployee({ name: 'Active' });
+        for (const [name, lastDay] of Object.entries(LAST_DAYS_BY_NAME)) {
+            await hr.postVerb('/employees', await company.addEmployee({ name }), 'exit', {
+                lastDay,
+            });
+        }
+    });
+
+    test.each([
+        ['leaving', ['Last day today']],
+        ['left', ['Left in June', 'Left yesterday']],
+        ['current', ['Active', 'Last day today']],
+        ['recent', ['Active', 'Last day today', 'Left yesterday']],
+    ])('the status %s lists %j', async (status, expectedNames) => {
+        const employees = await hr.listAll('/employees', { status });
+        expect(employees.map(({ name }) => name)).toEqual(expectedNames);
+    });
+
+    test('Home counts someone who is serving notice', async () => {
+        expect(await hr.get('/home')).toMatchObject({ employees: { activeCount: 2 } });
+    });
+
+    test('their department counts them too', async () => {
+        expect(await hr.listAll('/departments')).toMatchObject([{ activeCount: 2 }]);
     });
 });
 

@@ -1,5 +1,6 @@
 // The steps of an employment: activation, transfer, exit and rehire.
 import { pickFields } from '@mohar/core/collections.js';
+import { isCurrentEmployee } from '@mohar/core/employees.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { deleteRecord, lockRecord, lockRecordAtVersion } from '#platform/database/records.js';
 import { FieldError, RuleError } from '#platform/errors.js';
@@ -25,7 +26,9 @@ export async function activateEmployee(context, { id, version }) {
 
 export async function transferEmployee(context, { id, version, reason, ...placement }) {
     const employee = await lockRecordAtVersion(context, EMPLOYEE, { id, version });
-    assertStatus(employee, 'active', 'Only an active employee can be transferred');
+    if (!isCurrentEmployee(employee, context.today)) {
+        throw new RuleError('wrong_status', 'Only a current employee can be transferred');
+    }
     const audit = { action: 'transfer', summary: `transferred ${employee.name}`, note: reason };
     await applyEmployeeChanges(context, employee, placement, audit);
     return publishChange(context, id);

@@ -1,5 +1,6 @@
 import { EXTENSIONS_BY_MIME } from '@mohar/core/files.js';
 import { ALL_ROLES, HR_AND_MANAGERS } from '@mohar/core/roles.js';
+import { previewQuerySchema } from '@mohar/core/schemas/documents.js';
 import { FileResponse } from '#platform/http/responses.js';
 import { defineRoute } from '#platform/http/route.js';
 import { MAX_FILE_BYTES, openFile, uploadFile } from './files.service.js';
@@ -39,7 +40,8 @@ export const fileRoutes = [
         path: '/files/:fileKey/preview',
         summary: 'Read a file’s type and, for a photo, an upright JPEG of it',
         allow: ALL_ROLES,
+        query: previewQuerySchema,
         rateLimit: { name: 'previews', maxCount: 120, windowSeconds: 60 },
-        handler: (context, { params }) => getPreview(context, params.fileKey),
+        handler: (context, { params, query }) => getPreview(context, { ...params, ...query }),
     }),
 ];

@@ -16,8 +16,8 @@ beforeEach(async () => {
     hr = company.hr;
 });
 
-function createImage() {
-    return sharp({ create: { width: 60, height: 40, channels: 3, background: 'red' } });
+function createImage(background = 'red') {
+    return sharp({ create: { width: 60, height: 40, channels: 3, background } });
 }
 
 function padPdf(sizeBytes) {
@@ -28,10 +28,14 @@ function listStoredBytes() {
     return server.db('fileContents').where({ companyId: company.id }).pluck('bytes');
 }
 
+function openDataUri(uri) {
+    return sharp(Buffer.from(uri.split(',')[1], 'base64'));
+}
+
 async function renderPicture(bytes, kind) {
     const { fileKey } = await hr.uploadFile(bytes);
     const { imageUri } = await hr.get(`/files/${fileKey}/${kind}`);
-    return imageUri && sharp(Buffer.from(imageUri.split(',')[1], 'base64')).metadata();
+    return imageUri && openDataUri(imageUri).metadata();
 }
 
 describe('uploads', () => {
@@ -128,6 +132,20 @@ describe('pictures', () => {
             width: 40,
             height: 60,
         });
+    });
+
+    test('a scanned TIFF previews page by page', async () => {
+        const pages = await Promise.all(
+            ['black', 'white'].map((colour) => createImage(colour).png().toBuffer()),
+        );
+        const { fileKey } = await hr.uploadFile(
+            await sharp(pages, { join: { animated: true } })
+                .tiff()
+                .toBuffer(),
+        );
+        const { imageUri, pageCount } = await hr.get(`/files/${fileKey}/preview`, { page: 2 });
+        const [firstRedValue] = await openDataUri(imageUri).raw().toBuffer();
+        expect({ pageCount, firstRedValue }).toEqual({ pageCount: 2, firstRedValue: 255 });
     });
 
     test('a CMYK photo previews in sRGB', async () => {

@@ -3,7 +3,7 @@ import { PDF_MIME } from '@mohar/core/files.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { authorizeFile, loadFileBytes, openFile } from './files.service.js';
-import { renderJpeg } from './render-jpeg.js';
+import { countImagePages, renderJpeg } from './render-jpeg.js';
 
 const KEY_PURPOSE = 'thumbnails';
 const THUMBNAIL_EDGE = 320;
@@ -41,11 +41,12 @@ export async function getThumbnail(context, fileKey) {
 }
 
 /** A PDF has no `imageUri`: the phone downloads and renders it. */
-export async function getPreview(context, fileKey) {
+export async function getPreview(context, { fileKey, page }) {
     const { file } = await authorizeFile(context, fileKey);
     if (file.mime === PDF_MIME) {
         return toPicture(file.mime, null);
     }
-    const { mime, content } = await openFile(context, fileKey);
-    return toPicture(mime, await renderJpeg({ bytes: content, mime, maxEdge: PREVIEW_EDGE }));
+    const { mime, content: bytes } = await openFile(context, fileKey);
+    const jpeg = await renderJpeg({ bytes, mime, maxEdge: PREVIEW_EDGE, pageIndex: page - 1 });
+    return { ...toPicture(mime, jpeg), pageCount: await countImagePages({ bytes, mime }) };
 }

@@ -85,6 +85,35 @@ describe('adding people', () => {
         });
     });
 
+    test('placeholders for a missing number or date are blanks', async () => {
+        await commitSheet([
+            `${EMPLOYEE_HEADINGS},A/c No,PAN,E.S.I. No,LWD`,
+            createRow('A1', ',Cheque,Applied for,0,00/01/1900'),
+        ]);
+
+        expect(await getEmployeeByCode(hr, 'A1')).toMatchObject({
+            bankAccount: null,
+            pan: null,
+            esicNo: null,
+            lastDay: null,
+        });
+    });
+
+    test('a manager is found by name and code, in either order', async () => {
+        await commitSheet([
+            `${EMPLOYEE_HEADINGS},Reporting Manager`,
+            createRow('A1', ',M-1 - Person M-1'),
+            createRow('A2', ',Mr. Person M-1 [M-1]'),
+            createRow('M-1', ',Self'),
+        ]);
+        const { id: managerId } = await getEmployeeByCode(hr, 'M-1');
+
+        expect(await hr.listAll('/employees', { managerId })).toMatchObject([
+            { code: 'A1' },
+            { code: 'A2' },
+        ]);
+    });
+
     test('a last working day makes someone a leaver', async () => {
         await commitSheet([`${EMPLOYEE_HEADINGS},LWD`, createRow('A1', ',30/06/2026')]);
 

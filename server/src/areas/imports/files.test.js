@@ -40,6 +40,11 @@ async function createWorkbook(cells, numberFormats = {}) {
     return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
+function writeSheetAs(bookType) {
+    const workbook = utils.book_new(utils.aoa_to_sheet([HEADINGS, CELLS]));
+    return writeWorkbook(workbook, { type: 'buffer', bookType });
+}
+
 beforeEach(async () => {
     company = await server.createCompany();
     hr = company.hr;
@@ -55,13 +60,10 @@ describe('files as people save them', () => {
             () => Buffer.from(`Staff, by name, 2027\n\n${formatText(';')}\n;;;\nTotal;;;;480000`),
         ],
         [
-            'Excel 97-2003',
-            () =>
-                writeWorkbook(utils.book_new(utils.aoa_to_sheet([HEADINGS, CELLS])), {
-                    type: 'buffer',
-                    bookType: 'biff8',
-                }),
+            'headings on two rows',
+            () => ['Code,Name,Dept,DOJ,Salary,,Bank', ',,,,CTC,Basic,A/c No', CELLS.join()],
         ],
+        ['Excel 97-2003', () => writeSheetAs('biff8')],
         [
             'a workbook with real dates and zero-padded numbers',
             () =>
@@ -82,6 +84,16 @@ describe('files as people save them', () => {
         await commitImport(hr, 'employees', await createBytes());
 
         expect(await getEmployeeByCode(hr, '007')).toMatchObject(EXPECTED);
+    });
+
+    test('a code keeps the prefix that its number format shows', async () => {
+        await commitImport(
+            hr,
+            'employees',
+            await createWorkbook([7, ...CELLS.slice(1)], { A4: '"EMP"-000' }),
+        );
+
+        expect(await hr.listAll('/employees')).toMatchObject([{ code: 'EMP-007' }]);
     });
 
     test('a formula that was saved without its result is not read as a blank', async () => {
@@ -105,6 +117,7 @@ describe('refusals', () => {
             async () => (await createWorkbook(CELLS)).subarray(0, 900),
             415,
         ],
+        ['an OpenDocument sheet', () => writeSheetAs('ods'), 415],
         ['an empty file', () => Buffer.alloc(0), 422],
         ['an unclosed quotation mark', () => ['Code,Name', 'A1,"Meera', 'A2,Asha'], 422],
         ['more than 150,000 rows', () => Buffer.from(`Code${'\nA'.repeat(150_001)}`), 413],

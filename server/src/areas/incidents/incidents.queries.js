@@ -61,7 +61,10 @@ export function listPhotos(context, incidentId) {
 export function listEvents(context, incidentId) {
     return selectFrom(context, 'incidentEvents')
         .join(...onForeignKey('users', 'incidentEvents.userId'))
+        .leftJoin(...onForeignKey('users as owners', 'incidentEvents.ownerId'))
         .where({ incidentId })
         .orderBy(['at', 'incidentEvents.id'])
-        .select('at', 'kind', 'title', 'note', 'users.name as userName');
+        .select('at', 'kind', 'note', 'users.name as userName', {
+            title: context.db.raw("concat_ws(' ', title, owners.name)"),
+        });
 }

@@ -55,9 +55,9 @@ export async function authorizePhotoRead(context, id) {
     return { summary: `viewed a photo of ${INCIDENT.describe(incident)}` };
 }
 
-function addEvent(context, incident, { kind, title, note = null }) {
+function addEvent(context, incident, { kind, title, note = null, ownerId = null }) {
     const event = { id: createId(), at: context.now, userId: context.actor.id, kind, title, note };
-    return insertRows(context, 'incidentEvents', [{ ...event, incidentId: incident.id }]);
+    return insertRows(context, 'incidentEvents', [{ ...event, ownerId, incidentId: incident.id }]);
 }
 
 function assertOccurred(context, occurredAt) {
@@ -136,8 +136,8 @@ export async function editIncident(context, { id, version, note, ...changes }) {
     const needsOwnerCheck = after.ownerId && (hasChanged('ownerId') || hasChanged('departmentId'));
     const owner = needsOwnerCheck ? await getOwner(context, after) : null;
     if (hasChanged('ownerId')) {
-        const title = owner ? `Assigned to ${owner.name}` : 'Owner removed';
-        await addEvent(context, before, { kind: 'owner', title });
+        const title = owner ? 'Assigned to' : 'Owner removed';
+        await addEvent(context, before, { kind: 'owner', title, ownerId: after.ownerId });
     }
     if (hasChanged('severity')) {
         const title = `Severity changed to ${after.severity}`;

@@ -5,6 +5,7 @@ import { getAvailableDays, getClosingBalance, sumEntries } from '@mohar/core/lea
 import { roundDays } from '@mohar/core/leave/entitlement.js';
 import {
     getAccessibleEmployee,
+    whereHasStatus,
     whereMatchesEveryTerm,
 } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
@@ -52,7 +53,7 @@ export async function listEmployeeBalances(context, { id, year = toYear(context.
     };
 }
 
-/** Returns a page of active employees, each with their `balances`. */
+/** Returns a page of current employees, each with their `balances`. */
 export async function listTeamBalances(
     context,
     { q, departmentId, year = toYear(context.today), ...page },
@@ -60,7 +61,8 @@ export async function listTeamBalances(
     const query = selectFrom(context, 'employees')
         .join(...onForeignKey('departments', 'employees.departmentId'))
         .modify(limitToDepartment, context)
-        .modify(whereDefined, { departmentId, status: 'active' })
+        .modify(whereDefined, { departmentId })
+        .modify(whereHasStatus, context, 'current')
         .modify(whereMatchesEveryTerm, q)
         .select(
             'employees.id',

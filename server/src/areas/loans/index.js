@@ -1,11 +1,11 @@
 import { loanRequestSchema } from '@mohar/core/schemas/loans.js';
 import { getLoansSummary } from './loans.queries.js';
 import { loanRoutes } from './loans.routes.js';
-import { eraseLoanNotes, requestLoan } from './loans.service.js';
+import { eraseLoanDetails, requestLoan } from './loans.service.js';
 
 export const loansArea = {
     routes: loanRoutes,
-    listeners: { employeeErased: eraseLoanNotes },
+    listeners: { employeeErased: eraseLoanDetails },
     getHomeSummary: getLoansSummary,
     employeeRequests: {
         loan: {

@@ -222,9 +222,13 @@ export function addRunningLoans(context, loans) {
     return insertRows(context, LOAN.table, rows);
 }
 
-/** The amounts stay, because they are payroll records. */
-export function eraseLoanNotes(context, { employeeId }) {
-    return selectFrom(context, LOAN.table)
+/** A granted loan's amounts stay, because they are payroll records. */
+export async function eraseLoanDetails(context, { employeeId }) {
+    await selectFrom(context, LOAN.table)
+        .where({ employeeId })
+        .whereIn('status', ['requested', 'rejected'])
+        .delete();
+    await selectFrom(context, LOAN.table)
         .where({ employeeId })
         .update({ purpose: null, reason: null });
 }

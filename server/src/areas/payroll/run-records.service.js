@@ -116,3 +116,7 @@ export async function recordRunEvent(context, run, event) {
         employeeId,
     });
 }
+
+export function eraseRunEventNotes(context, { employeeId }) {
+    return selectFrom(context, 'payrollRunEvents').where({ employeeId }).update({ note: null });
+}

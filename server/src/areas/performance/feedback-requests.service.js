@@ -1,9 +1,11 @@
 import { indexBy, pickFields } from '@mohar/core/collections.js';
+import { isCurrentEmployee } from '@mohar/core/employees.js';
 import { formatCount } from '@mohar/core/format.js';
 import { getRelation, isActivityOpen, isAnonymousRelation } from '@mohar/core/performance.js';
 import {
     getAccessibleEmployee,
     getReferencedEmployee,
+    whereHasStatus,
 } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
@@ -59,9 +61,10 @@ export async function listReviewers(context, { cycleId, employeeId: subjectId })
             .modify(limitToDepartment, context)
             .select('id', 'name', 'code', 'designation', 'managerId')
             .orderBy('name');
-    const selectCandidates = (conditions) =>
+    const selectCandidates = (conditions = {}) =>
         selectEmployees()
-            .where({ ...conditions, status: 'active' })
+            .where(conditions)
+            .modify(whereHasStatus, context, 'current')
             .whereNotIn('id', askedIds)
             .limit(MAX_SUGGESTIONS_PER_RELATION);
     const { managerId, departmentId } = subject;
@@ -106,7 +109,7 @@ async function checkReviewer(context, { subject, round }, { reviewerId, relation
             relation: `By the reporting lines, the relation is “${derivedRelation}”`,
         });
     }
-    if (reviewer.status !== 'active') {
+    if (!isCurrentEmployee(reviewer, context.today)) {
         throw new RuleError('not_active', `${reviewer.name} isn’t an active employee`);
     }
     if (await hasRows(selectFrom(context, 'feedbackRequests').where({ ...round, reviewerId }))) {

@@ -1,4 +1,5 @@
 import { indexBy } from '@mohar/core/collections.js';
+import { isCurrentEmployee } from '@mohar/core/employees.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
@@ -9,8 +10,8 @@ import { getPolicy } from './policies.service.js';
 // Without it, an acknowledgement that arrives during a transfer or an exit would be miscounted.
 const EMPLOYEE_FIELDS_LOCK = 'policyAckEmployeeFields';
 
-function findRefusal({ employee, payload }, policy) {
-    if (employee.status !== 'active') {
+function findRefusal({ employee, payload }, policy, today) {
+    if (!isCurrentEmployee(employee, today)) {
         return new RuleError('not_active', 'Only current employees can acknowledge a policy');
     }
     if (!policy) {
@@ -40,7 +41,7 @@ export async function acknowledgePolicies(context, requests) {
         .select('id', 'title', 'edition');
     const policiesById = indexBy(published, (policy) => policy.id);
     const getRefusal = (request) =>
-        findRefusal(request, policiesById.get(request.payload.policyId));
+        findRefusal(request, policiesById.get(request.payload.policyId), context.today);
     const acks = requests
         .filter((request) => !getRefusal(request))
         .map(({ employee, payload }) => ({
@@ -50,7 +51,7 @@ export async function acknowledgePolicies(context, requests) {
             employeeId: employee.id,
             acknowledgedAt: context.now,
             departmentId: employee.departmentId,
-            isActive: true,
+            isActive: employee.status === 'active',
         }));
     const requestsByEmployeeId = indexBy(requests, ({ employee }) => employee.id);
     for (const { employeeId, policyId, edition } of await insertAcks(context, acks)) {

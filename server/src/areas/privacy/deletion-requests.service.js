@@ -1,4 +1,5 @@
 import { toMonth } from '@mohar/core/dates.js';
+import { getDatedStatus } from '@mohar/core/employees.js';
 import { formatMonth } from '@mohar/core/format.js';
 import { describeErasedData, describeRetention, getRetentionEnd } from '@mohar/core/retention.js';
 import { HR_AND_LEADERS } from '@mohar/core/roles.js';
@@ -41,7 +42,7 @@ function selectRequests(context) {
 }
 
 function assertHasLeft(context, employee) {
-    if (employee.status !== 'exited' || employee.lastDay >= context.today) {
+    if (getDatedStatus(employee, context.today) !== 'left') {
         throw new RuleError(
             'still_employed',
             `${employee.name}’s data can be erased only after their last day`,
@@ -68,6 +69,15 @@ async function assertFullyPaid(context, employee) {
     }
     if (lastLine?.heldBalancePaise > 0) {
         throw new RuleError('pay_pending', `${employee.name} has pay on hold. Release it first.`);
+    }
+    const openClaims = selectFrom(context, 'reimbursements')
+        .where({ employeeId: employee.id })
+        .whereIn('status', ['pending', 'approved']);
+    if (await hasRows(openClaims)) {
+        throw new RuleError(
+            'pay_pending',
+            `${employee.name} has an unpaid claim. Pay or reject it first.`,
+        );
     }
 }
 

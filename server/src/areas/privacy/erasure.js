@@ -21,7 +21,6 @@ function whereMentions(query, person) {
 export async function eraseUser(context, user) {
     await anonymizeUser(context, user);
     await deleteOrphanedPasskeys(context, user.email);
-    await emitEvent(context, 'userErased', { userId: user.id });
     await eraseAuditDetails(
         context,
         (entries) =>

@@ -5,7 +5,7 @@ import {
     getAccessibleEmployee,
     getReferencedEmployee,
 } from '#areas/employees/directory.service.js';
-import { attachFile, loadFileBytes, storeFile } from '#areas/files/files.service.js';
+import { attachFile, deleteFile, loadFileBytes, storeFile } from '#areas/files/files.service.js';
 import { findFrozenLine, lockPayroll } from '#areas/payroll/run-records.service.js';
 import { hasRows, selectFrom } from '#platform/database/queries.js';
 import {
@@ -135,9 +135,16 @@ export async function authorizeReceiptView(context, id) {
     return { employeeId, summary: `viewed the receipt of ${employeeName}’s claim` };
 }
 
-/** The amounts and receipts stay, because they are payroll records. */
-export function eraseClaimNotes(context, { employeeId }) {
-    return selectFrom(context, CLAIM.table)
+/** A paid claim's amount and receipt stay, because they are payroll records. */
+export async function eraseClaimDetails(context, { employeeId }) {
+    const rejectedClaims = await selectFrom(context, CLAIM.table)
+        .where({ employeeId, status: 'rejected' })
+        .delete()
+        .returning('receiptKey');
+    for (const { receiptKey } of rejectedClaims) {
+        await deleteFile(context, receiptKey);
+    }
+    await selectFrom(context, CLAIM.table)
         .where({ employeeId })
         .update({ note: null, reason: null });
 }

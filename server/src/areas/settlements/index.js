@@ -1,12 +1,17 @@
 import { closeSettlementsOfRun } from './decisions.service.js';
 import { updateLeaverDues } from './dues.service.js';
 import { settlementRoutes } from './settlements.routes.js';
-import { getSettlementsHomeSummary, reconcileChangedExits } from './settlements.service.js';
+import {
+    eraseSettlementNotes,
+    getSettlementsHomeSummary,
+    reconcileChangedExits,
+} from './settlements.service.js';
 
 export const settlementsArea = {
     routes: settlementRoutes,
     listeners: {
         employeesChanged: reconcileChangedExits,
+        employeeErased: eraseSettlementNotes,
         async payrollRunLocked(context, event) {
             await closeSettlementsOfRun(context, event);
             await updateLeaverDues(context, event);

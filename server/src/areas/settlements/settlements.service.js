@@ -193,3 +193,9 @@ export async function getSettlementsHomeSummary(context) {
         },
     };
 }
+
+export function eraseSettlementNotes(context, { employeeId }) {
+    return selectFrom(context, 'settlements')
+        .where({ employeeId })
+        .update({ sendBackReason: null });
+}

@@ -1,6 +1,7 @@
 import { getMonthEnd, getMonthStart, toYear } from '@mohar/core/dates.js';
-import { loadAccounts } from '#areas/leave/ledger.service.js';
 import { sumEntries } from '@mohar/core/leave/account.js';
+import { whereHasStatus } from '#areas/employees/directory.service.js';
+import { loadAccounts } from '#areas/leave/ledger.service.js';
 import { fetchInBatches } from '#platform/database/batches.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { defineColumns, defineEmployeeList, formatEnum, selectRelated } from '../columns.js';
@@ -10,7 +11,7 @@ const EMPLOYEES_PER_BATCH = 200;
 async function* readLeaveBalances(context) {
     const year = toYear(context.today);
     const query = selectFrom(context, 'employees')
-        .where({ status: 'active' })
+        .modify(whereHasStatus, context, 'current')
         .select('id', 'code', 'name');
     for await (const employees of fetchInBatches(query, ['name', 'id'], EMPLOYEES_PER_BATCH)) {
         const { listAccounts } = await loadAccounts(
@@ -82,12 +83,10 @@ export const TIME_LISTS = {
     },
     holidays: {
         selectRows: (context) =>
-            selectFrom(context, 'holidays')
-                .select('*')
-                .modify(selectRelated, 'officeName', {
-                    table: 'offices',
-                    foreignKey: 'holidays.officeId',
-                }),
+            selectFrom(context, 'holidays').select('*').modify(selectRelated, 'officeName', {
+                table: 'offices',
+                foreignKey: 'holidays.officeId',
+            }),
         sortColumns: ['date', 'id'],
         columns: defineColumns({ Date: 'date', Holiday: 'name', Office: 'officeName' }),
     },

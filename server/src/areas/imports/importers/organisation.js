@@ -13,9 +13,9 @@ import { formatNames } from '../sheet-notes.js';
 
 const MAX_NEW_RECORD_COUNT = 2_000;
 
-/** 'Admin.' and 'ADMIN' name the same record. */
+/** 'Admin.' and 'ADMIN' name the same record, and so do 'R&D' and 'R and D'. */
 export function toNameKey(name) {
-    return cleanCellText(name).toLowerCase().replace(/\.$/, '');
+    return cleanCellText(name).toLowerCase().replace(/\.$/, '').replace(/ ?& ?/g, ' and ');
 }
 
 export async function loadNamedRecords(context, table) {

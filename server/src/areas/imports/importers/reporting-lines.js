@@ -9,6 +9,7 @@ import { FieldError } from '#platform/errors.js';
 
 const IDENTITY_FIELDS = ['code', 'name', 'firstName', 'middleName', 'lastName', 'email'];
 const CODE_IN_BRACKETS = /\(([^()]+)\)$/;
+const TITLES_AND_SEPARATORS = /(\b(mrs?|ms|dr)\.? |[ [\]:–-])+/g;
 const STORED_BATCH_SIZE = 1_000;
 
 async function forEachRow({ layout, readRows }, valueNames, visitValues) {
@@ -19,10 +20,15 @@ async function forEachRow({ layout, readRows }, valueNames, visitValues) {
     }
 }
 
-/** 'Meera Nair (007)' may be a name, or give the code 007. */
+/** Ignores a title and separators, so '007 - Ms. Meera Nair' is '007 meera nair'. */
+function toPersonKey(text) {
+    return text.toLowerCase().replace(TITLES_AND_SEPARATORS, ' ').trim();
+}
+
+/** Returns `text` as a code, the code in its brackets ('Meera Nair (007)'), and its person key. */
 function listReferenceKeys(text) {
     const key = text.toLowerCase();
-    return [key, CODE_IN_BRACKETS.exec(key)?.[1] ?? key];
+    return [key, CODE_IN_BRACKETS.exec(key)?.[1] ?? key, toPersonKey(text)];
 }
 
 /** Indexes only the people whom some row names as a manager, which keeps a large import small. */
@@ -37,7 +43,10 @@ async function loadManagers(context, run, managerIds) {
 
     function addCandidate({ code, name, email }) {
         const codeKey = code.toLowerCase();
-        const otherKeys = [name?.toLowerCase(), email].filter((key) => references.has(key));
+        const otherKeys = [name, email, `${name} ${code}`, `${code} ${name}`]
+            .filter(Boolean)
+            .map(toPersonKey)
+            .filter((key) => references.has(key));
         if (otherKeys.length > 0 || references.has(codeKey)) {
             const manager = byCode.get(codeKey) ?? {
                 id: storedIdsByCode.get(codeKey) ?? createId(),
@@ -98,11 +107,11 @@ export async function loadReportingLines(context, run) {
 
         /** Returns the manager's `{ id, code }`. */
         assignManager(employeeId, text, rowNumber) {
-            const [key, bracketedKey] = listReferenceKeys(text);
+            const [key, bracketedKey, personKey] = listReferenceKeys(text);
             const codeMatch = managers.byCode.get(key) ?? managers.byCode.get(bracketedKey);
             const [manager, namesake] = codeMatch
                 ? [codeMatch]
-                : (managers.byOtherKey.get(key) ?? []);
+                : (managers.byOtherKey.get(personKey) ?? []);
             if (!manager || namesake) {
                 throw new FieldError({
                     manager: namesake

@@ -3,6 +3,8 @@ import { SSF } from '@e965/xlsx';
 // Excel keeps 15 significant digits.
 const MIN_INEXACT_NUMBER = 1e15;
 const ZERO_PADDED_FORMAT = /^0{2,}$/;
+// The format "EMP"000 shows 7 as EMP007.
+const FORMAT_LITERALS = /"[^"]*"|\\.|[ -]/g;
 
 function formatNumber(value, numberFormat, date1904) {
     if (value >= MIN_INEXACT_NUMBER) {
@@ -11,7 +13,10 @@ function formatNumber(value, numberFormat, date1904) {
     if (SSF.is_date(numberFormat)) {
         return SSF.format('yyyy-mm-dd', value, { date1904 }) || String(value);
     }
-    if (ZERO_PADDED_FORMAT.test(numberFormat) && Number.isInteger(value)) {
+    if (
+        ZERO_PADDED_FORMAT.test(numberFormat.replace(FORMAT_LITERALS, '')) &&
+        Number.isInteger(value)
+    ) {
         return SSF.format(numberFormat, value);
     }
     return numberFormat.includes('0%') ? `${(value * 100).toFixed(2)}%` : String(value);

@@ -19,6 +19,7 @@ const HEADING_SEARCH_ROW_COUNT = 50;
 const ROWS_PER_BATCH = 250;
 const MAX_TEXT_BYTES = 80 * 1024 * 1024;
 const ZIP_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
+const OTHER_DOCUMENT_EXTENSIONS = ['ods', 'docx', 'xml'];
 const LEGACY_EXCEL_EXTENSION = 'cfb';
 
 async function listTables(bytes) {
@@ -29,8 +30,8 @@ async function listTables(bytes) {
         const { listWorkbookTables } = await import('./workbook-tables.js');
         return listWorkbookTables(bytes, { isZip });
     }
-    // Text can begin like some binary format, so only a PDF or a photo is refused by its type.
-    if (EXTENSIONS_BY_MIME[type?.mime]) {
+    // Text can begin like some binary format, so only a document or a photo is refused by its type.
+    if (EXTENSIONS_BY_MIME[type?.mime] || OTHER_DOCUMENT_EXTENSIONS.includes(type?.ext)) {
         throw createUnreadableError();
     }
     return listCsvTables(bytes);
@@ -43,8 +44,11 @@ function cleanRow(cells) {
 
 /** Returns the row with the most known headings or, among equals, the first of the fullest. */
 function findHeadingRow(table, matchHeadings) {
-    const candidates = table.readFirstRows(HEADING_SEARCH_ROW_COUNT).map((cells, index) => {
-        const headings = cleanRow(cells.slice(0, MAX_IMPORT_COLUMN_COUNT));
+    const rows = table.readFirstRows(HEADING_SEARCH_ROW_COUNT);
+    const candidates = rows.map((cells, index) => {
+        // In a CSV, a heading that is merged over two rows is only in the upper one.
+        const fillFromAbove = (text, columnIndex) => text || (rows[index - 1]?.[columnIndex] ?? '');
+        const headings = cleanRow(cells.slice(0, MAX_IMPORT_COLUMN_COUNT).map(fillFromAbove));
         const mapping = matchHeadings(headings);
         return {
             table,
