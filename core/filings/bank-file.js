@@ -19,7 +19,7 @@ export const BANK_COLUMN_LABELS = {
 export const BANK_PRESET_LABELS = {
     custom: 'Your own columns',
     hdfcEnet: 'HDFC Bank ENet',
-    iciciCib: 'ICICI Bank CIB',
+    iciciCib: 'ICICI Bank CIB (unofficial)',
 };
 
 export const DEFAULT_BANK_LAYOUT = {

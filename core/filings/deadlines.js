@@ -16,6 +16,7 @@ const QUARTER_ENDS = [6, 9, 12, 3];
 const createNextMonthRule = (day) => ({ monthOffset: 1, day });
 
 // A state that is absent files monthly. Without a `dueRule`, HR is asked for the date.
+// `advanceMonthCount` is how long before the end of its period the tax is collected.
 const PT_SCHEDULES = {
     AP: { dueRule: createNextMonthRule(10) },
     TS: { dueRule: createNextMonthRule(10) },
@@ -24,8 +25,8 @@ const PT_SCHEDULES = {
     KA: { dueRule: createNextMonthRule(20) },
     WB: { dueRule: createNextMonthRule(21) },
     JH: { closingMonths: QUARTER_ENDS },
-    BR: { closingMonths: [9], dueRule: { monthOffset: 2, day: 15 } },
-    KL: { closingMonths: [8, 2], dueRule: { monthOffset: 0, day: LAST_DAY } },
+    BR: { closingMonths: [9], advanceMonthCount: 6, dueRule: { monthOffset: 2, day: 15 } },
+    KL: { closingMonths: [8, 2], advanceMonthCount: 1, dueRule: { monthOffset: 0, day: LAST_DAY } },
     TN: { closingMonths: [9, 3] },
 };
 
@@ -69,6 +70,12 @@ export function listCoveringDeadlines(payrollMonth, { schemes, ptStates }) {
     });
 }
 
+/** Returns the months that the authority names a deadline by: Kerala's August tax is for April to September. */
+export function getReportedMonths({ state, firstMonth, month }) {
+    const monthCount = PT_SCHEDULES[state]?.advanceMonthCount ?? 0;
+    return { firstMonth: shiftMonth(firstMonth, monthCount), month: shiftMonth(month, monthCount) };
+}
+
 /** Returns undefined for a state whose PT due date is not on file. */
 export function getStatutoryDueRule({ kind, state, month }) {
     const isMarch = getMonthNumber(month) === 3;
@@ -81,6 +88,10 @@ export function getStatutoryDueRule({ kind, state, month }) {
         TDS_CERTIFICATE: { monthOffset: 3, day: 15 },
     };
     return rulesByKind[kind];
+}
+
+export function needsConfirmedDueRule(deadline) {
+    return deadline.kind === 'PT' && !getStatutoryDueRule(deadline);
 }
 
 /** A `day` that the due month lacks becomes its last day. */

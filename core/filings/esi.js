@@ -44,13 +44,33 @@ function findReason(member, month) {
     return { code: member.paidDays > 0 ? REASON_CODES.none : REASON_CODES.onLeave };
 }
 
+function countReportedDays(member) {
+    return member.isEsiCovered && member.esiWagesPaise > 0 ? Math.ceil(member.paidDays) : 0;
+}
+
+function describeWageMismatch({ isEsiCovered, paidDays, esiWagesPaise }) {
+    const hasCoveredDays = isEsiCovered && paidDays > 0;
+    if (esiWagesPaise > 0 && !hasCoveredDays) {
+        return 'In the file with arrears but no days. The portal may want a supplementary contribution.';
+    }
+    if (esiWagesPaise === 0 && hasCoveredDays) {
+        return 'In the file with no days or wages, because a recovery took the month’s pay';
+    }
+    return null;
+}
+
+export function findEsiWageProblem(member) {
+    const message = describeWageMismatch(member);
+    return message && { message, isBlocking: false };
+}
+
 /** Returns the cells of one insured person's row. The portal takes text only, and whole days. */
 export function listEsiCells(member, month) {
     const { code, lastDay } = findReason(member, month);
     return [
         member.esicNo,
         toPortalName(member.employeeName),
-        member.isEsiCovered ? Math.ceil(member.paidDays) : 0,
+        countReportedDays(member),
         toRupees(member.esiWagesPaise),
         code,
         lastDay ? formatFileDate(lastDay) : '',

@@ -1,6 +1,7 @@
 import { getFinancialYear, toYear } from '../dates.js';
 import { formatMonth, formatShortMonth } from '../format.js';
 import { STATE_NAMES } from '../states.js';
+import { getReportedMonths } from './deadlines.js';
 
 export const SCHEME_LABELS = {
     PF: 'Provident fund',
@@ -51,7 +52,8 @@ export function getFilingTitle(filing) {
 }
 
 /** 'December 2026', 'Oct to Dec 2026' or 'Oct 2026 to Mar 2027' */
-export function formatFilingPeriod({ firstMonth, month }) {
+export function formatFilingPeriod(filing) {
+    const { firstMonth, month } = getReportedMonths(filing);
     if (firstMonth === month) {
         return formatMonth(month);
     }

@@ -49,7 +49,11 @@ export const filedDetailsSchema = z.object({
 
 export const filingCorrectionSchema = filedDetailsSchema.extend({ reason: reasonField });
 
-export const dueDateSchema = z.object({ dueDate: dateField, reason: optionalField(reasonField) });
+export const dueDateSchema = z.object({
+    dueDate: dateField,
+    reason: optionalField(reasonField),
+    isStateRule: z.boolean().optional(),
+});
 
 export const filingOwnerSchema = z.object({ ownerId: idField('Choose an owner') });
 

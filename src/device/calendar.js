@@ -9,20 +9,21 @@ function toCalendarInstant(date, time) {
 }
 
 // The end of an all-day event is exclusive on Android and inclusive on iOS.
-function getPlatformDetails(date, notes) {
+function getDateDetails(date) {
+    const start = { allDay: true, startDate: toCalendarInstant(date, '00:00') };
     if (Platform.OS === 'android') {
         const endDate = toCalendarInstant(shiftDate(date, 1), '00:00');
-        return { endDate, timeZone: 'UTC', endTimeZone: 'UTC', description: notes };
+        return { ...start, endDate, timeZone: 'UTC', endTimeZone: 'UTC' };
     }
-    return { endDate: toCalendarInstant(date, '23:59'), notes };
+    return { ...start, endDate: toCalendarInstant(date, '23:59') };
 }
 
-async function hasEvent(title, date) {
+async function findEvent(title, date) {
     const events = await CalendarEvents.fetchAllEvents(
         toCalendarInstant(date, '11:00'),
         toCalendarInstant(date, '13:00'),
     );
-    return events.some((event) => event.title === title);
+    return events.find((event) => event.title === title);
 }
 
 // Without a calendarId, Android writes to calendar 1, which can be absent or read-only.
@@ -38,7 +39,7 @@ export const calendar = {
         if ((await CalendarEvents.requestPermissions()) !== 'authorized') {
             return 'denied';
         }
-        if (await hasEvent(title, date)) {
+        if (await findEvent(title, date)) {
             return 'exists';
         }
         const writableCalendar = await findWritableCalendar();
@@ -47,10 +48,21 @@ export const calendar = {
         }
         await CalendarEvents.saveEvent(title, {
             calendarId: writableCalendar.id,
-            allDay: true,
-            startDate: toCalendarInstant(date, '00:00'),
-            ...getPlatformDetails(date, notes),
+            ...getDateDetails(date),
+            ...(Platform.OS === 'android' ? { description: notes } : { notes }),
         });
         return 'added';
+    },
+
+    /** Moves the event with `title` from `previousDate`, without asking for access. Returns true if it did. */
+    async moveAllDayEvent({ title, date }, previousDate) {
+        if ((await CalendarEvents.checkPermissions()) !== 'authorized') {
+            return false;
+        }
+        const event = await findEvent(title, previousDate);
+        if (event) {
+            await CalendarEvents.saveEvent(title, { id: event.id, ...getDateDetails(date) });
+        }
+        return Boolean(event);
     },
 };

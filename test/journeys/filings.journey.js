@@ -46,6 +46,29 @@ test('check 12: a deadline added twice appears once in the device calendar', asy
     ]);
 });
 
+test('a calendar event follows a due date that was changed elsewhere', async ({
+    app,
+    company,
+    server,
+}) => {
+    await launchAt({ app, company, server }, BEFORE_PF_DUE_DATE);
+    await app.tapRow('Compliance calendar');
+    await app.tapButton(ADD_PF_BUTTON);
+    await expect(app.getText('Added to your calendar')).toBeVisible();
+    const [filing] = await company.hr.listAll('/filings', { kind: 'PF', month: '2026-12' });
+    await company.hr.postVerb('/filings', filing, 'change-due-date', {
+        dueDate: '2027-01-22',
+        reason: 'Extended by circular',
+    });
+    await app.tapRow('TDS on salaries');
+    await app.tapButton('Mark as filed');
+    await expect(app.getText('Nothing is due, so there is no challan.')).toBeVisible();
+    await app.tapButton('Mark as filed');
+    await expect
+        .poll(async () => (await readPhone(app)).calendarEvents)
+        .toMatchObject([{ date: '2027-01-22' }]);
+});
+
 test('denied calendar access is explained, and the calendar stays usable', async ({
     app,
     company,

@@ -4,9 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile, Row, RowGroup, Text, Touchable } from '../../components/ui/index.js';
 import { MIN_TOUCH_SIZE, RADIUS, useTheme } from '../../theme/index.js';
+import { toCalendarEvent } from './calendar-events.js';
 import { joinDetails, STATUS_APPEARANCES } from './presentation.js';
 import { StatusMark } from './StatusMark.js';
-import { toCalendarEvent, useDeviceCalendar } from './useDeviceCalendar.js';
+import { useDeviceCalendar } from './useDeviceCalendar.js';
 
 function toFilingEntry(filing) {
     const { id, title, status, dueDate, filedOn, ownerName } = filing;
@@ -32,7 +33,11 @@ function toLockEntry({ date, isLocked }) {
         title: 'Payroll lock day',
         subtitle: joinDetails(formatWeekdayDate(date), isLocked ? 'Locked' : 'Not locked yet'),
         isDone: isLocked,
-        event: { title: `Lock the payroll for ${formatMonth(toMonth(date))}`, date },
+        event: {
+            key: `lock ${toMonth(date)}`,
+            title: `Lock the payroll for ${formatMonth(toMonth(date))}`,
+            date,
+        },
         link: ['PayrollRuns'],
     };
 }

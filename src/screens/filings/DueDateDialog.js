@@ -1,18 +1,24 @@
 import { getMonthStart } from '@mohar/core/dates.js';
-import { getStatutoryDueRule } from '@mohar/core/filings/deadlines.js';
+import { needsConfirmedDueRule } from '@mohar/core/filings/deadlines.js';
 import { describeFiling } from '@mohar/core/filings/kinds.js';
 import { dueDateSchema } from '@mohar/core/schemas/filings.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
-import { DateField, FormDialog, TextField, useSchemaForm } from '../../components/form/index.js';
+import {
+    DateField,
+    FormDialog,
+    SwitchField,
+    TextField,
+    useSchemaForm,
+} from '../../components/form/index.js';
 import { changeDueDate } from '../../services/filings.service.js';
 
 export function DueDateDialog({ filing, onClose }) {
     const form = useSchemaForm({
         schema: dueDateSchema,
-        defaultValues: { dueDate: filing.dueDate, reason: '' },
+        defaultValues: { dueDate: filing.dueDate, reason: '', isStateRule: false },
         onSubmit: (values) => changeDueDate(filing, values),
     });
-    const setsStateRule = filing.kind === 'PT' && !getStatutoryDueRule(filing);
+    const stateName = STATE_NAMES[filing.state];
     return (
         <FormDialog
             form={form}
@@ -27,12 +33,18 @@ export function DueDateDialog({ filing, onClose }) {
                 label="Due date"
                 minDate={getMonthStart(filing.firstMonth)}
                 hint={
-                    setsStateRule
-                        ? `Other open filings for ${STATE_NAMES[filing.state]} will follow the same day.`
-                        : undefined
+                    filing.dueDate
+                        ? undefined
+                        : `Other open filings for ${stateName} will follow the same day.`
                 }
             />
             {filing.dueDate ? <TextField name="reason" label="Reason" multiline /> : null}
+            {filing.dueDate && needsConfirmedDueRule(filing) ? (
+                <SwitchField
+                    name="isStateRule"
+                    label={`Use this day for later ${stateName} filings too`}
+                />
+            ) : null}
         </FormDialog>
     );
 }

@@ -20,6 +20,12 @@ const FILE_DETAILS = {
     TDS_RETURN: { purpose: 'An Excel sheet of deductions and challans', registrationLabel: 'TAN' },
 };
 
+const OUTSIDE_REASONS = {
+    PF: 'Outside PF, or left before this month',
+    ESI: 'Outside ESI cover, or left before this month',
+    TDS: 'No tax was deducted from them',
+};
+
 function renderFooter({ filing, blockerCount, canOmitInvalid }) {
     const path = getFilingFilePath(filing.id);
     if (blockerCount === 0) {
@@ -38,7 +44,7 @@ function renderFooter({ filing, blockerCount, canOmitInvalid }) {
 function FilingFile({ check }) {
     const navigation = useNavigation();
     const canEdit = useCurrentUser().role === 'hr';
-    const { filing, registration, personCount } = check;
+    const { filing, registration, personCount, outsideCount } = check;
     const { icon, tone, fileLabel } = KIND_APPEARANCES[filing.kind];
     const { purpose, registrationLabel } = FILE_DETAILS[filing.kind];
     return (
@@ -51,6 +57,14 @@ function FilingFile({ check }) {
                         title={`${formatCount(personCount, 'person', 'people')} in the file`}
                         subtitle={purpose}
                     />
+                    {outsideCount > 0 ? (
+                        <Row
+                            icon="user-minus"
+                            tone="neutral"
+                            title={`${formatCount(outsideCount, 'person', 'people')} not reported`}
+                            subtitle={OUTSIDE_REASONS[filing.kind]}
+                        />
+                    ) : null}
                     <Row
                         icon="id-card"
                         tone={registration ? 'neutral' : 'waiting'}
@@ -71,7 +85,7 @@ function FilingFile({ check }) {
                 )}
                 <FileProblems
                     check={check}
-                    clearMessage="Checked: no one is left out, and no number is missing."
+                    clearMessage="Checked: everyone who belongs in this file is in it."
                 />
             </ScrollBody>
         </Screen>

@@ -49,10 +49,11 @@ function FilingForm({ filing }) {
     const today = useToday();
     // The form keeps its purpose when the filing changes under it.
     const [isCorrection] = useState(filing.status === 'filed');
+    const isNil = isPaymentKind(filing.kind) && filing.isPeriodLocked && filing.amount === 0;
     const form = useSchemaForm({
         schema: isCorrection ? filingCorrectionSchema : filedDetailsSchema,
         defaultValues: {
-            reference: filing.reference ?? '',
+            reference: filing.reference ?? (isNil ? 'Nil' : ''),
             filedOn: filing.filedOn ?? today,
             amountPaid: filing.amountPaid ?? filing.amount,
             bsrCode: filing.bsrCode ?? '',
@@ -75,7 +76,11 @@ function FilingForm({ filing }) {
                 <TextField
                     name="reference"
                     label="Reference"
-                    hint={REFERENCE_HINTS[filing.kind]}
+                    hint={
+                        isNil
+                            ? 'Nothing is due, so there is no challan.'
+                            : REFERENCE_HINTS[filing.kind]
+                    }
                     autoCapitalize="characters"
                     autoCorrect={false}
                 />
@@ -84,7 +89,7 @@ function FilingForm({ filing }) {
                     <AmountPaidField filing={filing} amountPaid={form.watch('amountPaid')} />
                 ) : null}
             </FormSection>
-            {filing.kind === 'TDS' ? (
+            {filing.kind === 'TDS' && !isNil ? (
                 <FormSection title="For the quarterly return">
                     <TextField
                         name="bsrCode"

@@ -32,6 +32,10 @@ function describeRemainder(filings) {
     if (openFilings.some(({ kind, amount }) => kind !== 'CUSTOM' && amount === null)) {
         return 'Amounts follow the payroll lock';
     }
+    const shortfall = sumBy(filings, ({ difference }) => Math.max(0, -(difference ?? 0)));
+    if (shortfall > 0) {
+        return `Paid ${formatRupees(shortfall)} less than was due`;
+    }
     return filings.length > 0 && openFilings.length === 0 ? 'Everything is filed' : undefined;
 }
 

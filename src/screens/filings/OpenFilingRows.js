@@ -4,9 +4,10 @@ import { RecordPickerSheet } from '../../components/form/index.js';
 import { Row, RowCard } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
 import { assignFiling } from '../../services/filings.service.js';
+import { toCalendarEvent } from './calendar-events.js';
 import { DueDateDialog } from './DueDateDialog.js';
 import { joinDetails } from './presentation.js';
-import { toCalendarEvent, useDeviceCalendar } from './useDeviceCalendar.js';
+import { useDeviceCalendar } from './useDeviceCalendar.js';
 
 export function OpenFilingRows({ filing, canEdit }) {
     const [openOverlay, setOpenOverlay] = useState(null);

@@ -9,7 +9,7 @@ import { FilingQueueScreen, FilingsScreen } from './FilingsScreen.js';
 import { OverdueHomeCard } from './OverdueHomeCard.js';
 import { RecurringDeadlineFormScreen } from './RecurringDeadlineFormScreen.js';
 import { RecurringDeadlinesScreen } from './RecurringDeadlinesScreen.js';
-import { ReminderSync } from './reminders.js';
+import { DeadlineSync } from './reminders.js';
 import { ReminderSettingsScreen } from './ReminderSettingsScreen.js';
 
 function getHomeLinks({ home: { filings } }) {
@@ -131,6 +131,6 @@ export const filingsArea = {
     getHomeLinks,
     getWaitingLinks,
     getSettingsLinks,
-    SessionEffects: ReminderSync,
+    SessionEffects: DeadlineSync,
     onSessionEnd: ({ device }) => device.reminders.replaceReminders([]),
 };

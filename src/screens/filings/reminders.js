@@ -8,8 +8,15 @@ import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryFilings } from '../../services/filings.service.js';
 import { useCurrentUser } from '../../state/session.js';
+import { moveAddedEvents, toCalendarEvent } from './calendar-events.js';
 
 const getScopeStorageKey = (user) => `mohar.reminderScope.${user.id}`;
+
+function useComingFilings() {
+    const { role } = useCurrentUser();
+    const query = queryFilings({ dueFrom: useToday() });
+    return useServerData(query, { enabled: HR_AND_LEADERS.includes(role) }).data?.items;
+}
 
 /**
  * Returns this phone's reminder settings and the `plannedReminders` that follow from them, which
@@ -18,7 +25,6 @@ const getScopeStorageKey = (user) => `mohar.reminderScope.${user.id}`;
 export function useDeadlineReminders() {
     const { reminders, storage } = useDevice();
     const user = useCurrentUser();
-    const today = useToday();
     // As a query, the permission is read again whenever the app returns from the phone's settings.
     const { data: settings, refetch: reloadSettings } = useQuery({
         queryKey: ['reminderSettings'],
@@ -31,14 +37,13 @@ export function useDeadlineReminders() {
         staleTime: 0,
     });
     const scope = HR_AND_LEADERS.includes(user.role) ? settings?.scope : 'off';
-    const filters = { dueFrom: today, ownerId: scope === 'own' ? user.id : undefined };
-    const filings = useServerData(queryFilings(filters), {
-        enabled: scope === 'own' || scope === 'all',
-    }).data?.items;
-    const plannedReminders = useMemo(
-        () => (scope === 'off' ? [] : filings && planReminders(filings, Date.now())),
-        [filings, scope],
-    );
+    const filings = useComingFilings();
+    const plannedReminders = useMemo(() => {
+        const isInScope = ({ ownerId }) => scope === 'all' || ownerId === user.id;
+        return scope === 'off'
+            ? []
+            : scope && filings && planReminders(filings.filter(isInScope), Date.now());
+    }, [filings, scope, user.id]);
 
     async function changeScope(newScope) {
         await storage.setItem(getScopeStorageKey(user), newScope);
@@ -60,9 +65,10 @@ export function useDeadlineReminders() {
     };
 }
 
-/** Keeps the phone's scheduled reminders equal to the open filings. */
-export function ReminderSync() {
-    const { reminders } = useDevice();
+/** Keeps the phone's reminders, and the calendar events that it added, in step with the filings. */
+export function DeadlineSync() {
+    const { calendar, reminders, storage } = useDevice();
+    const filings = useComingFilings();
     const { hasPermission, plannedReminders } = useDeadlineReminders();
     useEffect(() => {
         if (plannedReminders) {
@@ -71,5 +77,12 @@ export function ReminderSync() {
                 .catch(() => notifyFailure('Deadline reminders couldn’t be set on this phone'));
         }
     }, [hasPermission, plannedReminders, reminders]);
+    useEffect(() => {
+        if (filings) {
+            moveAddedEvents({ calendar, storage }, filings.map(toCalendarEvent)).catch(() =>
+                notifyFailure('A changed due date couldn’t be moved in your calendar'),
+            );
+        }
+    }, [calendar, filings, storage]);
     return null;
 }

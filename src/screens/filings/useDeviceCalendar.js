@@ -1,4 +1,3 @@
-import { describeFiling } from '@mohar/core/filings/kinds.js';
 import { useRef, useState } from 'react';
 import {
     Button,
@@ -9,15 +8,11 @@ import {
 } from '../../components/ui/index.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useCurrentUser } from '../../state/session.js';
+import { addCalendarEvent } from './calendar-events.js';
 
-/** Calendars are often shared, so the event holds no amount. */
-export function toCalendarEvent(filing) {
-    return { title: `${describeFiling(filing)} is due`, date: filing.dueDate };
-}
-
-/** `addEvent({ title, date })` adds an all-day event. Render `deniedDialog`, which explains a refusal. */
+/** `addEvent({ key, title, date })` adds an all-day event. Render `deniedDialog`, which explains a refusal. */
 export function useDeviceCalendar() {
-    const { calendar, openAppSettings } = useDevice();
+    const device = useDevice();
     const { companyName } = useCurrentUser();
     const [isDenied, setIsDenied] = useState(false);
     // A second tap before the first event is saved would not find it, and would add another.
@@ -37,7 +32,7 @@ export function useDeviceCalendar() {
         isAddingRef.current = true;
         try {
             outcomeHandlers[
-                await calendar.addAllDayEvent({ ...event, notes: `${companyName}, from Mohar` })
+                await addCalendarEvent(device, { ...event, notes: `${companyName}, from Mohar` })
             ]();
         } catch {
             notifyFailure('Your calendar didn’t take the event. Try again.');
@@ -48,7 +43,7 @@ export function useDeviceCalendar() {
 
     function openSettings() {
         setIsDenied(false);
-        openAppSettings();
+        device.openAppSettings();
     }
 
     const deniedDialog = isDenied ? (

@@ -26,8 +26,8 @@ import { BankColumnsField } from './BankColumnsField.js';
 
 const PRESET_DESCRIPTIONS = {
     custom: 'Arrange them once to match any bank',
-    hdfcEnet: 'The RBI adapter file, with 28 fields',
-    iciciCib: 'An Excel sheet with 19 columns',
+    hdfcEnet: '28 fields, from its RBI adapter specification',
+    iciciCib: '19 columns in common use, not confirmed by the bank',
 };
 const PRESET_OPTIONS = toOptions(BANK_PRESET_LABELS).map((option) => ({
     ...option,

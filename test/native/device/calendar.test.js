@@ -4,6 +4,7 @@ import { calendar } from '../../../src/device/calendar.js';
 
 jest.mock('react-native-calendar-events', () => ({
     requestPermissions: jest.fn(),
+    checkPermissions: jest.fn(),
     fetchAllEvents: jest.fn(),
     findCalendars: jest.fn(),
     saveEvent: jest.fn(),
@@ -21,7 +22,7 @@ beforeEach(() => {
     CalendarEvents.fetchAllEvents.mockImplementation(async (from, to) =>
         CalendarEvents.saveEvent.mock.calls
             .filter(([, { startDate, endDate }]) => startDate < to && endDate >= from)
-            .map(([title]) => ({ title })),
+            .map(([title]) => ({ id: '41', title })),
     );
 });
 
@@ -49,6 +50,16 @@ test('adding a deadline twice saves one event', async () => {
 test('the same title on the next day is another event', async () => {
     await calendar.addAllDayEvent(deadline);
     expect(await calendar.addAllDayEvent({ ...deadline, date: '2027-01-16' })).toBe('added');
+});
+
+test('moving a deadline updates its existing event', async () => {
+    CalendarEvents.checkPermissions.mockResolvedValue('authorized');
+    await calendar.addAllDayEvent(deadline);
+    await calendar.moveAllDayEvent({ ...deadline, date: '2027-01-20' }, deadline.date);
+    expect(CalendarEvents.saveEvent.mock.lastCall[1]).toMatchObject({
+        id: '41',
+        startDate: expect.stringMatching(/^2027-01-20/),
+    });
 });
 
 test('the event goes to the writable primary calendar', async () => {

@@ -1,6 +1,6 @@
 import { pickFields } from '@mohar/core/collections.js';
 import { getMonthEnd, getMonthStart, shiftMonth } from '@mohar/core/dates.js';
-import { deriveDueRule, getStatutoryDueRule } from '@mohar/core/filings/deadlines.js';
+import { deriveDueRule, needsConfirmedDueRule } from '@mohar/core/filings/deadlines.js';
 import { describeFiling, isPaymentKind } from '@mohar/core/filings/kinds.js';
 import { formatFullDate } from '@mohar/core/format.js';
 import { toPaise } from '@mohar/core/money.js';
@@ -146,8 +146,11 @@ export function assignFiling(context, { id, version, ownerId }) {
     });
 }
 
-/** Where a state's PT due date is not on file, the date also becomes the rule for its other filings. */
-export function changeDueDate(context, { id, version, dueDate, reason }) {
+/**
+ * Where a state's PT due date is not on file, the first date becomes the rule for its other filings.
+ * A later change is a one-off extension, unless `isStateRule` is true.
+ */
+export function changeDueDate(context, { id, version, dueDate, reason, isStateRule }) {
     return changeFiling(context, { id, version }, async (filing) => {
         assertOpen(filing);
         const earliestDate = getMonthStart(filing.firstMonth);
@@ -160,7 +163,7 @@ export function changeDueDate(context, { id, version, dueDate, reason }) {
         if (filing.dueDate && !reason) {
             throw new FieldError({ reason: 'Give a reason' });
         }
-        if (filing.kind === 'PT' && !getStatutoryDueRule(filing)) {
+        if (needsConfirmedDueRule(filing) && (isStateRule || !filing.dueDate)) {
             await savePtDueRule(context, filing.state, deriveDueRule(filing.month, dueDate));
         }
         return {

@@ -1,8 +1,9 @@
 import { describeFiling } from '@mohar/core/filings/kinds.js';
 import { formatCount } from '@mohar/core/format.js';
 import { listLineProblems, summarizeProblems } from '#areas/payroll-files/file-checks.service.js';
+import { selectRunLines } from '#areas/payroll-files/run-lines.service.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { selectFrom } from '#platform/database/queries.js';
+import { countRows, selectFrom } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
 import { ecrFile } from './files/ecr-file.js';
 import { esiFile } from './files/esi-file.js';
@@ -26,6 +27,9 @@ const FILE_DEFINITIONS = {
     TDS: tdsDepositStatement,
     TDS_RETURN: tdsQuarterlyStatement,
 };
+
+// These files draw on all of one run, so their check counts the lines that the scheme does not cover.
+const WHOLE_RUN_KINDS = ['PF', 'ESI', 'TDS'];
 
 async function prepareFile(context, id) {
     const filing = await getFiling(context, id);
@@ -54,13 +58,21 @@ async function prepareFile(context, id) {
         canOmitInvalid: filingProblems.length === 0,
         registration: definition.getRegistration(await getRegistrations(context), filing) ?? null,
     };
-    return { filing, definition, rows: acceptedRows, check };
+    return { filing, definition, runs, listedRows: rows, rows: acceptedRows, check };
+}
+
+function countUnlistedLines(context, run, listedRows) {
+    const listedIds = listedRows.map(({ employeeId }) => employeeId);
+    return countRows(selectRunLines(context, run).whereRaw('employee_id <> all(?)', [listedIds]));
 }
 
 /** Lists what the portal would refuse, before the file is made. */
 export async function checkFilingFile(context, id) {
-    const { filing, check } = await prepareFile(context, id);
-    return { filing, ...check };
+    const { filing, runs, listedRows, check } = await prepareFile(context, id);
+    const outsideCount = WHOLE_RUN_KINDS.includes(filing.kind)
+        ? await countUnlistedLines(context, runs[0], listedRows)
+        : 0;
+    return { filing, ...check, outsideCount };
 }
 
 export async function createFilingFile(context, id, { omitInvalid }) {

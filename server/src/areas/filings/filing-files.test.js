@@ -30,6 +30,15 @@ describe('the ECR', () => {
         ]);
     });
 
+    test('has a check that counts the people outside PF', async () => {
+        await company.addEmployee();
+        await company.addEmployee({ isPfMember: false });
+        expect(await hr.get(`${await lockAndGetFilePath('PF')}/check`)).toMatchObject({
+            personCount: 1,
+            outsideCount: 1,
+        });
+    });
+
     test('keeps 11 fields when a name contains the separator', async () => {
         await company.addEmployee({ name: 'Asha#~#Rao' });
         const [fields] = readEcr(await hr.get(await lockAndGetFilePath('PF')));
@@ -86,6 +95,19 @@ test('October’s ESI sheet reports someone who has gone out of cover', async ()
     ]);
 });
 
+test('the ESI sheet reports an exit only if the previous sheet could not', async () => {
+    const exitInNovember = (employee) =>
+        hr.postVerb('/employees', employee, 'exit', { lastDay: '2026-11-30' });
+    await company.addEmployee();
+    await exitInNovember(await company.addEmployee(toSalary(20_000)));
+    const lateLeaver = await company.addEmployee(toSalary(20_000));
+    await lockMonth(hr, '2026-11');
+    await exitInNovember(lateLeaver);
+    expect(readXls(await hr.get(await lockAndGetFilePath('ESI')))).toEqual([
+        [lateLeaver.esicNo, lateLeaver.name, '0', '0', '2', '30/11/2026'],
+    ]);
+});
+
 test('the PT statement counts heads by slab', async () => {
     for (const gross of [14_000, 18_000, 30_000, 50_000]) {
         await company.addEmployee({ state: 'TS', ...toSalary(gross) });
@@ -97,6 +119,15 @@ test('the PT statement counts heads by slab', async () => {
             { Slab: 'Above ₹20,000', People: 2, Tax: 400 },
         ],
     );
+});
+
+test('a half-yearly PT statement counts each person once, on the half-year’s pay', async () => {
+    await company.addEmployee({ state: 'KL', ...toSalary(19_000) });
+    await lockMonth(hr, '2026-07');
+    expect(await readXlsx(await hr.get(await lockAndGetFilePath('PT', '2026-08')))).toMatchObject({
+        People: [{ 'Slab judged on': 114_000, Tax: 1_000 }],
+        Summary: expect.arrayContaining([{ Item: 'Period', Details: 'Apr to Sep 2026' }]),
+    });
 });
 
 describe('the quarterly TDS statement', () => {

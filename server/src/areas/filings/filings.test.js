@@ -68,6 +68,14 @@ describe('deadlines', () => {
         expect((await getLine(hr, run, employee)).pfEmp).toBe(0);
     });
 
+    test('turning PT off drops a yearly filing that has collected nothing yet', async () => {
+        await company.addEmployee({ state: 'BR' });
+        await lockMonth(hr, '2026-12');
+        const { version } = await hr.get('/filing-settings');
+        await hr.patch('/filing-settings', { version, enabledSchemes: ['PF'] });
+        expect(await listFilings({ kind: 'PT' })).toEqual([]);
+    });
+
     test('turning a scheme off keeps what it already deducted', async () => {
         await company.addEmployee();
         await lockMonth(hr, '2026-12');
@@ -81,6 +89,24 @@ describe('deadlines', () => {
         await sendVerb(undated, 'change-due-date', { dueDate: '2027-02-25' });
         expect((await getFiling('PT', '2027-02')).dueDate).toBe('2027-03-25');
     });
+
+    test.each([
+        [undefined, '2027-03-25'],
+        [true, '2027-03-27'],
+    ])(
+        'after a change with isStateRule %s, the state’s next filing is due on %s',
+        async (isStateRule, expectedDate) => {
+            await company.addEmployee({ state: 'AS' });
+            const [undated] = await listFilings({ needsDueDate: true });
+            const confirmed = await sendVerb(undated, 'change-due-date', { dueDate: '2027-02-25' });
+            await sendVerb(confirmed, 'change-due-date', {
+                dueDate: '2027-02-27',
+                reason: 'Circular',
+                isStateRule,
+            });
+            expect((await getFiling('PT', '2027-02')).dueDate).toBe(expectedDate);
+        },
+    );
 
     test('changing a known due date needs a reason', async () => {
         await expect(

@@ -36,7 +36,10 @@ export async function fillInFilings(context, { run }) {
             .map(({ state }) => state)
             .filter((state) => run.rates.pt[state]?.basis !== 'none'),
     });
-    for (const deadline of deadlines) {
+    // A stored filing outlives its scheme and its state's staff, so one is not stored early for nothing.
+    const isAffected = (deadline) =>
+        deadline.month === run.month || getParts(deadline).some((part) => part.amountPaise > 0);
+    for (const deadline of deadlines.filter(isAffected)) {
         const row = await lockFilingRow(context, deadline);
         const parts = [...row.parts, ...getParts(deadline)];
         await updateRecord(

@@ -112,14 +112,25 @@ describe('payslips', () => {
         expect(text).toContain('One Lakh Forty Eight Thousand Rupees Only');
     });
 
+    test('list an earlier month’s bonus, so that the year to date adds up', async () => {
+        const employee = await company.addEmployee({ joinDate: '2026-11-01' });
+        await editLine(hr, await computeMonth(hr, '2026-11'), employee, {
+            adjustments: [{ kind: 'earning', amount: 5_000, reason: 'Diwali bonus' }],
+        });
+        await lockMonth(hr, '2026-11');
+        expect(await readPayslip(await computeMonth(hr, MONTH), employee)).toMatch(
+            /Diwali bonus ₹0 ₹5,000\sGross pay ₹40,000 ₹85,000/,
+        );
+    });
+
     test('are marked as drafts before approval', async () => {
         const employee = await company.addEmployee();
         expect(await readPayslip(await computeMonth(hr, MONTH), employee)).toContain('Draft');
     });
 
-    test('have a glyph for every letter of names in nine Indian scripts', () => {
+    test('have a glyph for every letter of names in twelve Indian scripts', () => {
         const runs = splitIntoFontRuns(
-            'लक्ष्मी শ্রেয়া પ્રિયા ਹਰਪ੍ਰੀਤ ಲಕ್ಷ್ಮಿ ശ്രീജ ପ୍ରିୟା லட்சுமி శ్రీనివాస్ René ₹',
+            'लक्ष्मी শ্রেয়া પ્રિયા ਹਰਪ੍ਰੀਤ ಲಕ್ಷ್ಮಿ ശ്രീജ ପ୍ରିୟା லட்சுமி శ్రీనివాస్ ٹیپو بیگم ᱥᱚᱨᱮᱱ ꯇꯣꯝꯕ René ₹',
             'bold',
         );
         const glyphIds = runs.flatMap(({ font, text }) =>

@@ -1,20 +1,46 @@
 import { getFinancialYear, getFinancialYearRange } from '@mohar/core/dates.js';
+import { snakeCase } from 'change-case';
 import { getRegistrations } from '#areas/filings/settings.service.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 import { assertFound } from '#platform/database/records.js';
-import { RuleError } from '#platform/errors.js';
+import { ApiError, RuleError } from '#platform/errors.js';
 import { FileResponse } from '#platform/http/responses.js';
 import { renderPayslip } from './pdf/payslip.js';
 import { renderTaxComputation } from './pdf/tax-computation.js';
 import { getRun, getRunForFile, recordDownload } from './runs.queries.js';
 
-// Lines store their other year-to-date figures.
-const YTD_ALLOWANCE = `(
-    select sum(earlier.allowance_paise) from payslip_lines earlier
+const SUMMED_AMOUNTS = [
+    'basic',
+    'hra',
+    'allowance',
+    'arrears',
+    'leaveEncashment',
+    'gratuity',
+    'pfEmp',
+    'esiEmp',
+    'pt',
+    'tds',
+    'noticeRecovery',
+    'owedBefore',
+    'loanEmi',
+    'reimbursement',
+    'owedBalance',
+    'pfEr',
+    'esiEr',
+];
+const AMOUNT_SUMS = SUMMED_AMOUNTS.map(
+    (name) => `'${name}Paise', sum(earlier.${snakeCase(name)}_paise)`,
+);
+
+const YEAR_TO_DATE_JOIN = `cross join lateral (
+    select json_build_object(${AMOUNT_SUMS.join()}) as year_totals,
+        json_agg(earlier.details -> 'items')
+            filter (where earlier.earnings_paise <> 0 or earlier.deductions_paise <> 0) as year_items
+    from payslip_lines earlier
     where earlier.company_id = payslip_lines.company_id
         and earlier.employee_id = payslip_lines.employee_id and earlier.month between ? and ?
-) as ytd_allowance_paise`;
+) year_to_date`;
 
 function selectLinesWithPeople(context) {
     return selectFrom(context, 'payslipLines')
@@ -27,7 +53,8 @@ function selectLinesWithPeople(context) {
 export function selectPayslipLines(context, run) {
     const { firstMonth } = getFinancialYearRange(getFinancialYear(run.month));
     return selectLinesWithPeople(context)
-        .select(context.db.raw(YTD_ALLOWANCE, [firstMonth, run.month]))
+        .joinRaw(YEAR_TO_DATE_JOIN, [firstMonth, run.month])
+        .select('yearTotals', 'yearItems')
         .where({ runId: run.id });
 }
 
@@ -49,11 +76,12 @@ function createPdfResponse(baseName, content) {
 
 export async function createPayslip(context, { id, lineId }) {
     const run = await getRunForFile(context, id, 'payslip');
-    const line = assertFound(
-        await selectPayslipLines(context, run)
-            .where({ employeeId: lineId, month: run.month })
-            .first(),
-    );
+    const line = await selectPayslipLines(context, run)
+        .where({ employeeId: lineId, month: run.month })
+        .first();
+    if (!line) {
+        throw new ApiError(404, 'not_found', 'This person has no payslip in this run');
+    }
     recordDownload(context, run, `${line.employeeName}’s payslip`, line.employeeId);
     return createPdfResponse(
         createPdfBaseName(`payslip ${run.month}`, line),

@@ -166,6 +166,16 @@ describe.each(
         ]);
     });
 
+    test('the register leads from net pay to what is payable now', async () => {
+        const total = (await readXlsx(await getRunFile('register')))['September 2026'].at(-1);
+        expect(
+            total['Net pay'] +
+                total['Held from earlier'] -
+                total['Paid in settlement'] -
+                total['On hold'],
+        ).toBe(total['Payable now']);
+    });
+
     test('the journal balances, and owes the PF filing', async () => {
         const entries = readJournalEntries(await getRunFile('journal'));
         expect(sumBy(entries, (entry) => toPaise(entry.AMOUNT))).toBe(0);

@@ -29,6 +29,8 @@ const AMOUNT_HEADINGS = {
     reimbursementPaise: 'Reimbursements',
     owedBalancePaise: 'Carried forward as owed',
     netPaise: 'Net pay',
+    heldBeforePaise: 'Held from earlier',
+    paidAheadPaise: 'Paid in settlement',
     heldBalancePaise: 'On hold',
     payablePaise: 'Payable now',
     pfErPaise: 'Employer’s PF',

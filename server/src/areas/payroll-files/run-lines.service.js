@@ -49,7 +49,8 @@ async function computePfChallan(context, run) {
     return isDue ? splitPfChallan(totals, getPfRate(run.rates)) : null;
 }
 
-// The portal rounds up once on each row's wages, while a line with arrears was rounded month by month.
+// The portal rounds, and judges the low-wage exemption, once on each row's wages. A line with arrears
+// did both month by month.
 const ESI_PORTAL_TOTAL = `100 * coalesce(sum(
     ceil(esi_wages_paise * cast(:employerPct as numeric) / 10000)
     + case when is_esi_covered and esi_wages_paise <= 100 * cast(:exemptDailyWage as numeric) * ceil(paid_days)
@@ -66,14 +67,14 @@ async function computeEsiChallan(context, run) {
         return null;
     }
     const { portalPaise } = await lines.first(context.db.raw(ESI_PORTAL_TOTAL, run.rates.esi));
-    const roundingPaise = portalPaise - esiEmpPaise - esiErPaise;
+    const differencePaise = portalPaise - esiEmpPaise - esiErPaise;
     return [
         { label: 'Employees’ share', amountPaise: esiEmpPaise },
         { label: 'Employer’s share', amountPaise: esiErPaise },
-        roundingPaise !== 0 && {
-            label: 'The portal’s rounding',
+        differencePaise !== 0 && {
+            label: 'Difference in the portal’s sum',
             isCharge: true,
-            amountPaise: roundingPaise,
+            amountPaise: differencePaise,
         },
     ].filter(Boolean);
 }

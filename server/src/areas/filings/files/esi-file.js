@@ -1,9 +1,15 @@
 import { getMonthStart, shiftMonth } from '@mohar/core/dates.js';
-import { ESI_HEADINGS, isContributionPeriodStart, listEsiCells } from '@mohar/core/filings/esi.js';
+import {
+    ESI_HEADINGS,
+    findEsiWageProblem,
+    isContributionPeriodStart,
+    listEsiCells,
+} from '@mohar/core/filings/esi.js';
 import { createMemberChecker } from '@mohar/core/filings/file-checks.js';
 import { formatNumber } from '@mohar/core/format.js';
 import { utils as sheetUtils, write as writeWorkbook } from '@e965/xlsx';
 import { loadRunLines } from '#areas/payroll-files/run-lines.service.js';
+import { selectFrom } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
 import { FileResponse } from '#platform/http/responses.js';
 
@@ -20,23 +26,64 @@ const IS_LISTED = `(esi_wages_paise <> 0 or (
             and previous.employee_id = payslip_lines.employee_id
             and previous.month = :previousPeriodEnd))))`;
 
+const IS_EXIT_RECORDED_AFTER_LOCK = `(
+    select max(sequence) from audit_entries entry
+    where entry.company_id = :companyId and entry.action = 'exit'
+        and entry.entity_id = cast(employees.id as text)
+) > (
+    select max(sequence) from audit_entries entry
+    where entry.company_id = :companyId and entry.entity_id = :runId and entry.action = 'lock'
+)`;
+
+const MEMBER_FIELDS = ['esicNo', 'lastDay', 'exitKind', 'pastEmployments'];
+
+function loadMembers(context, runs, month) {
+    return loadRunLines(context, runs, (query) =>
+        query
+            .select(...MEMBER_FIELDS, 'isEsiCovered', 'paidDays', 'esiWagesPaise')
+            .whereRaw(IS_LISTED, {
+                monthStart: getMonthStart(month),
+                previousPeriodEnd: isContributionPeriodStart(month) ? shiftMonth(month, -1) : null,
+            }),
+    );
+}
+
+/** The portal expects a row until it is told of an exit, and the previous sheet lacked one recorded after its lock. */
+async function loadUnreportedLeavers(context, month) {
+    const previousRun = await selectFrom(context, 'payrollRuns')
+        .where('month', '<', month)
+        .orderBy('month', 'desc')
+        .first('id');
+    if (!previousRun) {
+        return [];
+    }
+    const leavers = await loadRunLines(context, [previousRun], (query) =>
+        query
+            .select(MEMBER_FIELDS)
+            .where({ isEsiCovered: true })
+            .where('lastDay', '<', getMonthStart(month))
+            .whereRaw(IS_EXIT_RECORDED_AFTER_LOCK, {
+                companyId: context.companyId,
+                runId: previousRun.id,
+            }),
+    );
+    return leavers.map((leaver) => ({ ...leaver, paidDays: 0, esiWagesPaise: 0 }));
+}
+
 export const esiFile = {
     getRegistration: (registrations) => registrations.esiEmployerCode,
 
-    loadRows: (context, { filing, runs }) =>
-        loadRunLines(context, runs, (query) =>
-            query
-                .select('esicNo', 'lastDay', 'exitKind', 'pastEmployments')
-                .select('isEsiCovered', 'paidDays', 'esiWagesPaise')
-                .whereRaw(IS_LISTED, {
-                    monthStart: getMonthStart(filing.month),
-                    previousPeriodEnd: isContributionPeriodStart(filing.month)
-                        ? shiftMonth(filing.month, -1)
-                        : null,
-                }),
-        ),
+    async loadRows(context, { filing, runs }) {
+        const members = await loadMembers(context, runs, filing.month);
+        const listedIds = new Set(members.map(({ employeeId }) => employeeId));
+        const leavers = await loadUnreportedLeavers(context, filing.month);
+        return [...members, ...leavers.filter(({ employeeId }) => !listedIds.has(employeeId))];
+    },
 
-    createChecker: (members) => createMemberChecker(members, 'esicNo'),
+    createChecker(members) {
+        const findMemberProblem = createMemberChecker(members, 'esicNo');
+        return (member) => findMemberProblem(member) ?? findEsiWageProblem(member);
+    },
 
     createFile({ rows, filing, baseName }) {
         if (rows.length > MAX_XLS_DATA_ROWS) {

@@ -4,9 +4,12 @@ import { loadRunLines } from '#areas/payroll-files/run-lines.service.js';
 import { createMoneyColumn, EMPLOYEE_COLUMNS } from '#platform/spreadsheets/columns.js';
 import { createStatement } from './statement.js';
 
+// A state that levies by the half-year or the year counts each person once, not in every month.
+const IS_COLLECTION_MONTH = `details ->> 'ptExemption' is distinct from 'otherMonth'`;
+
 function describeSlab({ ptSlabFromPaise, ptSlabToPaise }) {
     if (ptSlabFromPaise === null) {
-        return 'Exempt or not due';
+        return 'Exempt or unpaid';
     }
     if (ptSlabToPaise === null) {
         return `Above ${formatPaise(ptSlabFromPaise)}`;
@@ -48,6 +51,7 @@ const PEOPLE_COLUMNS = [
     MONTH_COLUMN,
     ...EMPLOYEE_COLUMNS,
     createMoneyColumn('Gross', 'grossPaise'),
+    createMoneyColumn('Slab judged on', 'ptBasisPaise'),
     createMoneyColumn('Tax', 'ptPaise'),
 ];
 
@@ -58,7 +62,9 @@ export const ptStatement = {
         loadRunLines(context, runs, (query) =>
             query
                 .select('month', 'grossPaise', 'ptPaise', 'ptSlabFromPaise', 'ptSlabToPaise')
-                .where('payslipLines.state', filing.state),
+                .select(context.db.raw(`details -> 'ptBasisPaise' as pt_basis_paise`))
+                .where('payslipLines.state', filing.state)
+                .whereRaw(IS_COLLECTION_MONTH),
         ),
 
     createChecker: () => () => null,

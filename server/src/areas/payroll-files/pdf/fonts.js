@@ -1,13 +1,19 @@
 import { createRequire } from 'node:module';
+import { sumBy } from '@mohar/core/collections.js';
+import { kebabCase, pascalCase } from 'change-case';
 import { openSync as openFont } from 'fontkit';
 
+// Unicode script names. With Latin, they cover the 22 scheduled languages of India.
 const SCRIPTS = [
-    'Devanagari',
+    'Arabic',
     'Bengali',
+    'Devanagari',
     'Gujarati',
     'Gurmukhi',
     'Kannada',
     'Malayalam',
+    'Meetei_Mayek',
+    'Ol_Chiki',
     'Oriya',
     'Tamil',
     'Telugu',
@@ -17,62 +23,87 @@ const PRINTABLE_ASCII = String.fromCharCode(
     ...Array.from({ length: 95 }, (_, index) => 32 + index),
 );
 const WEIGHT_NAMES = { regular: '400Regular', bold: '700Bold' };
+// An amount, a code or an identifier.
+const FIGURE_PATTERN = /^(?=.*\d)[ -~₹−]+$/;
 
 // Joiners and combining marks have the script Inherited, and stay with the letters before them.
-const SCRIPT_PATTERNS = SCRIPTS.map(
-    (script) => `(?<${script}>\\p{sc=${script}}[\\p{scx=${script}}\\p{sc=Inherited}]*)`,
-);
+const SCRIPT_PATTERNS = SCRIPTS.map((script) => {
+    const word = `\\p{sc=${script}}[\\p{scx=${script}}\\p{sc=Inherited}]*`;
+    return `(?<${script}>${word}(?: ${word})*)`;
+});
 const OTHER_TEXT_PATTERN = `[^${SCRIPTS.map((script) => `\\p{sc=${script}}`).join('')}]+`;
-const RUN_PATTERN = new RegExp([...SCRIPT_PATTERNS, OTHER_TEXT_PATTERN].join('|'), 'gu');
+const RUN_PATTERN = new RegExp([OTHER_TEXT_PATTERN, ...SCRIPT_PATTERNS].join('|'), 'gu');
 
 const { resolve: resolveModulePath } = createRequire(import.meta.url);
 // Parsing a font costs more than drawing a page, so documents share the parsed fonts.
 const fontsByName = new Map();
 
-/** Opens a font whose `layout` results are reused: payslips repeat the same words, and shaping is slow. */
+/** The fields of a fontkit run that PDFKit reads. It scales `positions` in place, so they are copied. */
+class GlyphRun {
+    constructor({ glyphs, positions }) {
+        this.glyphs = glyphs;
+        this.positions = positions.map(({ xAdvance, xOffset = 0, yOffset = 0 }) => ({
+            xAdvance,
+            xOffset,
+            yOffset,
+        }));
+    }
+
+    get advanceWidth() {
+        return sumBy(this.positions, (position) => position.xAdvance);
+    }
+}
+
+/**
+ * Opens a font with a faster `layout`, since shaping is the slowest part of a payslip. Words repeat,
+ * so they are shaped once. Figures do not repeat, but need no shaping.
+ */
 function openSharedFont(path) {
     const font = openFont(path);
     // Fontkit keeps the code points of a glyph's first use, and a glyph first met as a part of an
     // accented letter has none. Text copied from later PDFs would then lack that letter.
     font.glyphsForString(PRINTABLE_ASCII);
     const runsByText = new Map();
-    function layOutText(text) {
+
+    function shapeWord(text) {
         if (runsByText.size >= MAX_CACHED_RUNS) {
             runsByText.clear();
         }
         if (!runsByText.has(text)) {
             runsByText.set(text, font.layout(text));
         }
-        const run = runsByText.get(text);
-        // PDFKit scales the positions in place, so each document gets its own.
-        const positions = run.positions.map((position) => ({ ...position }));
-        return Object.create(run, { positions: { value: positions } });
+        return runsByText.get(text);
     }
+
+    function layOutFigure(text) {
+        const glyphs = font.glyphsForString(text);
+        return { glyphs, positions: glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth })) };
+    }
+
+    const layOutText = (text) =>
+        new GlyphRun(FIGURE_PATTERN.test(text) ? layOutFigure(text) : shapeWord(text));
     return Object.create(font, { layout: { value: layOutText } });
 }
 
 function getFont(script, weight) {
-    const weightName = WEIGHT_NAMES[weight];
-    const name = `${script ? `NotoSans${script}` : 'Inter'}_${weightName}`;
-    if (!fontsByName.has(name)) {
-        const packageName = script ? `noto-sans-${script.toLowerCase()}` : 'inter';
-        fontsByName.set(
-            name,
-            openSharedFont(
-                resolveModulePath(`@expo-google-fonts/${packageName}/${weightName}/${name}.ttf`),
-            ),
-        );
+    const fontName = `${script ?? 'Latin'} ${weight}`;
+    if (!fontsByName.has(fontName)) {
+        const family = script ? `NotoSans${pascalCase(script)}` : 'Inter';
+        const weightName = WEIGHT_NAMES[weight];
+        const path = `@expo-google-fonts/${kebabCase(family)}/${weightName}/${family}_${weightName}.ttf`;
+        fontsByName.set(fontName, openSharedFont(resolveModulePath(path)));
     }
-    return { fontName: name, font: fontsByName.get(name) };
+    return { fontName, font: fontsByName.get(fontName) };
 }
 
-/** Returns `[{ text, fontName, font }]`, one for each change of script. PDFKit has no font fallback. */
+/**
+ * Returns `[{ text, fontName, font, features }]`, one for each change of script. PDFKit has no font
+ * fallback. It also sets words from left to right, unless `features` makes it shape the whole run.
+ */
 export function splitIntoFontRuns(text, weight) {
-    return [...text.matchAll(RUN_PATTERN)].map((match) => ({
-        text: match[0],
-        ...getFont(
-            SCRIPTS.find((script) => match.groups[script]),
-            weight,
-        ),
-    }));
+    return [...text.matchAll(RUN_PATTERN)].map((match) => {
+        const script = SCRIPTS.find((name) => match.groups[name]);
+        const features = script === 'Arabic' ? [] : undefined;
+        return { text: match[0], features, ...getFont(script, weight) };
+    });
 }

@@ -1,11 +1,10 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { countDaysInMonth, getFinancialYear } from '@mohar/core/dates.js';
+import { listPayslipTables } from '@mohar/core/filings/payslip-tables.js';
 import { hasDraftFiles } from '@mohar/core/filings/run-files.js';
-import { formatFullDate, formatMonth, formatPaise } from '@mohar/core/format.js';
+import { formatCount, formatFullDate, formatMonth, formatPaise } from '@mohar/core/format.js';
 import { toRupees } from '@mohar/core/money.js';
-import { listPayslipRows } from '@mohar/core/payroll/payslip-rows.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
-import { camelCase } from 'change-case';
 import { ToWords } from 'to-words/en-IN';
 import { drawNotes, drawPerson, drawResult, drawTable, renderPdf } from './letterhead.js';
 
@@ -23,6 +22,7 @@ export function describePerson(line) {
 function listFacts(line) {
     return {
         'Paid days': `${line.paidDays} of ${countDaysInMonth(line.month)}`,
+        'Unpaid leave': line.unpaidDays > 0 && formatCount(line.unpaidDays, 'day'),
         Joined: formatFullDate(line.joinDate),
         'Work state': STATE_NAMES[line.state],
         PAN: line.pan,
@@ -33,43 +33,37 @@ function listFacts(line) {
     };
 }
 
+function createTotalRow(label, rows) {
+    const sumColumn = (index) => sumBy(rows, (row) => row.amountsPaise[index]);
+    return { label, isTotal: true, amountsPaise: [sumColumn(0), sumColumn(1)] };
+}
+
 function drawFigures(document, line) {
-    const { earnings, deductions, additions, payment, employer } = listPayslipRows(line);
-    const toTableRow = ({ key, label, amountPaise, isTotal }) => ({
-        label,
-        isTotal,
-        amountsPaise: [amountPaise, key && line[camelCase(`ytd ${key} paise`)]],
+    const { earnings, deductions, additions, payment, employer } = listPayslipTables(line, {
+        ...line.yearTotals,
+        details: { items: line.yearItems?.flat() },
     });
 
-    function drawGroup(title, rows, total) {
+    function drawGroup(title, rows, totalLabel) {
         if (rows.length > 0) {
-            const tableRows = [...rows, ...(total ? [{ ...total, isTotal: true }] : [])].map(
-                toTableRow,
-            );
-            const hasYearFigures = tableRows.some(
-                ({ amountsPaise }) => amountsPaise[1] !== undefined,
-            );
-            drawTable(document, [title, 'This month', hasYearFigures && 'Year to date'], tableRows);
+            const totalRows = totalLabel ? [createTotalRow(totalLabel, rows)] : [];
+            drawTable(document, [title, 'This month', 'Year to date'], [...rows, ...totalRows]);
         }
     }
 
-    drawGroup('Earnings', earnings, {
-        key: 'gross',
-        label: 'Gross pay',
-        amountPaise: line.grossPaise,
-    });
-    drawGroup(
-        'Deductions',
-        deductions.filter((row) => toTableRow(row).amountsPaise.some(Boolean)),
-        { label: 'Total deductions', amountPaise: sumBy(deductions, (row) => row.amountPaise) },
-    );
+    drawGroup('Earnings', earnings, 'Gross pay');
+    drawGroup('Deductions', deductions, 'Total deductions');
     drawGroup('Added to pay', additions);
     drawResult(document, {
         label: 'Net pay',
         note: rupeeSpeller.convert(toRupees(line.netPaise)),
         amountPaise: line.netPaise,
     });
-    drawGroup('Payment', payment, { label: 'Payable now', amountPaise: line.payablePaise });
+    if (payment.length > 0) {
+        const netRow = { label: 'Net pay', amountsPaise: [line.netPaise] };
+        const totalRow = { label: 'Payable now', isTotal: true, amountsPaise: [line.payablePaise] };
+        drawTable(document, ['Payment', 'This month', null], [netRow, ...payment, totalRow]);
+    }
     drawGroup('Paid by the company, on top of your pay', employer);
 }
 

@@ -20,13 +20,19 @@ function selectFont(document, { fontName, font }) {
 function measureLine(document, text, { size, weight }) {
     const runs = splitIntoFontRuns(text, weight).map((run) => ({
         ...run,
-        width: selectFont(document, run).fontSize(size).widthOfString(run.text),
+        width: selectFont(document, run)
+            .fontSize(size)
+            .widthOfString(run.text, { features: run.features }),
     }));
     return { text, runs, width: sumBy(runs, (run) => run.width) };
 }
 
 function wrapText(document, text, style) {
-    const [firstWord, ...words] = text.trim().split(/\s+/);
+    const wholeLine = measureLine(document, text.trim().replace(/\s+/g, ' '), style);
+    if (wholeLine.width <= style.width) {
+        return [wholeLine];
+    }
+    const [firstWord, ...words] = wholeLine.text.split(' ');
     const lines = [measureLine(document, firstWord, style)];
     for (const word of words) {
         const extendedLine = measureLine(document, `${lines.at(-1).text} ${word}`, style);
@@ -47,7 +53,11 @@ function drawLine(document, line, { x, width, size, color, align }, baselineY) {
         selectFont(document, run)
             .fontSize(size * scale)
             .fillColor(color)
-            .text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+            .text(run.text, runX, baselineY, {
+                lineBreak: false,
+                baseline: 'alphabetic',
+                features: run.features,
+            });
         runX += run.width * scale;
     }
 }
