@@ -86,18 +86,23 @@ function playYear({ employee, exit, eventsByMonth }) {
         earning: ({ amount }, month) => year.addItem('earning', amount, month),
         deduction: ({ amount }, month) => year.addItem('deduction', amount, month),
     };
+    let unpaidClaims = [];
     MONTHS.forEach((month, index) => {
         const events = eventsByMonth[index];
         events.forEach((event) => eventHandlers[event.kind]?.(event, month));
         if (exit?.enteredIn === month && exit.lastDay >= employee.joinDate) {
             year.employee.lastDay = exit.lastDay;
         }
-        year.lockMonth(month, {
-            claims: events
+        unpaidClaims = unpaidClaims.concat(
+            events
                 .filter(({ kind }) => kind === 'claim')
                 .map(({ amount }) => ({ category: 'Travel', amountPaise: toPaise(amount) })),
+        );
+        const line = year.lockMonth(month, {
+            claims: unpaidClaims,
             decision: { held: events.some(({ kind }) => kind === 'hold'), zeroNetReason: 'Agreed' },
         });
+        unpaidClaims = line ? [] : unpaidClaims;
     });
     const events = eventsByMonth.flat();
     const sumEvents = (kind) =>
