@@ -19,3 +19,15 @@ export function RecordLoader({ query, title, variant, acceptsPartial, children }
     }
     return children(data);
 }
+
+/** For a form that both adds and edits: without an `id`, `children` is called with no record. */
+export function FormRecordLoader({ id, queryRecord, children, ...loader }) {
+    if (!id) {
+        return children();
+    }
+    return (
+        <RecordLoader query={queryRecord(id)} {...loader}>
+            {children}
+        </RecordLoader>
+    );
+}

@@ -3,5 +3,5 @@ export { LinkGroups, LinkRow } from './LinkGroups.js';
 export { DialogButtons, OnlineButton } from './OnlineButtons.js';
 export { PagedList } from './PagedList.js';
 export { QueryStatus, QueryView } from './QueryView.js';
-export { RecordLoader } from './RecordLoader.js';
+export { FormRecordLoader, RecordLoader } from './RecordLoader.js';
 export { Screen, ScrollBody } from './Screen.js';

@@ -2,7 +2,7 @@ import { officeSchema } from '@mohar/core/schemas/company.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import {
     DecisionDialog,
     FormScreen,
@@ -131,14 +131,10 @@ function OfficeForm({ office }) {
 }
 
 export function OfficeFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <OfficeForm />;
-    }
     return (
-        <RecordLoader query={queryOffice(id)} title="Office">
+        <FormRecordLoader id={route.params?.id} queryRecord={queryOffice} title="Office">
             {(office) => <OfficeForm office={office} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }
 

@@ -1,7 +1,7 @@
 import { departmentSchema } from '@mohar/core/schemas/company.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import {
     DecisionDialog,
     FormScreen,
@@ -63,13 +63,9 @@ function DepartmentForm({ department }) {
 }
 
 export function DepartmentFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <DepartmentForm />;
-    }
     return (
-        <RecordLoader query={queryDepartment(id)} title="Department">
+        <FormRecordLoader id={route.params?.id} queryRecord={queryDepartment} title="Department">
             {(department) => <DepartmentForm department={department} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }

@@ -1,7 +1,7 @@
 import { INTERVAL_LABELS, recurringDeadlineSchema } from '@mohar/core/schemas/filings.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import {
     ChipField,
     DateField,
@@ -73,13 +73,13 @@ function RecurringDeadlineForm({ deadline }) {
 }
 
 export function RecurringDeadlineFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <RecurringDeadlineForm />;
-    }
     return (
-        <RecordLoader query={queryRecurringDeadline(id)} title="Deadline">
+        <FormRecordLoader
+            id={route.params?.id}
+            queryRecord={queryRecurringDeadline}
+            title="Deadline"
+        >
             {(deadline) => <RecurringDeadlineForm deadline={deadline} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }

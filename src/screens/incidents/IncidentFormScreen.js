@@ -2,7 +2,7 @@ import { toCompanyDate, toCompanyTime, toInstant } from '@mohar/core/dates.js';
 import { SEVERITY_LABELS } from '@mohar/core/incidents.js';
 import { newIncidentSchema } from '@mohar/core/schemas/incidents.js';
 import { useNavigation } from '@react-navigation/native';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import { FileField } from '../../components/files/index.js';
 import {
     ChipField,
@@ -99,13 +99,9 @@ function IncidentForm({ incident }) {
 }
 
 export function IncidentFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <IncidentForm />;
-    }
     return (
-        <RecordLoader query={queryIncident(id)} title="Edit incident">
+        <FormRecordLoader id={route.params?.id} queryRecord={queryIncident} title="Edit incident">
             {(incident) => <IncidentForm incident={incident} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }

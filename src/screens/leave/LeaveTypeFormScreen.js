@@ -2,7 +2,7 @@ import { leaveTypeSchema } from '@mohar/core/schemas/leave.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { z } from 'zod';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import {
     DecisionDialog,
     FormScreen,
@@ -110,13 +110,9 @@ function LeaveTypeForm({ leaveType }) {
 }
 
 export function LeaveTypeFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <LeaveTypeForm />;
-    }
     return (
-        <RecordLoader query={queryLeaveType(id)} title="Leave type">
+        <FormRecordLoader id={route.params?.id} queryRecord={queryLeaveType} title="Leave type">
             {(leaveType) => <LeaveTypeForm leaveType={leaveType} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }

@@ -1,7 +1,7 @@
 import { shiftDate } from '@mohar/core/dates.js';
 import { pipSchema } from '@mohar/core/schemas/pips.js';
 import { useNavigation } from '@react-navigation/native';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import {
     DateField,
     FormScreen,
@@ -62,13 +62,9 @@ function PipForm({ pip }) {
 }
 
 export function PipFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <PipForm />;
-    }
     return (
-        <RecordLoader query={queryPip(id)} title="Edit plan">
+        <FormRecordLoader id={route.params?.id} queryRecord={queryPip} title="Edit plan">
             {(pip) => <PipForm pip={pip} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }

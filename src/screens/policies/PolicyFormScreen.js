@@ -1,7 +1,7 @@
 import { policySchema } from '@mohar/core/schemas/policies.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { RecordLoader } from '../../components/common/index.js';
+import { FormRecordLoader } from '../../components/common/index.js';
 import { FormScreen, FormSection, TextField, useSchemaForm } from '../../components/form/index.js';
 import { Notice, Tabs } from '../../components/ui/index.js';
 import { createPolicy, editPolicy, queryPolicy } from '../../services/policies.service.js';
@@ -56,13 +56,9 @@ function PolicyForm({ policy }) {
 }
 
 export function PolicyFormScreen({ route }) {
-    const id = route.params?.id;
-    if (!id) {
-        return <PolicyForm />;
-    }
     return (
-        <RecordLoader query={queryPolicy(id)} title="Policy">
+        <FormRecordLoader id={route.params?.id} queryRecord={queryPolicy} title="Policy">
             {(policy) => <PolicyForm policy={policy} />}
-        </RecordLoader>
+        </FormRecordLoader>
     );
 }
