@@ -42,7 +42,7 @@ export function DueDateDialog({ filing, onClose }) {
             {filing.dueDate && needsConfirmedDueRule(filing) ? (
                 <SwitchField
                     name="isStateRule"
-                    label={`Use this day for later ${stateName} filings too`}
+                    label={`Move other open filings for ${stateName} too`}
                 />
             ) : null}
         </FormDialog>

@@ -26,12 +26,12 @@ const OUTSIDE_REASONS = {
     TDS: 'No tax was deducted from them',
 };
 
-function renderFooter({ filing, blockerCount, canOmitInvalid }) {
+function renderFooter({ filing, blockerCount, canOmitInvalid, personCount }) {
     const path = getFilingFilePath(filing.id);
     if (blockerCount === 0) {
         return <ExportActions path={path} />;
     }
-    return canOmitInvalid ? (
+    return canOmitInvalid && personCount > 0 ? (
         <ExportButton
             label={`Make it without ${formatCount(blockerCount, 'person', 'people')}`}
             variant="outlined"
@@ -61,7 +61,7 @@ function FilingFile({ check }) {
                         <Row
                             icon="user-minus"
                             tone="neutral"
-                            title={`${formatCount(outsideCount, 'person', 'people')} not reported`}
+                            title={`${formatCount(outsideCount, 'person', 'people')} with nothing to report`}
                             subtitle={OUTSIDE_REASONS[filing.kind]}
                         />
                     ) : null}
