@@ -10,18 +10,12 @@ import { loadMonthSchedule } from './schedule.service.js';
 
 async function loadRecordedSchedule(context, month) {
     const schedule = await loadMonthSchedule(context, month);
-    const { rows } = await context.db.raw(
-        `select day from unnest(cast(:dates as date[])) day
-         cross join lateral (
-             select from attendance_counts
-             where company_id = :companyId and date = day and present_count > 0
-             order by department_id
-             limit 1
-         ) punched
-         order by day`,
-        { companyId: context.companyId, dates: schedule.dates },
-    );
-    return { ...schedule, dates: rows.map(({ day }) => day) };
+    const rows = await selectFrom(context, 'officeAttendanceCounts')
+        .whereIn('date', schedule.dates)
+        .whereRaw('present_count > 0')
+        .distinct('date')
+        .orderBy('date');
+    return { ...schedule, dates: rows.map(({ date }) => date) };
 }
 
 async function countAbsentDays(context, schedule, departmentId) {

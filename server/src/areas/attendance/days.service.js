@@ -24,9 +24,9 @@ import { parseRecordId, toRecordId } from './record-ids.js';
 import { loadFirstPunchDate } from './schedule.queries.js';
 import { loadMonthSchedule, loadSchedule } from './schedule.service.js';
 
-/** Adds what the schedule makes of a row of selectDays. `flag` is the first of `flags`. */
-export function classifyDay(schedule, { isLate, isOutside, ...row }) {
-    const { date, officeId, inAt, outAt } = row;
+/** Returns what the schedule makes of a row of selectDays. `flag` is the first of `flags`. */
+export function classifyDay(schedule, row) {
+    const { employeeId, date, officeId, inAt, outAt, isLate, isOutside } = row;
     const status = getDayStatus(row, schedule.getUnpunchedStatus(date, officeId));
     const flags = [
         status === 'absent' && 'absent',
@@ -34,7 +34,8 @@ export function classifyDay(schedule, { isLate, isOutside, ...row }) {
         isOutside && 'outsideGeofence',
     ].filter(Boolean);
     return {
-        ...row,
+        employeeId,
+        date,
         status,
         flags,
         flag: flags[0] ?? 'ok',
@@ -44,9 +45,11 @@ export function classifyDay(schedule, { isLate, isOutside, ...row }) {
     };
 }
 
-function presentDay(schedule, { corrections, ...row }) {
+function presentDay(schedule, row) {
+    const { corrections, isLate, isOutside, ...fields } = row;
     const latestCorrection = corrections?.at(-1);
     return {
+        ...fields,
         ...classifyDay(schedule, row),
         id: toRecordId(row.employeeId, row.date),
         version: row.version ?? 1,

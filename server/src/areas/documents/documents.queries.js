@@ -1,11 +1,13 @@
 import { getRenewalCutoff } from '@mohar/core/documents.js';
-import { isManager } from '#platform/access.js';
+import { isManager, limitToDepartment } from '#platform/access.js';
 import { onForeignKey, selectFrom } from '#platform/database/queries.js';
 
 // A leaver's paper is renewed only while they work here, and if it expires before their last day.
-const NEEDS_RENEWAL_SQL = `documents.expires_on <= ? and (
-    employees.last_day is null
-    or (employees.last_day >= ? and employees.last_day > documents.expires_on)
+const NEEDS_RENEWAL_SQL = `documents.expires_on <= :cutoff and not exists (
+    select from employees leavers
+    where (leavers.company_id, leavers.id) = (documents.company_id, documents.employee_id)
+        and leavers.last_day is not null
+        and (leavers.last_day < :today or leavers.last_day <= documents.expires_on)
 )`;
 
 /** Knex modifier that hides HR-only documents from every other role. */
@@ -15,10 +17,9 @@ export function limitToShared(query, context) {
     }
 }
 
-/** Knex modifier for a query that has `employees` in scope. */
 export function whereNeedsRenewal(query, context, needsRenewal = true) {
     const sql = needsRenewal ? NEEDS_RENEWAL_SQL : `(${NEEDS_RENEWAL_SQL}) is not true`;
-    query.whereRaw(sql, [getRenewalCutoff(context.today), context.today]);
+    query.whereRaw(sql, { cutoff: getRenewalCutoff(context.today), today: context.today });
 }
 
 export function selectReadableDocuments(context) {
@@ -26,10 +27,13 @@ export function selectReadableDocuments(context) {
         .leftJoin(...onForeignKey('employees', 'documents.employeeId'))
         .modify(limitToShared, context);
     if (isManager(context)) {
+        const teamIds = selectFrom(context, 'employees')
+            .modify(limitToDepartment, context)
+            .select('id');
         query.where((anyOwner) =>
             anyOwner
                 .whereNull('documents.employeeId')
-                .orWhere('employees.departmentId', context.actor.departmentId),
+                .orWhereRaw('documents.employee_id = any(array ?)', [teamIds]),
         );
     }
     return query;

@@ -1,7 +1,7 @@
 import { MAX_RENEWAL_COUNT } from '@mohar/core/documents.js';
-import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
+import { fetchEmployeePage } from '#areas/employees/search.service.js';
 import { limitToDepartment } from '#platform/access.js';
-import { countRows, fetchPage, selectFrom } from '#platform/database/queries.js';
+import { countRows, selectFrom } from '#platform/database/queries.js';
 import { limitToShared, selectReadableDocuments, whereNeedsRenewal } from './documents.queries.js';
 
 /** Returns `{ renewalCount, expiredCount }`, of the documents that the actor may read. */
@@ -21,7 +21,7 @@ export function countRenewals(context) {
         );
 }
 
-function fetchEmployeeFolders(context, { q, ...page }) {
+function fetchEmployeeFolders(context, page) {
     const documentCount = selectFrom(context, 'documents')
         .where('documents.employeeId', context.db.ref('employees.id'))
         .modify(limitToShared, context)
@@ -29,9 +29,8 @@ function fetchEmployeeFolders(context, { q, ...page }) {
     const renewalCount = documentCount.clone().modify(whereNeedsRenewal, context);
     const query = selectFrom(context, 'employees')
         .select('id', 'name', 'code', 'status', 'lastDay', { documentCount, renewalCount })
-        .modify(limitToDepartment, context)
-        .modify(whereMatchesEveryTerm, q);
-    return fetchPage(query, page, ['employees.name', 'employees.id']);
+        .modify(limitToDepartment, context);
+    return fetchEmployeePage(query, page);
 }
 
 /** Each item is an employee's folder, under the employee's id. */

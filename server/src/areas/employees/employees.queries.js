@@ -1,7 +1,8 @@
 import { getMonthStart, toMonth } from '@mohar/core/dates.js';
 import { limitToDepartment } from '#platform/access.js';
-import { countRows, fetchPage, selectFrom, whereDefined } from '#platform/database/queries.js';
-import { EMPLOYEE, whereHasStatus, whereMatchesEveryTerm } from './directory.service.js';
+import { countRows, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { EMPLOYEE, whereHasStatus } from './directory.service.js';
+import { fetchEmployeePage } from './search.service.js';
 
 export const DIRECTORY_COLUMNS = ['id', 'version', ...EMPLOYEE.teamFields];
 
@@ -27,9 +28,8 @@ export function listEmployees(context, { q, status, limit, cursor, ...filters })
     const query = selectEmployees(context, DIRECTORY_COLUMNS)
         .modify(limitToDepartment, context)
         .modify(whereDefined, filters)
-        .modify(whereHasStatus, context, status)
-        .modify(whereMatchesEveryTerm, q);
-    return fetchPage(query, { limit, cursor }, ['employees.name', 'employees.id']);
+        .modify(whereHasStatus, context, status);
+    return fetchEmployeePage(query, { q, limit, cursor });
 }
 
 /** `activeCount` includes those who are serving notice. */

@@ -1,6 +1,7 @@
 // Each company's log is a chain of HMACs. An entry's MAC covers its columns, the previous MAC and a
 // salted hash of its details, so the details can be erased without breaking the chain.
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { insertRows, selectFrom } from '../database/queries.js';
 import { readPendingEntries } from './pending-entries.js';
 
@@ -9,7 +10,7 @@ export const CHAIN_KEY_PURPOSE = 'audit-chain';
 const ENTRIES_PER_TURN = 200;
 
 export function hashDetails({ salt, body }) {
-    return createHash('sha256').update(salt).update(body).digest('hex');
+    return hash('sha256', salt + body);
 }
 
 export function serializeLink(companyId, entry, previousMac) {
@@ -58,16 +59,18 @@ function splitEntry(context, { actor = context.actor, ...entry }) {
     };
 }
 
-/** Appends `entries` after `head` ({ sequence, mac }), and returns the new head. */
-async function appendToChain(context, head, entries) {
+/** Returns the rows that link `entries` after `head` ({ sequence, mac }), and the new head. */
+async function linkEntries(context, head, entries) {
+    await yieldToEventLoop();
     let { sequence, mac } = head;
+    const at = context.now.toISOString();
     const entryRows = [];
     const detailRows = [];
     for (const entry of entries) {
         sequence += 1;
         const { columns, details } = splitEntry(context, entry);
         const detailRow = { sequence, salt: randomUUID(), body: JSON.stringify(details) };
-        const row = { ...columns, sequence, at: context.now, detailsHash: hashDetails(detailRow) };
+        const row = { ...columns, sequence, at, detailsHash: hashDetails(detailRow) };
         mac = context.keyring.signText(
             CHAIN_KEY_PURPOSE,
             serializeLink(context.companyId, row, mac),
@@ -75,9 +78,7 @@ async function appendToChain(context, head, entries) {
         entryRows.push({ ...row, mac });
         detailRows.push(detailRow);
     }
-    await insertRows(context, 'auditEntries', entryRows);
-    await insertRows(context, 'auditDetails', detailRows);
-    return { sequence, mac };
+    return { entryRows, detailRows, head: { sequence, mac } };
 }
 
 /** Appends `context.auditEntries`. `context.db` must be a transaction that is about to commit. */
@@ -86,8 +87,16 @@ export async function appendAuditEntries(context) {
         return;
     }
     let head = await selectFrom(context, 'auditHeads').forUpdate().first();
+    let detailRows = [];
     for (const entries of readPendingEntries(context, ENTRIES_PER_TURN)) {
-        head = await appendToChain(context, head, entries);
+        // These entries are signed while PostgreSQL stores the details of the previous ones.
+        const [, links] = await Promise.all([
+            insertRows(context, 'auditDetails', detailRows),
+            linkEntries(context, head, entries),
+        ]);
+        await insertRows(context, 'auditEntries', links.entryRows);
+        ({ head, detailRows } = links);
     }
+    await insertRows(context, 'auditDetails', detailRows);
     await selectFrom(context, 'auditHeads').update(head);
 }
