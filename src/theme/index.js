@@ -9,7 +9,7 @@ export { FONT, TEXT_VARIANTS } from './typography.js';
 export const SPACE = { page: 16, gap: 12, card: 14 };
 export const RADIUS = { badge: 8, control: 12, card: 14, sheet: 24 };
 export const MIN_TOUCH_SIZE = 44;
-export const MAX_PINNED_FONT_SCALE = 1.35;
+export const MAX_COMPACT_FONT_SCALE = 1.35;
 
 function createTheme(paperTheme, navigationTheme, palette, tones) {
     return {

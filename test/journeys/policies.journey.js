@@ -35,7 +35,7 @@ test('a manager sees who in their team has yet to acknowledge', async ({ app, co
     await app.launchApp(await company.addUser('manager'));
     await app.tapRow('Policies 50% acknowledged');
     await app.tapRow('Travel');
-    await app.tapTab('Not yet');
+    await app.tapTab('Pending');
     await expect(app.getRow('Nikhil Patil')).toBeVisible();
     await expect(app.getRow('Meera Nair')).toBeHidden();
 });

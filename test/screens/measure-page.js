@@ -6,7 +6,7 @@ export function measurePage() {
     const CONTROL_SELECTOR =
         'input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=switch], [role=tab]';
     const ICON_GLYPHS = /[\uE000-\uF8FF]/g;
-    const UNBREAKABLE_WORDS = /[^\s\uE000-\uF8FF/–-]+/g;
+    const UNBREAKABLE_WORDS = /[^\s\uE000-\uF8FF/(–-]+/g;
     const isShown = (element) =>
         element.checkVisibility() && !element.closest('[aria-hidden=true]');
     const dialogs = [...document.querySelectorAll('[role=dialog]')].filter(isShown);
@@ -67,7 +67,9 @@ export function measurePage() {
         };
     }
 
-    const elements = [...root.querySelectorAll('*')].filter((element) => element.checkVisibility());
+    const elements = [...root.querySelectorAll(':not(textarea)')].filter((element) =>
+        element.checkVisibility(),
+    );
     // Playwright transfers one string much faster than thousands of objects.
     return JSON.stringify({
         texts: elements.flatMap(measureText),

@@ -19,6 +19,7 @@ export function useFilters(initialValues = {}) {
 export function FilterSheet({ filters, submitLabel, ...sheet }) {
     return (
         <Sheet
+            title="Filters"
             {...sheet}
             footer={
                 <ButtonRow>

@@ -2,8 +2,9 @@ import { createContext, useContext, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshData } from '../../hooks/useServerData.js';
-import { MAX_PINNED_FONT_SCALE, SPACE, useTheme } from '../../theme/index.js';
+import { MAX_COMPACT_FONT_SCALE, SPACE, useTheme } from '../../theme/index.js';
 import { AddButton, MaxFontScaleContext, Stack } from '../ui/index.js';
+import { FooterBar } from './FooterBar.js';
 import { Header } from './Header.js';
 import { OfflineBanner } from './OfflineBanner.js';
 
@@ -21,17 +22,12 @@ export function Screen({ headerContent, toolbar, footer, addAction, children, ..
     const { palette } = useTheme();
     const insets = useSafeAreaInsets();
     const bodyInset = footer ? 0 : insets.bottom;
-    const footerSurface = {
-        paddingBottom: SPACE.gap + insets.bottom,
-        backgroundColor: palette.card,
-        borderColor: palette.line,
-    };
     return (
         <KeyboardAvoidingView
             behavior="padding"
             style={[styles.screen, { backgroundColor: palette.page }]}
         >
-            <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+            <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
                 <Header {...header}>{headerContent}</Header>
                 {toolbar}
                 <OfflineBanner />
@@ -47,13 +43,7 @@ export function Screen({ headerContent, toolbar, footer, addAction, children, ..
                     />
                 ) : null}
             </Stack>
-            {footer ? (
-                <Stack gap={8} style={[styles.footer, footerSurface]}>
-                    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
-                        {footer}
-                    </MaxFontScaleContext>
-                </Stack>
-            ) : null}
+            {footer ? <FooterBar>{footer}</FooterBar> : null}
         </KeyboardAvoidingView>
     );
 }
@@ -91,5 +81,4 @@ export function ScrollBody({ gap = SPACE.gap, isRefreshable = true, ...props }) 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     add: { position: 'absolute', right: SPACE.page },
-    footer: { paddingHorizontal: SPACE.page, paddingTop: SPACE.gap, borderTopWidth: 1 },
 });

@@ -1,4 +1,5 @@
 export { FilterSheet, useFilters } from './FilterSheet.js';
+export { FooterBar } from './FooterBar.js';
 export { LinkGroups, LinkRow } from './LinkGroups.js';
 export { DialogButtons, OnlineButton } from './OnlineButtons.js';
 export { PagedList } from './PagedList.js';

@@ -83,7 +83,7 @@ export function ChipField({ name, options, isMultiple, ...frame }) {
                 role={isMultiple ? 'group' : 'radiogroup'}
                 aria-label={frame.label}
                 wrap
-                style={styles.chips}
+                rowGap={0}
             >
                 {options.map((option) => (
                     <Chip
@@ -119,5 +119,4 @@ const styles = StyleSheet.create({
         borderWidth: 2,
     },
     radioDot: { width: 10, height: 10, borderRadius: 5 },
-    chips: { rowGap: 0 },
 });

@@ -1,15 +1,19 @@
+import { useContext } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { Icon, Inline, Stack, Text, Touchable } from '../ui/index.js';
+import { FormContext } from './useSchemaForm.js';
 
 /** A field's label, and its error or hint. */
 export function FieldFrame({ label, isOptional, hint, error, children }) {
+    // Every picker of a filter sheet is optional, so only a form's fields say so.
+    const isInForm = useContext(FormContext) !== null;
     return (
         <Stack gap={6}>
             {label ? (
                 <Inline wrap gap={0} justify="space-between">
                     <Text variant="label">{label}</Text>
-                    {isOptional ? (
+                    {isOptional && isInForm ? (
                         <Text variant="caption" color="muted">
                             Optional
                         </Text>

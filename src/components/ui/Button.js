@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, useTheme } from '../../theme/index.js';
 import { CountBadge } from './Badge.js';
@@ -6,7 +6,8 @@ import { Icon } from './Icon.js';
 import { Text, useColor } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const MAX_HALF_WIDTH_LABEL_LENGTH = 13;
+// A longer label never fits half of a small phone, so ButtonRow skips that layout pass.
+const MAX_HALF_WIDTH_LABEL_LENGTH = 15;
 
 function useButtonAppearance(variant, tone) {
     const { tones, palette } = useTheme();
@@ -50,16 +51,28 @@ export function Button({
     );
 }
 
-/** Lays buttons side by side, in equal halves unless a label is long. They stack when they must. */
+/** Lays buttons in equal halves if they fit, or else sized by their labels, or else stacked. */
 export function ButtonRow({ children }) {
+    const [hasWrapped, setHasWrapped] = useState(false);
     const buttons = Children.toArray(children);
-    const hasLongLabel = buttons.some(
-        ({ props }) => props.label?.length > MAX_HALF_WIDTH_LABEL_LENGTH,
-    );
+    const isEven =
+        !hasWrapped &&
+        !buttons.some(({ props }) => props.label?.length > MAX_HALF_WIDTH_LABEL_LENGTH);
+
+    function detectWrap({ nativeEvent: { layout } }) {
+        if (layout.y > 0) {
+            setHasWrapped(true);
+        }
+    }
+
     return (
         <View style={styles.row}>
             {buttons.map((button) => (
-                <View key={button.key} style={[styles.rowCell, !hasLongLabel && styles.halfCell]}>
+                <View
+                    key={button.key}
+                    onLayout={detectWrap}
+                    style={[styles.rowCell, isEven && styles.halfCell]}
+                >
                     {button}
                 </View>
             ))}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACE, useTheme } from '../../theme/index.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useSelectionScroll } from './useSelectionScroll.js';
 
 /** `role` is 'radio' for one of several, or 'checkbox' for any of several. `tone` adds a dot. */
 export function Chip({ label, count, tone, isSelected, role = 'radio', ...props }) {
@@ -26,9 +27,11 @@ export function Chip({ label, count, tone, isSelected, role = 'radio', ...props 
 
 /** A list's filter: one line of Chips, `[{ value, label, count?, tone? }]`, that scrolls edge to edge. */
 export function ChipBar({ options, value, onChange }) {
+    const { scrollRef, revealItem } = useSelectionScroll();
     return (
         <View style={styles.bar}>
             <ScrollView
+                ref={scrollRef}
                 horizontal
                 role="radiogroup"
                 keyboardShouldPersistTaps="handled"
@@ -40,6 +43,7 @@ export function ChipBar({ options, value, onChange }) {
                         key={chip.label}
                         {...chip}
                         isSelected={optionValue === value}
+                        onLayout={(event) => optionValue === value && revealItem(event)}
                         onPress={() => onChange(optionValue)}
                     />
                 ))}

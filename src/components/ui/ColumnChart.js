@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../theme/index.js';
+import { MIN_TOUCH_SIZE, useTheme } from '../../theme/index.js';
 import { Inline } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -15,7 +15,7 @@ export function ColumnChart({ label, columns, selectedKey, onSelect, tone = 'bra
     const { tones } = useTheme();
     const maxValue = Math.max(1, ...columns.map((column) => column.value));
     return (
-        <Inline role="radiogroup" aria-label={label} gap={0} align="flex-end">
+        <Inline role="radiogroup" aria-label={label} gap={0} align="stretch">
             {columns.map((column) => {
                 const isSelected = column.key === selectedKey;
                 const text = {
@@ -47,7 +47,13 @@ export function ColumnChart({ label, columns, selectedKey, onSelect, tone = 'bra
 }
 
 const styles = StyleSheet.create({
-    column: { flex: 1, alignItems: 'center', gap: 4 },
+    column: {
+        flex: 1,
+        minHeight: MIN_TOUCH_SIZE,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        gap: 4,
+    },
     bar: { width: '64%', maxWidth: 44, borderRadius: 6 },
     unselectedBar: { opacity: 0.35 },
 });

@@ -5,6 +5,8 @@ import { SPACE, useTheme } from '../../theme/index.js';
 import { Inline, Stack } from './Layout.js';
 import { Text } from './Text.js';
 
+const MAX_UNWRAPPED_VALUE_LENGTH = 4;
+
 /** A grey label over a value. A missing value reads `emptyText`. */
 export function Fact({ label, value, color, emptyText = 'Not given' }) {
     const isEmpty = value == null || value === '';
@@ -37,14 +39,15 @@ export function FactGrid({ columnCount = 2, children }) {
 /** One line of arithmetic. `value` is formatted text. `isTotal` draws the rule above it. */
 export function AmountRow({ label, value, color, isTotal }) {
     const { palette } = useTheme();
-    const isLargeText = useIsLargeText();
+    const isWrapped = useIsLargeText() && value?.length > MAX_UNWRAPPED_VALUE_LENGTH;
     return (
         <Inline
-            wrap={isLargeText}
+            wrap={isWrapped}
             align="flex-start"
             justify="space-between"
             gap={SPACE.gap}
-            style={[styles.amountRow, isTotal && [styles.total, { borderColor: palette.line }]]}
+            rowGap={0}
+            style={isTotal ? [styles.total, { borderColor: palette.line }] : null}
         >
             <Text variant={isTotal ? 'row' : 'body'}>{label}</Text>
             <Text
@@ -52,7 +55,7 @@ export function AmountRow({ label, value, color, isTotal }) {
                 color={color}
                 align="right"
                 isTabular
-                style={isLargeText ? styles.wrappedAmount : styles.amount}
+                style={isWrapped ? styles.wrappedAmount : styles.amount}
             >
                 {value}
             </Text>
@@ -62,8 +65,7 @@ export function AmountRow({ label, value, color, isTotal }) {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.gap },
-    cell: { maxWidth: '100%', paddingRight: 6 },
-    amountRow: { rowGap: 0 },
+    cell: { maxWidth: '100%', paddingRight: 10 },
     total: { borderTopWidth: 1, paddingTop: 8 },
     amount: { flexShrink: 0, maxWidth: '70%' },
     wrappedAmount: { flexGrow: 1 },

@@ -4,14 +4,20 @@ import { FONT, RADIUS, SPACE } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 
 const ICON_INSET = 40;
+const MAX_FONT_SCALE = 2;
+const MAX_NARROW_FONT_SCALE = 1.15;
 
-/** An outlined text input with an optional leading `icon`. Give it an `aria-label`. */
-export function Input({ icon, multiline, minHeight = 84, style, ...props }) {
+/**
+ * An outlined text input with an optional leading `icon`. Give it an `aria-label`.
+ * `isNarrow` suits a table's cell.
+ */
+export function Input({ icon, isNarrow, multiline, minHeight = 84, style, ...props }) {
     return (
         <View style={style}>
             <TextInput
                 mode="outlined"
                 dense
+                maxFontSizeMultiplier={isNarrow ? MAX_NARROW_FONT_SCALE : MAX_FONT_SCALE}
                 multiline={multiline}
                 // iOS scrolls the page to a multiline input's caret only if the input cannot scroll.
                 scrollEnabled={false}
@@ -20,6 +26,7 @@ export function Input({ icon, multiline, minHeight = 84, style, ...props }) {
                 contentStyle={[
                     styles.content,
                     { paddingLeft: icon ? ICON_INSET : SPACE.card },
+                    isNarrow && styles.narrow,
                     multiline && [styles.multiline, { minHeight }],
                 ]}
                 {...props}
@@ -40,6 +47,7 @@ const styles = StyleSheet.create({
         minHeight: 48,
         fontFamily: FONT.medium,
     },
+    narrow: { paddingLeft: 8, paddingRight: 4 },
     multiline: { paddingTop: 12, paddingBottom: 12 },
     icon: {
         position: 'absolute',

@@ -7,9 +7,18 @@ export function Stack({ gap = SPACE.gap, align, fill, style, ...props }) {
     return <View style={[{ gap, alignItems: align }, fill && styles.fill, style]} {...props} />;
 }
 
-/** A row, centred vertically unless `align` says otherwise. */
-export function Inline({ gap = 8, align = 'center', justify, wrap, fill, style, ...props }) {
-    const layout = { gap, alignItems: align, justifyContent: justify };
+/** A row, centred vertically unless `align` says otherwise. `rowGap` separates wrapped lines. */
+export function Inline({
+    gap = 8,
+    rowGap = gap,
+    align = 'center',
+    justify,
+    wrap,
+    fill,
+    style,
+    ...props
+}) {
+    const layout = { rowGap, columnGap: gap, alignItems: align, justifyContent: justify };
     return (
         <View
             style={[styles.row, layout, wrap && styles.wrap, fill && styles.fill, style]}

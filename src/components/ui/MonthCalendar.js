@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     weekday: { flex: 1 },
     day: {
         width: MIN_TOUCH_SIZE,
-        maxWidth: '100%',
+        maxWidth: '94%',
         minHeight: MIN_TOUCH_SIZE,
         alignItems: 'center',
         justifyContent: 'center',

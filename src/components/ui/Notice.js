@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { RADIUS, useTheme } from '../../theme/index.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
@@ -11,7 +12,7 @@ const DEFAULT_ICONS = {
     good: 'check-circle',
 };
 
-/** A tinted strip. `action` is the props of a text Button at its right. */
+/** A tinted strip. `action` is the props of a text Button at its right, or below large text. */
 export function Notice({
     tone = 'info',
     icon = DEFAULT_ICONS[tone] ?? 'info-circle',
@@ -20,6 +21,15 @@ export function Notice({
     action,
 }) {
     const { tones } = useTheme();
+    const isLargeText = useIsLargeText();
+    const button = action ? (
+        <Button
+            variant="text"
+            isCompact
+            style={isLargeText ? styles.actionBelow : styles.action}
+            {...action}
+        />
+    ) : null;
     return (
         <Inline
             role={tone === 'bad' ? 'alert' : undefined}
@@ -37,8 +47,9 @@ export function Notice({
                         {message}
                     </Text>
                 ) : null}
+                {isLargeText ? button : null}
             </Stack>
-            {action ? <Button variant="text" isCompact style={styles.action} {...action} /> : null}
+            {isLargeText ? null : button}
         </Inline>
     );
 }
@@ -47,4 +58,5 @@ const styles = StyleSheet.create({
     notice: { paddingHorizontal: 10, borderRadius: RADIUS.badge },
     text: { paddingVertical: 8 },
     action: { paddingHorizontal: 4, maxWidth: '45%' },
+    actionBelow: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PINNED_FONT_SCALE, RADIUS, SPACE, useTheme } from '../../theme/index.js';
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { RoundButton } from './Button.js';
 import { Inline, Stack } from './Layout.js';
 import { useOverlayRegistration } from './OverlayHost.js';
@@ -50,7 +50,7 @@ function Overlay({ title, onClose, layoutStyle, panelStyle, children }) {
 function OverlayFooter({ children }) {
     return (
         <Stack gap={8} style={styles.footer}>
-            <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
+            <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>
         </Stack>
     );
 }
@@ -138,8 +138,13 @@ const styles = StyleSheet.create({
     panel: { flexShrink: 1, borderWidth: 1, overflow: 'hidden' },
     scroll: { flexGrow: 0 },
     dialog: { marginHorizontal: SPACE.page, borderRadius: 20 },
-    dialogContent: { gap: SPACE.card, padding: SPACE.page, paddingTop: 20 },
-    footer: { paddingHorizontal: SPACE.page, paddingBottom: SPACE.page },
+    dialogContent: {
+        gap: SPACE.card,
+        paddingHorizontal: SPACE.page,
+        paddingTop: 20,
+        paddingBottom: 8,
+    },
+    footer: { padding: SPACE.page, paddingTop: 8 },
     sheetLayout: { justifyContent: 'flex-end', marginBottom: 0 },
     sheet: {
         borderTopLeftRadius: RADIUS.sheet,

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../theme/index.js';
 import { RoundButton } from './Button.js';
 import { Inline, Stack } from './Layout.js';
 import { Text } from './Text.js';
@@ -39,3 +41,14 @@ export function PeriodStepper({
         </Inline>
     );
 }
+
+/** A PeriodStepper as the `toolbar` of a screen whose whole content follows the period. */
+export function PeriodBar(stepper) {
+    const { palette } = useTheme();
+    const surface = { backgroundColor: palette.card, borderColor: palette.line };
+    return <PeriodStepper {...stepper} style={[styles.bar, surface]} />;
+}
+
+const styles = StyleSheet.create({
+    bar: { paddingHorizontal: 15, paddingVertical: 6, borderBottomWidth: 1 },
+});

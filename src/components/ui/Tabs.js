@@ -1,16 +1,19 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../theme/index.js';
+import { MAX_COMPACT_FONT_SCALE, useTheme } from '../../theme/index.js';
 import { CountBadge } from './Badge.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useSelectionScroll } from './useSelectionScroll.js';
 
 /** `tabs` is `[{ value, label, count?, isCountAlert?, icon? }]`. They scroll when they do not fit. */
 export function Tabs({ tabs, value, onChange }) {
     const { palette, tones } = useTheme();
+    const { scrollRef, revealItem } = useSelectionScroll();
     return (
         <View style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}>
             <ScrollView
+                ref={scrollRef}
                 horizontal
                 role="tablist"
                 showsHorizontalScrollIndicator={false}
@@ -24,13 +27,18 @@ export function Tabs({ tabs, value, onChange }) {
                             key={tab.value}
                             role="tab"
                             aria-selected={isSelected}
+                            onLayout={(event) => isSelected && revealItem(event)}
                             onPress={() => onChange(tab.value)}
                             style={[
                                 styles.tab,
                                 { borderColor: isSelected ? tones.brand.bar : palette.card },
                             ]}
                         >
-                            <Text variant="label" color={tone}>
+                            <Text
+                                variant="label"
+                                color={tone}
+                                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                            >
                                 {tab.label}
                             </Text>
                             {tab.count ? (

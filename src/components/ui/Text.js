@@ -5,7 +5,7 @@ import { TEXT_VARIANTS, useTheme } from '../../theme/index.js';
 // As in both platforms' type scales, text that is already large grows less than body text.
 const MAX_FONT_SCALES = { figure: 1.3, title: 1.5, header: 1.7 };
 
-/** Limits the growth of the text in a pinned bar, which takes its room from the scrolling content. */
+/** Limits the growth of text that takes its room from the content, as in a pinned bar. */
 export const MaxFontScaleContext = createContext(undefined);
 
 /** Resolves a tone ('good', 'bad') to its ink, or a palette key ('muted', 'onDark') to its colour. */

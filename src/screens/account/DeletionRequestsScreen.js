@@ -110,7 +110,7 @@ export function DeletionRequestsScreen() {
         successMessage: 'Request recorded',
     });
     const addAction = isHr
-        ? { label: 'Add a former employee’s request', onPress: () => setIsPicking(true) }
+        ? { label: 'Record a request', onPress: () => setIsPicking(true) }
         : undefined;
     return (
         <Screen title="Deletion requests" addAction={list.items.length > 0 ? addAction : undefined}>

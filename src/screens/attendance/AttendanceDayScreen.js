@@ -113,7 +113,6 @@ export function AttendanceDayScreen({ navigation, route }) {
             />
             {isFiltering ? (
                 <FilterSheet
-                    title="Filters"
                     filters={{ resetValues: resetScope }}
                     submitLabel="Show attendance"
                     onClose={() => setIsFiltering(false)}

@@ -3,7 +3,7 @@ import { formatMonth, formatNumber } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
 import { ExportButton } from '../../components/files/index.js';
-import { PeriodStepper, ProgressBar, Row, RowCard, RowValue } from '../../components/ui/index.js';
+import { PeriodBar, ProgressBar, Row, RowCard, RowValue } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { MUSTER_ROLL_PATH, queryAttendanceTrend } from '../../services/punches.service.js';
@@ -25,6 +25,14 @@ export function AttendanceTrendScreen({ navigation, route }) {
     return (
         <Screen
             title="Monthly attendance"
+            toolbar={
+                <PeriodBar
+                    title={formatMonth(month)}
+                    unit="month"
+                    hasNext={month < currentMonth}
+                    onStep={(step) => setMonth(shiftMonth(month, step))}
+                />
+            }
             subtitle={isManager ? 'Your team' : (department?.name ?? 'All departments')}
             footer={
                 <ExportButton
@@ -39,31 +47,23 @@ export function AttendanceTrendScreen({ navigation, route }) {
             <PagedList
                 list={list}
                 header={
-                    <>
-                        <PeriodStepper
-                            title={formatMonth(month)}
-                            unit="month"
-                            hasNext={month < currentMonth}
-                            onStep={(step) => setMonth(shiftMonth(month, step))}
-                        />
-                        {list.items.length > 0 ? (
-                            <>
-                                {list.data.counts.notRecordedCount > 0 ? (
-                                    <FirstPunchNotice firstPunchDate={list.data.firstPunchDate} />
-                                ) : null}
-                                <TrendCard trend={list.data} />
-                                <RowCard>
-                                    <Row
-                                        icon="user-times"
-                                        tone="bad"
-                                        title="Unexplained absences"
-                                        subtitle="Who was away, and on which days"
-                                        onPress={() => navigation.navigate('Absences', scope)}
-                                    />
-                                </RowCard>
-                            </>
-                        ) : null}
-                    </>
+                    list.items.length > 0 ? (
+                        <>
+                            {list.data.counts.notRecordedCount > 0 ? (
+                                <FirstPunchNotice firstPunchDate={list.data.firstPunchDate} />
+                            ) : null}
+                            <TrendCard trend={list.data} />
+                            <RowCard>
+                                <Row
+                                    icon="user-times"
+                                    tone="bad"
+                                    title="Unexplained absences"
+                                    subtitle="Who was away, and on which days"
+                                    onPress={() => navigation.navigate('Absences', scope)}
+                                />
+                            </RowCard>
+                        </>
+                    ) : null
                 }
                 empty={{
                     icon: 'chart-bar',

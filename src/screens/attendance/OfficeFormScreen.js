@@ -105,7 +105,7 @@ function OfficeForm({ office }) {
                 <RowCard>
                     <Row
                         icon="calendar-week"
-                        tone="leave"
+                        tone="cyan"
                         title="Work week"
                         subtitle={
                             office.workWeek ? 'This office has its own' : 'Same as the company’s'

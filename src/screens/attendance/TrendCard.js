@@ -45,7 +45,7 @@ export function TrendCard({ trend: { counts, days } }) {
                 label="Attendance rate"
                 value={formatRate(counts.ratePct)}
                 aside={
-                    <Stack gap={2} align="flex-end">
+                    <Stack gap={2} align="flex-end" style={styles.notes}>
                         {lowestDay ? (
                             <Text
                                 variant="caption"
@@ -104,5 +104,6 @@ const styles = StyleSheet.create({
         borderRadius: 3,
         overflow: 'hidden',
     },
+    notes: { flexShrink: 1 },
     axisLabel: { minWidth: 18 },
 });

@@ -2,7 +2,7 @@ import { shiftDate, toCompanyDate, toCompanyTime } from '@mohar/core/dates.js';
 import { formatWeekdayFullDate } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { PagedList } from '../../components/common/index.js';
-import { IconTile, Row } from '../../components/ui/index.js';
+import { Row } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryAuditLog } from '../../services/audit-log.service.js';
@@ -47,7 +47,9 @@ function EntryRow({ entry, onPress }) {
         ACTION_TILES.find(({ actions }) => actions.includes(entry.action)) ?? DEFAULT_TILE;
     return (
         <Row
-            leading={<IconTile icon={icon} tone={tone} size={32} />}
+            icon={icon}
+            tone={tone}
+            tileSize={32}
             title={<EntrySentence entry={entry} />}
             subtitle={[toCompanyTime(entry.at), previewChanges(entry)].filter(Boolean).join(' · ')}
             onPress={onPress}

@@ -8,12 +8,7 @@ export function LogFilterSheet({ filters, canSeeWholeLog, onClose }) {
         useServerData(queryLoggedEntities(), { enabled: canSeeWholeLog }).data?.items ?? [];
     const { bindFilter, values } = filters;
     return (
-        <FilterSheet
-            title="Filter the log"
-            submitLabel="Show entries"
-            filters={filters}
-            onClose={onClose}
-        >
+        <FilterSheet submitLabel="Show entries" filters={filters} onClose={onClose}>
             <RecordSelect
                 kind="user"
                 filters={{ status: null }}

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { LinkRow } from '../../components/common/index.js';
 import {
     Card,
+    Checklist,
     ColumnChart,
-    Icon,
     Inline,
     ProgressRing,
     RowCard,
@@ -97,7 +97,7 @@ export function AuditResults({ audits }) {
             <SummaryCard audit={latest} />
             {audits.length > 1 ? <TrendCard audits={audits} /> : null}
             {rulesWithFindings.length > 0 ? (
-                <RowCard title="Findings" aside="Change since the run before">
+                <RowCard title="Findings" aside="Change since the last audit">
                     {rulesWithFindings.map((rule) => (
                         <LinkRow key={rule.ruleId} link={toRuleLink(rule)} />
                     ))}
@@ -105,12 +105,7 @@ export function AuditResults({ audits }) {
             ) : null}
             {passedRules.length > 0 ? (
                 <Card title="Checked, and not found" gap={10}>
-                    {passedRules.map(({ ruleId, title }) => (
-                        <Inline key={ruleId}>
-                            <Icon name="check-circle" size={15} color="good" />
-                            <Text>{title}</Text>
-                        </Inline>
-                    ))}
+                    <Checklist items={passedRules.map(({ title }) => ({ text: title }))} />
                 </Card>
             ) : null}
         </>

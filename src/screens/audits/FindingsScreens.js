@@ -7,7 +7,7 @@ import { useCurrentUser } from '../../state/session.js';
 import { AssignDialog } from './AssignDialog.js';
 import { FindingCard } from './FindingCard.js';
 
-const CLOSING_NOTE = 'Once fixed, a finding closes on the next run.';
+const CLOSING_NOTE = 'Once fixed, a finding closes at the next audit.';
 
 const TABS = [
     { value: 'open', label: 'Open' },

@@ -21,7 +21,7 @@ export function DepartmentsScreen({ navigation }) {
                 list={list}
                 empty={{
                     icon: 'sitemap',
-                    tone: 'brand',
+                    tone: 'cyan',
                     title: 'No departments yet',
                     message: 'Each manager sees only their own department.',
                     action: addAction,
@@ -29,6 +29,7 @@ export function DepartmentsScreen({ navigation }) {
                 renderRow={(department) => (
                     <Row
                         icon="sitemap"
+                        tone="cyan"
                         title={department.name}
                         subtitle={describeDepartment(department)}
                         onPress={() =>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FileThumbnail } from '../../components/files/index.js';
 import {
     Card,
@@ -10,11 +10,10 @@ import {
     Text,
     Touchable,
 } from '../../components/ui/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { SPACE } from '../../theme/index.js';
 import { ExpiryBadge } from './ExpiryBadge.js';
 import { describeFile } from './labels.js';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 function useOpenDocument({ fileKey, mime, title }) {
     const navigation = useNavigation();
@@ -35,9 +34,10 @@ function MenuButton({ document, onOpenMenu }) {
 
 /** `showsOwner` suits a list that spans folders. */
 export function DocumentRow({ document, showsOwner, onOpenMenu }) {
+    const isLargeText = useIsLargeText();
     return (
         <Row
-            leading={<FileThumbnail fileKey={document.fileKey} />}
+            leading={isLargeText ? null : <FileThumbnail fileKey={document.fileKey} />}
             title={document.title}
             subtitle={showsOwner ? (document.employeeName ?? 'Company') : describeFile(document)}
             trailing={<ExpiryBadge expiresOn={document.expiresOn} />}
@@ -75,10 +75,9 @@ function DocumentCard({ document, onOpenMenu }) {
 }
 
 export function DocumentGrid({ documents, onOpenMenu }) {
-    const { fontScale } = useWindowDimensions();
-    const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '48.5%';
+    const width = useIsLargeText() ? '100%' : '48.5%';
     return (
-        <Inline wrap gap={0} align="stretch" justify="space-between" style={styles.grid}>
+        <Inline wrap gap={0} align="stretch" justify="space-between" rowGap={SPACE.gap}>
             {documents.map((document) => (
                 <View key={document.id} style={{ width }}>
                     <DocumentCard document={document} onOpenMenu={onOpenMenu} />
@@ -89,7 +88,6 @@ export function DocumentGrid({ documents, onOpenMenu }) {
 }
 
 const styles = StyleSheet.create({
-    grid: { rowGap: SPACE.gap },
     card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
     thumbnail: { borderRadius: 0 },
     cardTarget: { flexGrow: 1 },

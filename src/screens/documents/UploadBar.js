@@ -1,11 +1,9 @@
 import { formatFileSize, MAX_FILE_BYTES } from '@mohar/core/files.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FooterBar } from '../../components/common/index.js';
 import { FileSourceButtons, UploadStatus, useUpload } from '../../components/files/index.js';
-import { Stack, Text } from '../../components/ui/index.js';
+import { Text } from '../../components/ui/index.js';
 import { useDevice } from '../../hooks/useDevice.js';
-import { SPACE, useTheme } from '../../theme/index.js';
 import { NewDocumentDialog } from './DocumentDialogs.js';
 
 /** 'offer_letter.pdf' gives 'offer letter'. */
@@ -16,8 +14,6 @@ function suggestTitle(fileName) {
 /** Pinned under a folder. It uploads a file and then asks for the document's details. */
 export function UploadBar({ owner }) {
     const { files } = useDevice();
-    const { palette } = useTheme();
-    const insets = useSafeAreaInsets();
     const [draft, setDraft] = useState(null);
     const upload = useUpload({
         onUploaded({ fileKey }, file) {
@@ -25,13 +21,8 @@ export function UploadBar({ owner }) {
             files.deleteFile(file);
         },
     });
-    const surface = {
-        backgroundColor: palette.card,
-        borderColor: palette.line,
-        paddingBottom: SPACE.gap + insets.bottom,
-    };
     return (
-        <Stack gap={8} style={[styles.bar, surface]}>
+        <FooterBar>
             {upload.file ? (
                 <UploadStatus upload={upload} />
             ) : (
@@ -43,10 +34,6 @@ export function UploadBar({ owner }) {
                 <FileSourceButtons isPrimary={!upload.error} onFile={upload.startUpload} />
             )}
             {draft ? <NewDocumentDialog draft={draft} onClose={() => setDraft(null)} /> : null}
-        </Stack>
+        </FooterBar>
     );
 }
-
-const styles = StyleSheet.create({
-    bar: { paddingHorizontal: SPACE.page, paddingTop: 8, borderTopWidth: 1 },
-});

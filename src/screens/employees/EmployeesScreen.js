@@ -21,12 +21,7 @@ function EmployeeFilterSheet({ filters, onClose }) {
     const isManager = useCurrentUser().role === 'manager';
     const { bindFilter } = filters;
     return (
-        <FilterSheet
-            title="Filter employees"
-            submitLabel="Show employees"
-            filters={filters}
-            onClose={onClose}
-        >
+        <FilterSheet submitLabel="Show employees" filters={filters} onClose={onClose}>
             <FieldFrame label="Status">
                 <ChipBar options={STATUS_OPTIONS} {...bindFilter('status')} />
             </FieldFrame>
@@ -94,7 +89,7 @@ export function EmployeesScreen({ navigation, route }) {
                 isFiltered={isFiltered}
                 header={
                     <SearchBar
-                        placeholder="Search by name, code or e-mail"
+                        placeholder="Search by name or code"
                         onSearch={setSearchText}
                         onOpenFilters={() => setOpenSheet('filters')}
                         filterCount={filters.activeCount}

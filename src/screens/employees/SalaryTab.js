@@ -20,8 +20,8 @@ const PAY_LINKS = [
     },
     {
         icon: 'gift',
-        tone: 'teal',
-        title: 'Other pay and deductions',
+        tone: 'payroll',
+        title: 'Earnings and deductions',
         subtitle: 'Bonuses, allowances and recoveries',
         screen: 'PayItems',
     },

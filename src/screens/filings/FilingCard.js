@@ -1,10 +1,11 @@
 import { isPaymentKind } from '@mohar/core/filings/kinds.js';
 import { formatRupees, formatWeekdayDate } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
     Card,
     Fact,
+    FactGrid,
     Icon,
     IconTile,
     Inline,
@@ -69,13 +70,11 @@ export function FilingCard({ filing }) {
                     </Inline>
                     <FilingBadge filing={filing} />
                 </Inline>
-                <Inline wrap gap={6} align="flex-start">
+                <FactGrid columnCount={3}>
                     {listFacts(filing).map((fact) => (
-                        <View key={fact.label} style={styles.fact}>
-                            <Fact {...fact} />
-                        </View>
+                        <Fact key={fact.label} {...fact} />
                     ))}
-                </Inline>
+                </FactGrid>
                 {filing.difference ? (
                     <Notice tone="waiting" message={describeDifference(filing)} />
                 ) : null}
@@ -90,7 +89,6 @@ const styles = StyleSheet.create({
     card: { paddingVertical: 12 },
     summary: { gap: 8 },
     title: { flexShrink: 1 },
-    fact: { minWidth: '31%', maxWidth: '100%' },
     strip: {
         minHeight: MIN_TOUCH_SIZE,
         paddingHorizontal: 12,

@@ -2,13 +2,11 @@ import { sumBy } from '@mohar/core/collections.js';
 import { shiftMonth, toMonth } from '@mohar/core/dates.js';
 import { FILING_STATUSES, formatFilingPeriod } from '@mohar/core/filings/kinds.js';
 import { formatMonth, formatRupees } from '@mohar/core/format.js';
-import { StyleSheet } from 'react-native';
 import { PagedList, Screen } from '../../components/common/index.js';
-import { PeriodStepper } from '../../components/ui/index.js';
+import { PeriodBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryFilings } from '../../services/filings.service.js';
-import { useTheme } from '../../theme/index.js';
 import { FilingCard } from './FilingCard.js';
 import { countByStatus, getPayableAmount, joinDetails } from './presentation.js';
 
@@ -40,7 +38,6 @@ function describeRemainder(filings) {
 }
 
 export function FilingsScreen({ navigation, route }) {
-    const { palette } = useTheme();
     const today = useToday();
     const month = route.params?.month ?? shiftMonth(toMonth(today), -1);
     const list = usePagedList(queryFilings({ month }));
@@ -58,17 +55,13 @@ export function FilingsScreen({ navigation, route }) {
                 onPress: () => navigation.navigate('ComplianceCalendar', undefined, { pop: true }),
             }}
             toolbar={
-                <PeriodStepper
+                <PeriodBar
                     title={formatMonth(month)}
                     subtitle={describeRemainder(filings)}
                     unit="month"
                     hasPrevious={!firstMonth || month > firstMonth}
                     hasNext={!lastMonth || month < lastMonth}
                     onStep={(step) => navigation.setParams({ month: shiftMonth(month, step) })}
-                    style={[
-                        styles.stepper,
-                        { backgroundColor: palette.card, borderColor: palette.line },
-                    ]}
                 />
             }
         >
@@ -138,7 +131,3 @@ export function FilingQueueScreen({ navigation, route }) {
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    stepper: { paddingHorizontal: 15, paddingVertical: 6, borderBottomWidth: 1 },
-});

@@ -1,21 +1,15 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { formatCount, formatRupees, formatShortDate } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Row, RowGroup, Text } from '../../components/ui/index.js';
+import { Row, RowGroup } from '../../components/ui/index.js';
 import { describeLateCharges, getPayableAmount, joinDetails } from './presentation.js';
 import { FilingBadge } from './StatusMark.js';
 
 const MAX_ROW_COUNT = 6;
 
-/** A Row's third line, under its title. */
-export function LateChargesLine({ charges }) {
+export function describeChargesSoFar(charges) {
     const description = describeLateCharges(charges);
-    return description ? (
-        <Text variant="caption" color="bad" style={styles.charges}>
-            So far {description}
-        </Text>
-    ) : null;
+    return description && `So far ${description}`;
 }
 
 function OverdueRow({ filing, onPress }) {
@@ -27,9 +21,8 @@ function OverdueRow({ filing, onPress }) {
             subtitle={joinDetails(filing.title, amount > 0 && formatRupees(amount))}
             trailing={<FilingBadge filing={filing} label={formatCount(filing.daysLate, 'day')} />}
             onPress={onPress}
-        >
-            <LateChargesLine charges={filing.lateCharges} />
-        </Row>
+            warning={describeChargesSoFar(filing.lateCharges)}
+        />
     );
 }
 
@@ -64,7 +57,3 @@ export function OverdueGroup({ filings }) {
         </RowGroup>
     );
 }
-
-const styles = StyleSheet.create({
-    charges: { marginLeft: 54, marginTop: -6 },
-});

@@ -1,8 +1,7 @@
 import { formatCount } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { Row, RowCard } from '../../components/ui/index.js';
-import { LateChargesLine } from './OverdueGroup.js';
-import { joinDetails } from './presentation.js';
+import { describeChargesSoFar } from './OverdueGroup.js';
 
 export function OverdueHomeCard({ home }) {
     const navigation = useNavigation();
@@ -16,15 +15,12 @@ export function OverdueHomeCard({ home }) {
                 icon="user-clock"
                 tone="bad"
                 title={`${formatCount(overdueCount, 'filing is', 'filings are')} overdue`}
-                subtitle={joinDetails(
-                    ...overdueOwners.map(
-                        ({ name, daysLate }) => `${name}, ${formatCount(daysLate, 'day')}`,
-                    ),
-                )}
+                subtitle={overdueOwners
+                    .map(({ name, daysLate }) => `${name}, ${formatCount(daysLate, 'day')}`)
+                    .join('\n')}
                 onPress={() => navigation.navigate('FilingQueue', { queue: 'overdue' })}
-            >
-                <LateChargesLine charges={amounts} />
-            </Row>
+                warning={describeChargesSoFar(amounts)}
+            />
         </RowCard>
     );
 }

@@ -14,7 +14,7 @@ import {
 import {
     AmountRow,
     Card,
-    PeriodStepper,
+    PeriodBar,
     RoundButton,
     Row,
     RowCard,
@@ -135,18 +135,20 @@ export function AnnualReportScreen() {
     const [year, setYear] = useState(currentYear);
     const query = useServerData(queryAnnualReport(year));
     return (
-        <ConfidentialScreen title="Annual report">
+        <ConfidentialScreen
+            title="Annual report"
+            toolbar={
+                <PeriodBar
+                    title={String(year)}
+                    subtitle="Calendar year"
+                    unit="year"
+                    hasPrevious={year > FIRST_REPORT_YEAR}
+                    hasNext={year < currentYear}
+                    onStep={(step) => setYear(year + step)}
+                />
+            }
+        >
             <ScrollBody>
-                <Card>
-                    <PeriodStepper
-                        title={String(year)}
-                        subtitle="Calendar year"
-                        unit="year"
-                        hasPrevious={year > FIRST_REPORT_YEAR}
-                        hasNext={year < currentYear}
-                        onStep={(step) => setYear(year + step)}
-                    />
-                </Card>
                 {query.data ? <AnnualReport report={query.data} /> : <QueryStatus query={query} />}
             </ScrollBody>
         </ConfidentialScreen>

@@ -14,6 +14,7 @@ import {
     Touchable,
     Fact,
 } from '../../components/ui/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { useToday } from '../../hooks/useToday.js';
 import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import { CaseStatusBadge, describeTimer } from './CaseStatus.js';
@@ -43,9 +44,10 @@ function PartyTile({ label, reference, name }) {
 export function CaseTimerCard({ harassmentCase }) {
     const { status, filedOn, dueBy, inquiryEndedOn, complainant, respondent } = harassmentCase;
     const timer = describeTimer(harassmentCase, useToday());
+    const Group = useIsLargeText() ? Stack : Inline;
     return (
         <Card>
-            <Inline wrap gap={SPACE.page} justify="center">
+            <Group gap={SPACE.page}>
                 <ProgressRing
                     value={timer.elapsedDays}
                     total={INQUIRY_DAYS}
@@ -76,8 +78,8 @@ export function CaseTimerCard({ harassmentCase }) {
                     <AmountRow label="Filed" value={formatFullDate(filedOn)} />
                     <AmountRow label="Due by" value={formatFullDate(dueBy)} />
                 </Stack>
-            </Inline>
-            <Inline wrap align="stretch">
+            </Group>
+            <Group gap={8} align="stretch">
                 <PartyTile
                     label="Complainant"
                     reference={harassmentCase.complainantRef}
@@ -88,17 +90,18 @@ export function CaseTimerCard({ harassmentCase }) {
                     reference={harassmentCase.respondentRef}
                     name={respondent?.name ?? harassmentCase.respondentName}
                 />
-            </Inline>
+            </Group>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    ringCaption: { marginTop: -4 },
-    dates: { flexGrow: 1, flexBasis: 170 },
+    ringCaption: { marginTop: -2 },
+    dates: { flexGrow: 1, flexShrink: 1 },
     party: {
         flexGrow: 1,
-        flexBasis: 130,
+        flexShrink: 1,
+        minWidth: '48%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,

@@ -6,13 +6,11 @@ import { QueryView, Screen, ScrollBody } from '../../components/common/index.js'
 import {
     Badge,
     Card,
-    Icon,
-    Inline,
+    Checklist,
     MenuSheet,
     Row,
     RowCard,
     StatusMessage,
-    Text,
 } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -29,16 +27,13 @@ function CompositionCard({ checks }) {
             : { label: `${unmetCount} not met`, tone: 'bad', icon: 'exclamation-circle' };
     return (
         <Card title="What the Act requires" aside={<Badge {...badge} />} gap={10}>
-            {checks.map(({ key, label, isMet }) => (
-                <Inline key={key}>
-                    <Icon
-                        name={isMet ? 'check-circle' : 'times-circle'}
-                        size={15}
-                        color={isMet ? 'good' : 'bad'}
-                    />
-                    <Text>{isMet ? label : `${label}: not met`}</Text>
-                </Inline>
-            ))}
+            <Checklist
+                items={checks.map(({ label, isMet }) =>
+                    isMet
+                        ? { text: label }
+                        : { text: `${label}: not met`, icon: 'times-circle', tone: 'bad' },
+                )}
+            />
         </Card>
     );
 }

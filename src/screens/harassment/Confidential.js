@@ -14,7 +14,7 @@ function ConfidentialStrip() {
             style={[styles.strip, { backgroundColor: palette.charcoalRaised }]}
         >
             <Icon name="lock" size={11} color="onDark" />
-            <Text variant="tag" color="onDark" maxFontSizeMultiplier={1.4}>
+            <Text variant="tag" color="onDark">
                 Confidential · committee members only
             </Text>
         </Inline>

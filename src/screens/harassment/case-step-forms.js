@@ -37,7 +37,7 @@ const HEARING_FORM = {
             <ConfidentialTextField
                 name="title"
                 label="Who will be heard"
-                placeholder="Two witnesses"
+                placeholder="Such as two witnesses"
             />
             <DateField name="date" label="Date" />
             <TimeField name="time" label="Time" />

@@ -17,7 +17,10 @@ const PEOPLE_PAGE_SIZE = 10;
 function useMatchingLinks(searchText) {
     const terms = searchText.toLowerCase().split(/\s+/);
     const menuLinks = useHome().links.filter(({ section }) => !COUNTER_SECTIONS.includes(section));
-    return [...menuLinks, ...useSettingsLinks()].filter(({ title, subtitle = '' }) =>
+    const linksByTitle = new Map(
+        [...menuLinks, ...useSettingsLinks()].map((link) => [link.title, link]),
+    );
+    return [...linksByTitle.values()].filter(({ title, subtitle = '' }) =>
         terms.every((term) => ` ${title} ${subtitle}`.toLowerCase().includes(` ${term}`)),
     );
 }
@@ -59,7 +62,7 @@ export function SearchScreen() {
                 {links.length > 0 ? (
                     <RowGroup title="Screens" icon="th-large" tone="brand">
                         {links.map((link) => (
-                            <LinkRow key={`${link.section}/${link.title}`} link={link} />
+                            <LinkRow key={link.title} link={link} />
                         ))}
                     </RowGroup>
                 ) : null}

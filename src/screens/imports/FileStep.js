@@ -11,6 +11,7 @@ import {
 import {
     Badge,
     Card,
+    Checklist,
     Divider,
     Identity,
     Inline,
@@ -23,7 +24,6 @@ import { getTemplatePath } from '../../services/imports.service.js';
 import { useIsOffline } from '../../state/connection.js';
 import { CtcQuestion, useIsCtcQuestionOpen } from '../employees/CtcQuestion.js';
 import { KIND_GUIDES } from './kind-guides.js';
-import { NoteList } from './NoteList.js';
 
 const KINDS_WITH_SALARIES = ['employees', 'salaries'];
 const REVIEW_RULE = 'Nothing is saved until you have reviewed it.';
@@ -68,7 +68,7 @@ export function FileStep({ kind, upload }) {
                         ))}
                     </Inline>
                     <Divider />
-                    <NoteList icon="check" color="good" notes={[...rules, REVIEW_RULE]} />
+                    <Checklist items={[...rules, REVIEW_RULE].map((text) => ({ text }))} />
                 </Card>
                 <RowCard>
                     <Row

@@ -2,13 +2,13 @@ import { formatCount, formatNumber } from '@mohar/core/format.js';
 import { ScrollBody } from '../../components/common/index.js';
 import {
     Card,
+    Checklist,
     Identity,
     Inline,
     LegendItem,
     Notice,
     SegmentBar,
 } from '../../components/ui/index.js';
-import { NoteList } from './NoteList.js';
 
 export function PreviewSummary({ preview, columnsCard }) {
     const { fileName, rowCount, addedCount, changedCount, unchangedCount, errorCount, notes } =
@@ -49,7 +49,9 @@ export function PreviewSummary({ preview, columnsCard }) {
             {columnsCard}
             {notes.length > 0 ? (
                 <Card title="Check before you import">
-                    <NoteList icon="info-circle" color="info" notes={notes} />
+                    <Checklist
+                        items={notes.map((text) => ({ text, icon: 'info-circle', tone: 'info' }))}
+                    />
                 </Card>
             ) : null}
         </ScrollBody>

@@ -31,7 +31,7 @@ export const KIND_GUIDES = {
     },
     loans: {
         icon: 'coins',
-        tone: 'teal',
+        tone: 'cyan',
         subtitle: 'Loans that are still being repaid',
         columns: ['Employee code', 'Loan amount', 'Interest rate', 'Tenure', 'Outstanding'],
         rules: [
@@ -40,8 +40,8 @@ export const KIND_GUIDES = {
         ],
     },
     holidays: {
-        icon: 'calendar-day',
-        tone: 'cyan',
+        icon: 'flag',
+        tone: 'good',
         subtitle: 'The year’s holiday list',
         columns: ['Date', 'Holiday'],
         rules: [
@@ -59,7 +59,7 @@ export const KIND_GUIDES = {
     },
     payItems: {
         icon: 'gift',
-        tone: 'brand',
+        tone: 'payroll',
         subtitle: 'A month’s bonuses and recoveries',
         columns: ['Employee code', 'Earning or deduction', 'Amount', 'Description'],
         rules: ['Without a Month column, they go into the next payroll.', CODE_RULE],

@@ -57,7 +57,8 @@ export function HolidayDialog({ holiday, initialDate, onSaved, onClose }) {
             {holiday ? (
                 <Button
                     label="Delete this holiday"
-                    variant="text"
+                    icon="trash-alt"
+                    variant="tinted"
                     tone="bad"
                     isCompact
                     onPress={() => setIsDeleting(true)}

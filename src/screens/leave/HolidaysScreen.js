@@ -3,7 +3,7 @@ import { formatWeekdayDate } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
 import { useListExport } from '../../components/files/index.js';
-import { Card, PeriodStepper, Row } from '../../components/ui/index.js';
+import { PeriodBar, Row } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryHolidays } from '../../services/holidays.service.js';
@@ -26,19 +26,17 @@ export function HolidaysScreen() {
         <Screen
             title="Holidays"
             action={exportAction}
+            toolbar={
+                <PeriodBar
+                    title={String(year)}
+                    unit="year"
+                    onStep={(step) => setYear(year + step)}
+                />
+            }
             addAction={list.items.length > 0 ? addAction : undefined}
         >
             <PagedList
                 list={list}
-                header={
-                    <Card>
-                        <PeriodStepper
-                            title={String(year)}
-                            unit="year"
-                            onStep={(step) => setYear(year + step)}
-                        />
-                    </Card>
-                }
                 empty={{
                     icon: 'flag',
                     tone: 'good',

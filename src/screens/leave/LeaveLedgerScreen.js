@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { QueryStatus, Screen, ScrollBody } from '../../components/common/index.js';
 import {
     Button,
-    Card,
     Notice,
-    PeriodStepper,
+    PeriodBar,
     Row,
     RowCard,
     RowValue,
@@ -107,6 +106,16 @@ export function LeaveLedgerScreen({ route }) {
         <Screen
             title={ledger?.leaveTypeName ?? 'Leave balance'}
             subtitle={ledger?.employeeName}
+            toolbar={
+                <PeriodBar
+                    title={String(year)}
+                    subtitle={ledger ? `${formatDays(ledger.taken)} taken` : '…'}
+                    unit="year"
+                    hasPrevious={!ledger || year > ledger.firstYear}
+                    hasNext={year <= currentYear}
+                    onStep={(step) => setYear(year + step)}
+                />
+            }
             footer={
                 canAdjust ? (
                     <Button label="Adjust balance" onPress={() => setIsAdjusting(true)} />
@@ -114,16 +123,6 @@ export function LeaveLedgerScreen({ route }) {
             }
         >
             <ScrollBody>
-                <Card>
-                    <PeriodStepper
-                        title={String(year)}
-                        subtitle={ledger ? `${formatDays(ledger.taken)} taken` : '…'}
-                        unit="year"
-                        hasPrevious={!ledger || year > ledger.firstYear}
-                        hasNext={year <= currentYear}
-                        onStep={(step) => setYear(year + step)}
-                    />
-                </Card>
                 {ledger ? <LedgerEntries ledger={ledger} /> : <QueryStatus query={query} />}
             </ScrollBody>
             {isAdjusting ? (

@@ -31,7 +31,8 @@ function CancelLeaveButton({ request }) {
         <>
             <Button
                 label="Cancel this leave"
-                variant="text"
+                icon="ban"
+                variant="tinted"
                 tone="bad"
                 onPress={() => setIsConfirming(true)}
             />

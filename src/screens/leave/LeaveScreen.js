@@ -17,7 +17,7 @@ function LeaveFilterSheet({ filters, onClose }) {
     const isManager = useCurrentUser().role === 'manager';
     const department = filters.bindFilter('department');
     return (
-        <FilterSheet title="Filters" submitLabel="Show leave" filters={filters} onClose={onClose}>
+        <FilterSheet submitLabel="Show leave" filters={filters} onClose={onClose}>
             {isManager ? null : (
                 <RecordSelect
                     kind="department"

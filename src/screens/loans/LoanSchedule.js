@@ -1,7 +1,7 @@
 import { formatCount, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { OnlineButton } from '../../components/common/index.js';
-import { Button, IconTile, Row, RowCard, RowValue } from '../../components/ui/index.js';
+import { Button, Row, RowCard, RowValue } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
 import { postLoanVerb } from '../../services/loans.service.js';
 
@@ -19,7 +19,8 @@ function describeInstallment({ kind, principal, interest }) {
 function InstallmentRow({ installment, title, tile }) {
     return (
         <Row
-            leading={<IconTile {...tile} size={32} />}
+            {...tile}
+            tileSize={32}
             title={title}
             subtitle={describeInstallment(installment)}
             trailing={
@@ -47,7 +48,9 @@ function SkippedRow({ loan, month }) {
     );
     return (
         <Row
-            leading={<IconTile icon="forward" tone="waiting" size={32} />}
+            icon="forward"
+            tone="waiting"
+            tileSize={32}
             title={formatMonth(month)}
             subtitle="Skipped"
             action={loan.canManage ? restoreButton : null}

@@ -28,7 +28,7 @@ export const loansArea = {
         loans?.pendingCount > 0 && {
             ...LOANS_LINK,
             title: 'Loan requests',
-            subtitle: 'Approve or reject',
+            subtitle: 'To approve or reject',
             count: loans.pendingCount,
         },
         user.role === 'hr' &&

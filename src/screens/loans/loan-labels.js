@@ -3,7 +3,7 @@ import { formatCount, formatNumber } from '@mohar/core/format.js';
 export const LOAN_TILE = { icon: 'coins', tone: 'cyan' };
 
 export const LOAN_BADGES = {
-    requested: { label: 'Requested', tone: 'waiting' },
+    requested: { label: 'Pending', tone: 'waiting' },
     approved: { label: 'To pay out', tone: 'info' },
     active: { label: 'Active', tone: 'brand' },
     closed: { label: 'Closed', tone: 'good' },

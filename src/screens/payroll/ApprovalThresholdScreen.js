@@ -96,7 +96,7 @@ function WithdrawDialog({ request, onClose }) {
 }
 
 const REQUEST_ACTIONS = {
-    hr: [{ label: 'Withdraw', variant: 'tinted', tone: 'neutral', Dialog: WithdrawDialog }],
+    hr: [{ label: 'Withdraw', variant: 'outlined', tone: 'neutral', Dialog: WithdrawDialog }],
     leader: [
         { label: 'Approve', icon: 'check', tone: 'good', Dialog: ApproveDialog },
         { label: 'Reject', icon: 'times', tone: 'bad', variant: 'tinted', Dialog: RejectDialog },

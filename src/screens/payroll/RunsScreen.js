@@ -3,7 +3,7 @@ import { formatMonth, formatRupees } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { PagedList, Screen } from '../../components/common/index.js';
-import { Badge, Row, Stack, Text } from '../../components/ui/index.js';
+import { Badge, Row, RowValue } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { queryRuns } from '../../services/payroll.service.js';
 import { useIsOffline } from '../../state/connection.js';
@@ -30,14 +30,9 @@ function RunRow({ run }) {
             subtitle={isBlocked ? describeBlockedLines(run.blockedCount) : sizeText}
             subtitleColor={isBlocked ? 'bad' : 'muted'}
             trailing={
-                <Stack gap={3} align="flex-end">
-                    {isDraft ? null : (
-                        <Text variant="row" isTabular>
-                            {formatRupees(run.totalNet)}
-                        </Text>
-                    )}
+                <RowValue value={isDraft ? null : formatRupees(run.totalNet)}>
                     <Badge {...getRunBadge(run.status, run.isWaitingForActor)} />
-                </Stack>
+                </RowValue>
             }
             onPress={() => navigation.navigate(screen, params)}
         />

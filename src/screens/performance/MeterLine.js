@@ -1,16 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { Inline, ProgressBar, Text } from '../../components/ui/index.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 
 /** A label, a bar and its figure on one line. Other props go to ProgressBar. */
 export function MeterLine({ label, valueText, isCompact, ...bar }) {
+    const isLargeText = useIsLargeText();
     return (
         <Inline gap={10} style={styles.line}>
             <Text variant={isCompact ? 'caption' : 'body'} style={styles.label}>
                 {label}
             </Text>
-            <View style={isCompact ? styles.shortBar : styles.longBar}>
-                <ProgressBar height={isCompact ? 4 : 6} {...bar} />
-            </View>
+            {isLargeText ? null : (
+                <View style={isCompact ? styles.shortBar : styles.longBar}>
+                    <ProgressBar height={isCompact ? 4 : 6} {...bar} />
+                </View>
+            )}
             <Text
                 variant={isCompact ? 'tag' : 'label'}
                 align="right"

@@ -8,42 +8,23 @@ import {
     Card,
     ChipBar,
     Divider,
-    Inline,
-    ProgressBar,
     Row,
     SearchBar,
-    Stack,
-    Text,
+    Stepper,
 } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { queryParticipants } from '../../services/performance.service.js';
 import { CycleProgress } from './CycleProgress.js';
 import { CYCLE_BADGES, RATING_TONES } from './labels.js';
 
+const STAGE_LABELS = Object.fromEntries(
+    CYCLE_STATUSES.map((status) => [status, CYCLE_BADGES[status].label]),
+);
+
 function StageCard({ cycle }) {
-    const currentIndex = CYCLE_STATUSES.indexOf(cycle.status);
     return (
         <Card>
-            <Inline
-                gap={4}
-                align="flex-start"
-                role="img"
-                aria-label={`Stage: ${CYCLE_BADGES[cycle.status].label}`}
-            >
-                {CYCLE_STATUSES.map((status, index) => (
-                    <Stack key={status} fill gap={6}>
-                        <ProgressBar value={index <= currentIndex ? 100 : 0} />
-                        <Text
-                            variant={index === currentIndex ? 'tag' : 'caption'}
-                            color={index === currentIndex ? 'brand' : 'muted'}
-                            align="center"
-                            maxFontSizeMultiplier={1.3}
-                        >
-                            {CYCLE_BADGES[status].label}
-                        </Text>
-                    </Stack>
-                ))}
-            </Inline>
+            <Stepper status={cycle.status} labelsByStatus={STAGE_LABELS} />
             <Divider />
             <CycleProgress cycle={cycle} />
         </Card>

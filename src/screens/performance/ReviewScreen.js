@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { QueryView, RecordLoader, Screen, ScrollBody } from '../../components/common/index.js';
 import { Select } from '../../components/form/index.js';
-import { Button, ButtonRow, StatusMessage } from '../../components/ui/index.js';
+import { Badge, Button, ButtonRow, PersonHero, StatusMessage } from '../../components/ui/index.js';
 import { useServerData } from '../../hooks/useServerData.js';
 import { queryReview } from '../../services/performance.service.js';
 import { useCurrentUser } from '../../state/session.js';
@@ -12,7 +12,6 @@ import { FeedbackCard } from './FeedbackCard.js';
 import { GoalsCard } from './GoalsCard.js';
 import { CYCLE_BADGES } from './labels.js';
 import { canPerformActivity, toParticipant } from './review-access.js';
-import { ReviewHero } from './ReviewHero.js';
 
 function ReviewCards({ review }) {
     const navigation = useNavigation();
@@ -59,13 +58,19 @@ export function ReviewScreen({ navigation, route }) {
             {(review) => (
                 <Screen
                     title="Performance"
+                    subtitle={review.cycle.name}
                     variant="hero"
                     action={{
                         icon: 'history',
                         label: 'Their other cycles',
                         onPress: openOtherCycles,
                     }}
-                    headerContent={<ReviewHero review={review} />}
+                    headerContent={
+                        <PersonHero
+                            employee={review.employee}
+                            badge={<Badge {...CYCLE_BADGES[review.cycle.status]} />}
+                        />
+                    }
                     footer={
                         canPerformActivity(user, review, 'feedback') ? (
                             <ReviewButtons review={review} />

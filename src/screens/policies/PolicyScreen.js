@@ -15,7 +15,7 @@ function listTabs(policy) {
         hasDraft(policy) && { value: 'draft', label: 'Draft', Component: DraftTab },
         policy.status === 'published' && {
             value: 'unacknowledged',
-            label: 'Not yet',
+            label: 'Pending',
             count: policy.staffCount - policy.ackCount,
             Component: UnacknowledgedTab,
         },

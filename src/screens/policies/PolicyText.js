@@ -1,13 +1,32 @@
 import { useMemo } from 'react';
-import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { Text as NativeText } from 'react-native';
+import Markdown, { hasParents, MarkdownIt } from 'react-native-markdown-display';
 import { Card, Text } from '../../components/ui/index.js';
-import { FONT, RADIUS, TEXT_VARIANTS, useTheme } from '../../theme/index.js';
+import {
+    FONT,
+    MAX_COMPACT_FONT_SCALE,
+    RADIUS,
+    TEXT_VARIANTS,
+    useTheme,
+} from '../../theme/index.js';
 
 const parser = MarkdownIt({ html: false });
 parser.validateLink = (url) => /^(https?|mailto|tel):/i.test(url);
 
-// Loading an image would tell its host who reads the policy, and when.
 const RENDER_RULES = {
+    // A table's columns cannot stack, so its text grows less than the rest.
+    textgroup: (node, children, parents, styles) => (
+        <NativeText
+            key={node.key}
+            style={styles.textgroup}
+            maxFontSizeMultiplier={
+                hasParents(parents, 'table') ? MAX_COMPACT_FONT_SCALE : undefined
+            }
+        >
+            {children}
+        </NativeText>
+    ),
+    // Loading an image would tell its host who reads the policy, and when.
     image: (node) => (
         <Text key={node.key} color="muted">
             {`[Image not shown${node.attributes.alt ? `: ${node.attributes.alt}` : ''}]`}

@@ -12,9 +12,9 @@ import { findCurrentTable, hasExpired } from './rate-tables.js';
 
 const NATIONAL_TILES = {
     pf: { icon: 'piggy-bank', tone: 'brand' },
-    esi: { icon: 'heartbeat', tone: 'people' },
-    tax: { icon: 'percent', tone: 'teal' },
-    exit: { icon: 'door-open', tone: 'payroll' },
+    esi: { icon: 'clinic-medical', tone: 'teal' },
+    tax: { icon: 'percent', tone: 'payroll' },
+    exit: { icon: 'door-open', tone: 'people' },
     wages: { icon: 'balance-scale', tone: 'cyan' },
 };
 
@@ -82,8 +82,8 @@ function RateTableGroups({ tables }) {
                     ))}
                 <LinkRow link={RATE_UPDATES_LINK} />
             </RowCard>
-            <Heading title={RATE_KIND_LABELS.pt} icon="map-marked-alt" tone="info" />
-            <SearchBar placeholder="State" onSearch={setSearchText} />
+            <Heading title={RATE_KIND_LABELS.pt} icon="landmark" tone="leave" />
+            <SearchBar placeholder="Search states" onSearch={setSearchText} />
             {states.length > 0 ? (
                 <RowCard>
                     {states.map(([state, title]) => (

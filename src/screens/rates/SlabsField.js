@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FieldFrame, FormContext, NumberField } from '../../components/form/index.js';
 import { Button, Inline, RoundButton, Stack, Text } from '../../components/ui/index.js';
-import { MIN_TOUCH_SIZE } from '../../theme/index.js';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme/index.js';
 
 const COLUMN_GAP = 6;
 const UNITS = { money: '₹', percent: '%' };
@@ -25,6 +25,7 @@ export function SlabsField({ name, columns, ...frame }) {
                             key={column.name}
                             variant="caption"
                             color="muted"
+                            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                             style={getColumnStyle(columnIndex)}
                         >
                             {column.label} ({UNITS[column.type]})
@@ -40,6 +41,7 @@ export function SlabsField({ name, columns, ...frame }) {
                                 name={`${name}.${index}.${column.name}`}
                                 aria-label={`${frame.label}, row ${index + 1}: ${column.label}`}
                                 placeholder={column.placeholder}
+                                isNarrow
                             />
                         </Stack>
                     ))}

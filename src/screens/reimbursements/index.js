@@ -21,6 +21,6 @@ export const reimbursementsArea = {
         ],
     getWaitingLinks: ({ home: { reimbursements } }) => [
         reimbursements?.pendingCount > 0 &&
-            createLink(reimbursements, { subtitle: 'Claims to approve or reject' }),
+            createLink(reimbursements, { subtitle: 'To approve or reject' }),
     ],
 };

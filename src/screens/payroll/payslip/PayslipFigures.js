@@ -2,11 +2,13 @@ import { formatRupees, formatSignedRupees } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Inline, RowCard, Text, Touchable } from '../../../components/ui/index.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { MIN_TOUCH_SIZE, SPACE, useTheme } from '../../../theme/index.js';
 import { ExplanationSheet } from './ExplanationSheet.js';
 
 function FigureRow({ label, value, isTotal, isSelected, onPress }) {
     const { tones } = useTheme();
+    const isLargeText = useIsLargeText();
     const color = isSelected ? 'brand' : 'text';
     return (
         <Touchable
@@ -14,8 +16,12 @@ function FigureRow({ label, value, isTotal, isSelected, onPress }) {
             onPress={onPress}
             style={[styles.row, isSelected && { backgroundColor: tones.brand.tint }]}
         >
-            <Inline fill wrap justify="flex-end" style={styles.texts}>
-                <Text variant={isTotal ? 'row' : 'body'} color={color} style={styles.label}>
+            <Inline fill wrap justify="flex-end" rowGap={0}>
+                <Text
+                    variant={isTotal ? 'row' : 'body'}
+                    color={color}
+                    style={isLargeText ? styles.largeLabel : styles.label}
+                >
                     {label}
                 </Text>
                 <Text variant={isTotal ? 'header' : 'label'} color={color} isTabular>
@@ -97,6 +103,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.card,
         paddingVertical: 8,
     },
-    texts: { rowGap: 0 },
     label: { flexGrow: 1, flexBasis: 120 },
+    largeLabel: { flexGrow: 1 },
 });

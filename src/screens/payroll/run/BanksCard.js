@@ -2,6 +2,7 @@ import { sumBy } from '@mohar/core/collections.js';
 import { formatRupees } from '@mohar/core/format.js';
 import { StyleSheet, View } from 'react-native';
 import { Card, Inline, SegmentBar, Text, Touchable } from '../../../components/ui/index.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { MIN_TOUCH_SIZE, useTheme } from '../../../theme/index.js';
 import { formatPeople } from '../run-labels.js';
 import { useOpenLines } from './useOpenLines.js';
@@ -10,8 +11,9 @@ const BANK_TONES = ['brand', 'info', 'teal', 'people', 'leave', 'cyan', 'neutral
 
 function BankRow({ name, count, amount, tone, onPress }) {
     const { tones } = useTheme();
+    const isLargeText = useIsLargeText();
     return (
-        <Touchable onPress={onPress} style={styles.row}>
+        <Touchable onPress={onPress} style={[styles.row, isLargeText && styles.wrappedRow]}>
             <View style={[styles.dot, { backgroundColor: tones[tone].bar }]} />
             <Inline fill wrap gap={0} justify="space-between">
                 <Text>{name}</Text>
@@ -19,7 +21,12 @@ function BankRow({ name, count, amount, tone, onPress }) {
                     {formatPeople(count)}
                 </Text>
             </Inline>
-            <Text variant="label" align="right" isTabular style={styles.amount}>
+            <Text
+                variant="label"
+                align="right"
+                isTabular
+                style={isLargeText ? styles.wrappedAmount : styles.amount}
+            >
                 {formatRupees(amount)}
             </Text>
         </Touchable>
@@ -84,4 +91,6 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: MIN_TOUCH_SIZE },
     dot: { width: 8, height: 8, borderRadius: 4 },
     amount: { minWidth: 86, flexShrink: 0 },
+    wrappedRow: { flexWrap: 'wrap', rowGap: 0, paddingVertical: 8 },
+    wrappedAmount: { width: '100%' },
 });

@@ -1,15 +1,7 @@
 import { formatNumber } from '@mohar/core/format.js';
 import { useNavigation } from '@react-navigation/native';
 import { DialogButtons } from '../../../components/common/index.js';
-import {
-    Button,
-    Card,
-    Icon,
-    IconTile,
-    Identity,
-    Row,
-    RowCard,
-} from '../../../components/ui/index.js';
+import { Button, Card, Icon, Identity, Row, RowCard } from '../../../components/ui/index.js';
 import { computeRun } from '../../../services/payroll.service.js';
 import { describeBlockedLines, getIssueIcon } from '../run-labels.js';
 import { getFixLink, useInputEditor } from '../useInputEditor.js';
@@ -38,7 +30,9 @@ export function BlockedLinesCard({ run }) {
             {blockedLines.map((line) => (
                 <Row
                     key={line.id}
-                    leading={<IconTile icon={getIssueIcon(line.issues[0])} tone="bad" size={32} />}
+                    icon={getIssueIcon(line.issues[0])}
+                    tone="bad"
+                    tileSize={32}
                     title={line.employeeName}
                     subtitle={line.issues[0].message}
                     subtitleColor="bad"

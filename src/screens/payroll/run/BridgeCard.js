@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     },
     causeRow: { minHeight: MIN_TOUCH_SIZE },
     wrappedRow: { flexWrap: 'wrap', alignContent: 'center' },
-    label: { width: 132 },
+    label: { width: 138 },
     wrappedValue: { flexGrow: 1 },
     value: { flexShrink: 0 },
     plot: { flex: 1, minWidth: 40, alignSelf: 'stretch', justifyContent: 'center' },

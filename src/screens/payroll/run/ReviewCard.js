@@ -1,6 +1,6 @@
 import { formatCount } from '@mohar/core/format.js';
 import { REVIEW_LABELS } from '@mohar/core/payroll/labels.js';
-import { Badge, IconTile, Row, RowCard } from '../../../components/ui/index.js';
+import { Badge, Row, RowCard } from '../../../components/ui/index.js';
 import { computeRun } from '../../../services/payroll.service.js';
 import { useInputEditor } from '../useInputEditor.js';
 import { useOpenLines } from './useOpenLines.js';
@@ -25,7 +25,7 @@ const NOTHING_UNUSUAL = {
 };
 
 function ReviewRow({ icon = 'question', tone = 'waiting', ...row }) {
-    return <Row leading={<IconTile icon={icon} tone={tone} size={32} />} {...row} />;
+    return <Row icon={icon} tone={tone} tileSize={32} {...row} />;
 }
 
 export function ReviewCard({ run }) {

@@ -69,7 +69,6 @@ export function RunLines({ run }) {
             />
             {isFilterOpen ? (
                 <FilterSheet
-                    title="Filter lines"
                     filters={filters}
                     submitLabel="Show lines"
                     onClose={() => setIsFilterOpen(false)}

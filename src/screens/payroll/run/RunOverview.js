@@ -1,4 +1,5 @@
 import { formatNumber, formatRupees, formatSignedRupees } from '@mohar/core/format.js';
+import { RUN_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
 import { ScrollBody } from '../../../components/common/index.js';
 import {
     Card,
@@ -9,13 +10,13 @@ import {
     ProgressBar,
     RowValue,
     Stack,
+    Stepper,
     Text,
 } from '../../../components/ui/index.js';
 import { describeChange, formatPeople } from '../run-labels.js';
 import { BlockedLinesCard, RunBlockerCards } from './Blockers.js';
 import { BridgeCard } from './BridgeCard.js';
 import { ReviewCard } from './ReviewCard.js';
-import { RunStepper } from './RunStepper.js';
 import { TotalsCard } from './TotalsCard.js';
 import { useRunBlockers } from './useRunBlockers.js';
 
@@ -43,7 +44,7 @@ export function UncomputedRun({ run }) {
     return (
         <ScrollBody>
             <Card>
-                <RunStepper status={run.status} />
+                <Stepper status={run.status} labelsByStatus={RUN_STATUS_LABELS} />
                 <Divider />
                 {run.progress ? (
                     <RunProgress {...run.progress} />
@@ -91,7 +92,7 @@ export function RunOverview({ run }) {
         <ScrollBody>
             <SentBackNotice run={run} />
             <Card>
-                <RunStepper status={run.status} />
+                <Stepper status={run.status} labelsByStatus={RUN_STATUS_LABELS} />
                 <Divider />
                 <KeyFigure
                     label="Total net pay"

@@ -1,11 +1,18 @@
 import { formatFullDate, formatMonth, formatRupees } from '@mohar/core/format.js';
 import { SETTLEMENT_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
 import { LeaderWaitNotice } from '../../../components/approvals/index.js';
-import { Card, Divider, Fact, FactGrid, KeyFigure, Notice } from '../../../components/ui/index.js';
+import {
+    Card,
+    Divider,
+    Fact,
+    FactGrid,
+    KeyFigure,
+    Notice,
+    Stepper,
+} from '../../../components/ui/index.js';
 import { postSettlementVerb } from '../../../services/settlements.service.js';
 import { LineIssues } from '../payslip/LineIssues.js';
 import { PayslipFigures } from '../payslip/PayslipFigures.js';
-import { RunStepper } from '../run/RunStepper.js';
 import { getAmountDue } from './amount-due.js';
 
 function describeProgress({ status, month, net, paidOn, paymentReference }) {
@@ -34,7 +41,7 @@ export function SettlementStatement({ settlement }) {
                 <Notice tone="waiting" icon="undo" title="Sent back" message={sendBackReason} />
             ) : null}
             <Card>
-                <RunStepper
+                <Stepper
                     status={status}
                     labelsByStatus={SETTLEMENT_STATUS_LABELS}
                     lastIcon="rupee-sign"

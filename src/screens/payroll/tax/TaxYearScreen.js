@@ -10,7 +10,7 @@ import {
     Card,
     Divider,
     KeyFigure,
-    PeriodStepper,
+    PeriodBar,
     ProgressBar,
     Row,
     RowCard,
@@ -127,15 +127,20 @@ export function TaxYearScreen({ navigation, route }) {
     }
 
     return (
-        <Screen title="Income tax" subtitle={taxYear?.employeeName}>
-            <ScrollBody>
-                <PeriodStepper
+        <Screen
+            title="Income tax"
+            subtitle={taxYear?.employeeName}
+            toolbar={
+                <PeriodBar
                     title={`Financial year ${financialYear}`}
                     subtitle={taxYear?.isClosed ? 'Closed' : undefined}
                     unit="year"
                     hasNext={financialYear <= currentYear}
                     onStep={stepYear}
                 />
+            }
+        >
+            <ScrollBody>
                 {taxYear ? (
                     <TaxInputs taxYear={taxYear} initialEditedPart={editedPart} />
                 ) : (

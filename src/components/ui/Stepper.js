@@ -1,7 +1,8 @@
-import { RUN_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Inline, Stack, Text } from '../../../components/ui/index.js';
-import { useTheme } from '../../../theme/index.js';
+import { useTheme } from '../../theme/index.js';
+import { Icon } from './Icon.js';
+import { Inline, Stack } from './Layout.js';
+import { Text } from './Text.js';
 
 function Step({ label, index, currentIndex, isLast, lastIcon }) {
     const { palette, tones } = useTheme();
@@ -42,7 +43,7 @@ function Step({ label, index, currentIndex, isLast, lastIcon }) {
 }
 
 /** `labelsByStatus` is in the order of the steps. */
-export function RunStepper({ status, labelsByStatus = RUN_STATUS_LABELS, lastIcon = 'lock' }) {
+export function Stepper({ status, labelsByStatus, lastIcon = 'lock' }) {
     const labels = Object.values(labelsByStatus);
     const currentIndex = Object.keys(labelsByStatus).indexOf(status);
     return (
