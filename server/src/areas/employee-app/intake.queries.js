@@ -22,6 +22,17 @@ function selectPending(db) {
     return db('employeeApp.requests').where({ status: 'pending' }).orderBy('position');
 }
 
+/** Knex modifier that drops the requests of every company that has one of `employeeIds`. */
+export function excludeCompaniesOf(query, employeeIds) {
+    for (const employeeId of employeeIds) {
+        query.whereRaw(
+            `(select company_id from employees where id = requests.employee_id)
+             is distinct from (select company_id from employees where id = ?)`,
+            [employeeId],
+        );
+    }
+}
+
 /**
  * Locks and returns the next request to answer for the queue that `limitToQueue` selects. It is the
  * oldest pending request, of any kind, of the employee who is first in that queue. There is none

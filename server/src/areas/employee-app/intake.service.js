@@ -15,10 +15,14 @@ import { createId } from '#platform/database/records.js';
 import { RuleError } from '#platform/errors.js';
 import { isTemporaryFailure, translateError } from '#platform/translate-error.js';
 import { parseInput } from '#platform/validation.js';
-import { claimBatch, claimNextRequest, saveResults } from './intake.queries.js';
+import { claimBatch, claimNextRequest, excludeCompaniesOf, saveResults } from './intake.queries.js';
 
 const POLL_INTERVAL_MS = 200;
 const MAX_PAUSE_MS = 1_000;
+// A company whose locks are held for longer, as by an import, must not delay the other companies.
+const LOCK_TIMEOUT_MS = 500;
+const LOCK_TIMEOUT_SQL_STATE = '55P03';
+const BUSY_COMPANY_PAUSE_MS = 1_000;
 const DEFECT_MESSAGE = 'Something went wrong. Please send it again.';
 const INCOMPLETE_MESSAGE =
     'A detail is missing, too long or not valid. Check the request and send it again.';
@@ -104,14 +108,25 @@ async function answerRequests(services, kind, rows) {
 
 /** The row locks and the single transaction make each answer happen once. Returns false when idle. */
 function answerNextRequests(services, kinds, queue) {
+    queue.pauses = queue.pauses.filter(({ endsAt }) => endsAt > performance.now());
+    const pausedEmployeeIds = queue.pauses.map(({ employeeId }) => employeeId);
     return services.db.transaction(async (db) => {
-        const first = await claimNextRequest(db, queue.limitToQueue);
+        const first = await claimNextRequest(db, (query) =>
+            query.modify(queue.limitToQueue).modify(excludeCompaniesOf, pausedEmployeeIds),
+        );
         if (!first) {
             return false;
         }
         const kind = kinds.get(first.kind);
         const rows = first.kind === queue.batchKind ? await claimBatch(db, first) : [first];
-        await answerRequests({ ...services, db }, kind, rows);
+        await db.raw(`set local lock_timeout = ${LOCK_TIMEOUT_MS}`);
+        await answerRequests({ ...services, db }, kind, rows).catch((error) => {
+            if (error.code !== LOCK_TIMEOUT_SQL_STATE) {
+                throw error;
+            }
+            const endsAt = performance.now() + BUSY_COMPANY_PAUSE_MS;
+            queue.pauses.push({ employeeId: first.employeeId, endsAt });
+        });
         return true;
     });
 }
@@ -125,7 +140,7 @@ function listQueues(kinds) {
             batchKind,
             limitToQueue: (query) => query.where({ kind: batchKind }),
         })),
-    ];
+    ].map((queue) => ({ ...queue, pauses: [] }));
 }
 
 /** Returns a function that stops the intake after the current requests. */

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
+import { acquireLock } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 import { startRequestIntake } from './intake.service.js';
@@ -37,6 +38,36 @@ test('three servers answer each request once, and each employee’s in order', a
     );
     const sortByEmployee = (list) => list.toSorted((first, second) => (first % 2) - (second % 2));
     expect(sortByEmployee(handled)).toEqual(sortByEmployee(indexes));
+});
+
+test('a request that waits for its company’s lock does not delay another company', async () => {
+    const [busyCompany, otherCompany] = [
+        await server.createCompany(),
+        await server.createCompany(),
+    ];
+    const toRequest = async (company, index) => ({
+        employeeId: (await company.addEmployee()).id,
+        kind: 'locking',
+        payload: { index },
+    });
+    const [busyRequest, otherRequest] = [
+        await toRequest(busyCompany, 0),
+        await toRequest(otherCompany, 1),
+    ];
+    const handled = [];
+    async function handle(context, request) {
+        await acquireLock(context, 'long work');
+        handled.push(request.payload.index);
+    }
+    startIntake({ locking: { payload, handle } });
+
+    await busyCompany.runAsSystem(async (context) => {
+        await acquireLock(context, 'long work');
+        await server.db('employeeApp.requests').insert({ key: busyCompany.id, ...busyRequest });
+        await otherCompany.sendEmployeeRequest(otherRequest);
+    });
+
+    await expect.poll(() => handled, { timeout: 20_000 }).toEqual([1, 0]);
 });
 
 test('a batch that is still running does not delay another kind', async () => {
