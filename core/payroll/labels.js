@@ -28,6 +28,7 @@ export const REVIEW_LABELS = {
     largeSwing: 'Large swing',
     highDeductions: 'Deductions over half',
     pendingLeave: 'Leave still pending',
+    unsettledLeaver: 'No final settlement',
     backdated: 'Backdated change',
     excessContributions: 'PF or ESI remitted in excess',
     owed: 'Carried forward as owed',

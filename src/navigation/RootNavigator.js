@@ -63,7 +63,8 @@ export function RootNavigator({ ref }) {
         );
     }
     // A change of rights discards everything that was loaded under the old ones.
-    const ownerKey = [user.id, user.role, user.departmentId, user.isCommitteeMember].join();
+    const managedDepartmentId = user.role === 'manager' ? user.departmentId : null;
+    const ownerKey = [user.id, user.role, managedDepartmentId, user.isCommitteeMember].join();
     return (
         <QueryCacheProvider key={ownerKey} ownerKey={ownerKey}>
             <SignedInNavigator ref={ref} />

@@ -46,6 +46,13 @@ export function CommitteeMemberFormScreen({ navigation, route }) {
     });
     const isPresiding =
         useWatch({ control: form.control, name: 'roleInCommittee' }) === 'presiding';
+
+    function suggestSeat(user) {
+        if (user.role === 'external') {
+            form.setValue('roleInCommittee', 'external');
+        }
+    }
+
     return (
         <FormScreen
             form={form}
@@ -54,7 +61,12 @@ export function CommitteeMemberFormScreen({ navigation, route }) {
             isSubmitDisabled={useIsOffline()}
         >
             <FormSection>
-                <RecordField name="userId" kind="user" label="Person" />
+                <RecordField
+                    name="userId"
+                    kind="user"
+                    label="Person"
+                    onRecordChange={suggestSeat}
+                />
                 <Button
                     label="Invite someone new"
                     icon="user-plus"

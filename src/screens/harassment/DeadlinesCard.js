@@ -25,6 +25,9 @@ function describeDeadline({ key, dueOn, doneOn }, today) {
             tone: 'brand',
         };
     }
+    if (key === 'reply') {
+        return { label: 'Not received', tone: 'waiting' };
+    }
     return key === 'appeal'
         ? { label: 'Ended' }
         : { label: 'Overdue', tone: 'bad', icon: 'exclamation-circle' };

@@ -4,7 +4,7 @@ import { NO_BANK_CODE } from '@mohar/core/payroll/summary.js';
 import { findMatchingEmployeeIds } from '#areas/employees/matching.service.js';
 import { fetchPage, selectFrom, whereContains, whereDefined } from '#platform/database/queries.js';
 import { presentLine } from './payslips.service.js';
-import { selectPendingLeave } from './review-items.js';
+import { selectPendingLeave, selectUnsettledLeavers } from './review-items.js';
 
 const SORT_COLUMNS = ['sortRank', 'employeeName', 'employeeId'];
 
@@ -65,6 +65,8 @@ function whereInReview(query, context, run, review) {
         query.whereIn('employeeId', run.summary?.sharedAccount.employeeIds ?? []);
     } else if (review === 'pendingLeave') {
         query.whereIn('employeeId', selectPendingLeave(context, run.month).select('employeeId'));
+    } else if (review === 'unsettledLeaver') {
+        query.whereIn('employeeId', selectUnsettledLeavers(context, run.month).select('id'));
     } else if (review) {
         whereTagged(query, review);
     }

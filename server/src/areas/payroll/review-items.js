@@ -32,6 +32,10 @@ const DESCRIBERS = {
         title: `Leave is still pending for ${countPeople(count)}`,
         detail: 'Unpaid days approved later are recovered in the next run',
     }),
+    unsettledLeaver: (count) => ({
+        title: `No final settlement for ${formatCount(count, 'leaver')}`,
+        detail: 'Settle first, so that loans and notice come off their last pay',
+    }),
     backdated: (count) => ({ title: `Arrears or a recovery for ${countPeople(count)}` }),
     excessContributions: (count) => ({
         title: `PF or ESI was remitted in excess for ${countPeople(count)}`,
@@ -59,13 +63,27 @@ export function selectPendingLeave(context, month) {
         .where('to', '>=', getMonthStart(month));
 }
 
+/** Selects the employees whose last day is in `month`, with no settlement for that employment. */
+export function selectUnsettledLeavers(context, month) {
+    const settlements = selectFrom(context, 'settlements').whereRaw(
+        '(settlements.employee_id, settlements.join_date) = (employees.id, employees.join_date)',
+    );
+    return selectFrom(context, 'employees')
+        .whereBetween('lastDay', [getMonthStart(month), getMonthEnd(month)])
+        .whereNotExists(settlements);
+}
+
+/** Counts the items that can change without the run being computed again. */
+async function countOpenItems(context, month) {
+    const [pendingLeave] = await selectPendingLeave(context, month).countDistinct('employeeId');
+    const [unsettledLeaver] = await selectUnsettledLeavers(context, month).count();
+    return { pendingLeave, unsettledLeaver };
+}
+
 /** Returns `[{ code, count, title, detail }]`. */
 export async function listReviewItems(context, { month, status, summary }) {
-    const [pendingLeave] =
-        status === 'locked'
-            ? []
-            : await selectPendingLeave(context, month).countDistinct('employeeId');
-    const groups = { ...summary.tags, sharedAccount: summary.sharedAccount, pendingLeave };
+    const openItems = status === 'locked' ? {} : await countOpenItems(context, month);
+    const groups = { ...summary.tags, sharedAccount: summary.sharedAccount, ...openItems };
     return Object.entries(DESCRIBERS)
         .filter(([code]) => groups[code]?.count > 0)
         .map(([code, describe]) => {

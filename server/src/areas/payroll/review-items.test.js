@@ -18,6 +18,8 @@ beforeAll(async () => {
     const asha = await company.addEmployee({ name: 'Asha Rao', bankAccount: '555000111222' });
     const bala = await company.addEmployee({ name: 'Bala Iyer' });
     const chitra = await company.addEmployee({ name: 'Chitra Das' });
+    const esha = await company.addEmployee({ name: 'Esha Jain' });
+    const farid = await company.addEmployee({ name: 'Farid Khan' });
     await lockMonth(hr, '2026-12');
     await addPayItem(asha, 'earning', 7_600);
     await addPayItem(bala, 'deduction', 18_001);
@@ -31,6 +33,9 @@ beforeAll(async () => {
         bankAccount: '555000111222',
     });
     await leave.requestLeave('2027-01-20', '2027-01-21');
+    await hr.postVerb('/employees', esha, 'exit', { lastDay: '2027-01-31' });
+    await hr.postVerb('/employees', farid, 'exit', { lastDay: '2027-01-31' });
+    await hr.post('/settlements', { employeeId: farid.id });
     run = await computeMonth(hr, '2027-01');
 });
 
@@ -38,6 +43,7 @@ test.each([
     ['largeSwing', ['Asha Rao', 'Bala Iyer']],
     ['highDeductions', ['Bala Iyer']],
     ['pendingLeave', ['Meera Nair']],
+    ['unsettledLeaver', ['Esha Jain']],
     ['bankChanged', ['Chitra Das']],
     ['sharedAccount', ['Asha Rao', 'Dev Shah']],
 ])('%s is worth a look, and opens the lines of %j', async (code, expectedNames) => {

@@ -11,6 +11,7 @@ const REVIEW_ICONS = {
     largeSwing: 'arrows-alt-v',
     highDeductions: 'percent',
     pendingLeave: 'umbrella-beach',
+    unsettledLeaver: 'door-open',
     backdated: 'history',
     excessContributions: 'undo',
     owed: 'forward',
@@ -36,7 +37,10 @@ export function ReviewCard({ run }) {
         icon: REVIEW_ICONS[code],
         title,
         subtitle: detail,
-        onPress: () => openLines(REVIEW_LABELS[code], { review: code }),
+        onPress: () =>
+            code === 'unsettledLeaver' && run.actions.includes('compute')
+                ? openEditor({ screen: 'Settlements' })
+                : openLines(REVIEW_LABELS[code], { review: code }),
     }));
     if (run.unexplainedAbsenceCount > 0) {
         rows.push({
