@@ -10,6 +10,7 @@
  *   leaveDaysChanged   { employeeIds, from, to }: leave approved, cancelled or recounted
  *   payrollRunLocked   { run }
  *   employeeErased     { employeeId }: remove the personal data that the law lets go
+ *   userErased         { name }: remove the name from stored text
  */
 export async function emitEvent(context, name, payload) {
     for (const area of context.areas) {

@@ -10,7 +10,7 @@ import { useCurrentUser } from '../../state/session.js';
 import { EmployeeRow } from './EmployeeRow.js';
 
 const STATUS_OPTIONS = [
-    { value: null, label: 'Everyone' },
+    { value: null, label: 'All' },
     { value: 'current', label: 'Active' },
     { value: 'leaving', label: 'Leaving' },
     { value: 'draft', label: 'Draft' },

@@ -2,6 +2,7 @@ import { formatFullDate, formatRupees } from '@mohar/core/format.js';
 import { EXIT_KIND_LABELS, GENDER_LABELS } from '@mohar/core/schemas/employees.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { useNavigation } from '@react-navigation/native';
+import { useIsFetching } from '@tanstack/react-query';
 import { ScrollBody } from '../../components/common/index.js';
 import { Card, Fact, FactGrid, Notice, Skeleton } from '../../components/ui/index.js';
 import { useServerAction } from '../../hooks/useServerData.js';
@@ -76,8 +77,9 @@ function PersonalCard({ employee, canSeePrivateFacts }) {
 
 function PayCards({ employee }) {
     const isOffline = useIsOffline();
+    const isLoading = useIsFetching() > 0;
     if (employee.isPartial) {
-        return isOffline ? (
+        return isOffline || !isLoading ? (
             <Notice
                 icon="lock"
                 title="Pay, bank and ID details need a connection"

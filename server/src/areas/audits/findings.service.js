@@ -108,3 +108,12 @@ export async function getAssignedSummary(context) {
 export async function deleteEmployeeFindings(context, { employeeId }) {
     await selectFrom(context, 'auditFindings').where({ employeeId }).delete();
 }
+
+/** An overdue filing's finding names the filing's owner. */
+export async function eraseOwnerName(context, { name }) {
+    await selectFrom(context, 'auditFindings')
+        .where({ ruleId: 'overdueFiling' })
+        .update({
+            message: context.db.raw("replace(message, ?, 'with an erased user')", [`with ${name}`]),
+        });
+}

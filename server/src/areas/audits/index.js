@@ -1,8 +1,8 @@
 import { auditRoutes } from './audits.routes.js';
-import { deleteEmployeeFindings, getAssignedSummary } from './findings.service.js';
+import { deleteEmployeeFindings, eraseOwnerName, getAssignedSummary } from './findings.service.js';
 
 export const auditsArea = {
     routes: auditRoutes,
     getHomeSummary: getAssignedSummary,
-    listeners: { employeeErased: deleteEmployeeFindings },
+    listeners: { employeeErased: deleteEmployeeFindings, userErased: eraseOwnerName },
 };

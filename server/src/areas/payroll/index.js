@@ -1,11 +1,11 @@
 import { computeRunInBackground } from './compute.service.js';
 import { getPayrollHomeSummary } from './overview.service.js';
 import { payrollRoutes } from './payroll.routes.js';
-import { eraseRunEventNotes } from './run-records.service.js';
+import { eraseDecisionNotes } from './run-records.service.js';
 
 export const payrollArea = {
     routes: payrollRoutes,
-    listeners: { employeeErased: eraseRunEventNotes },
+    listeners: { employeeErased: eraseDecisionNotes },
     jobs: { computePayrollRun: computeRunInBackground },
     getHomeSummary: getPayrollHomeSummary,
     constraintErrors: {

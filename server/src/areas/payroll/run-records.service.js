@@ -117,6 +117,9 @@ export async function recordRunEvent(context, run, event) {
     });
 }
 
-export function eraseRunEventNotes(context, { employeeId }) {
-    return selectFrom(context, 'payrollRunEvents').where({ employeeId }).update({ note: null });
+export async function eraseDecisionNotes(context, { employeeId }) {
+    await selectFrom(context, 'payslipLineDecisions')
+        .where({ employeeId })
+        .update({ holdReason: null });
+    await selectFrom(context, 'payrollRunEvents').where({ employeeId }).update({ note: null });
 }

@@ -21,6 +21,7 @@ function whereMentions(query, person) {
 export async function eraseUser(context, user) {
     await anonymizeUser(context, user);
     await deleteOrphanedPasskeys(context, user.email);
+    await emitEvent(context, 'userErased', { name: user.name });
     await eraseAuditDetails(
         context,
         (entries) =>
