@@ -2,6 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { OverlayHost } from '../../../src/components/ui/index.js';
 import { DateTimePicker } from '../../../src/device/DateTimePicker.js';
 import { MapView } from '../../../src/device/MapView.js';
 import { PdfView } from '../../../src/device/PdfView.js';
@@ -30,7 +31,9 @@ test.each([
     const onConfirm = jest.fn();
     render(
         <PaperProvider theme={lightTheme}>
-            <DateTimePicker title="When" mode={mode} value={value} onConfirm={onConfirm} />
+            <OverlayHost>
+                <DateTimePicker title="When" mode={mode} value={value} onConfirm={onConfirm} />
+            </OverlayHost>
         </PaperProvider>,
     );
     confirmShownValue();
