@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_CONTEXT } from './test/support/chromium.js';
+import { WORKER_COUNT } from './test/support/worker-count.js';
 
 export default defineConfig({
     testDir: 'test/journeys',
@@ -10,7 +11,7 @@ export default defineConfig({
     build: { external: ['**/core/**', '**/server/**', '**/dev/**'] },
     fullyParallel: true,
     forbidOnly: true,
-    workers: '75%',
+    workers: WORKER_COUNT,
     timeout: 120_000,
     expect: { timeout: 15_000 },
     reporter: 'list',

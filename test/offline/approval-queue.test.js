@@ -95,6 +95,6 @@ test('the fault server refuses a body that the real route’s schema refuses', a
     ]);
     expect(await phone.queue.sendNextDecision()).toMatchObject({
         status: 'refused',
-        message: 'Give a reason',
+        message: 'Reason: Give a reason',
     });
 });
