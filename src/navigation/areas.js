@@ -34,7 +34,7 @@ import { settingsArea } from '../screens/settings/index.js';
  *                     opened less often has `isCompact`
  *   getWaitingLinks   ({ home, user }) => links, each with a `count`, that the bell lists
  *   getSettingsLinks  ({ user }) => links, each with a `section` of SettingsScreen
- *   employeeTabs      [{ value, label, roles, Component }]; Component is given `{ employee }`
+ *   employeeTabs      [{ value, label, tile?, roles, Component }]; Component is given `{ employee }`
  *   SessionEffects    a component that renders nothing, mounted while someone is signed in
  *   onSessionEnd      ({ device, userId, isExpired }) => removes the area's data from the phone
  */

@@ -135,7 +135,6 @@ async function findAxeViolations(page, { colorScheme }) {
         .setLegacyMode()
         .options({
             resultTypes: ['violations'],
-            reporter: 'no-passes',
             ...AXE_OPTIONS[colorScheme],
         })
         .analyze();

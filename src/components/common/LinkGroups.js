@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
         gap: 10,
         minHeight: 56,
         paddingLeft: SPACE.card,
-        paddingRight: 6,
+        paddingRight: 10,
         paddingVertical: 8,
     },
     separator: { width: 1 },

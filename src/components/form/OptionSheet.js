@@ -3,6 +3,7 @@ import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
 import {
     Avatar,
     Icon,
+    IconTile,
     SearchBar,
     Sheet,
     Stack,
@@ -20,6 +21,7 @@ function Option({ option, isSelected, onPress }) {
             onPress={onPress}
             style={[styles.option, isSelected && { backgroundColor: tones.brand.tint }]}
         >
+            {option.tile ? <IconTile {...option.tile} size={36} /> : null}
             {option.personName ? <Avatar name={option.personName} size={36} /> : null}
             <Stack fill gap={1}>
                 <Text variant="input" color={isSelected ? 'brand' : 'text'}>
@@ -37,7 +39,7 @@ function Option({ option, isSelected, onPress }) {
 }
 
 /**
- * A sheet for choosing one of `options`: `[{ value, label, description?, personName? }]`.
+ * A sheet for choosing one of `options`: `[{ value, label, description?, personName?, tile? }]`.
  * `onSelect` receives the option, and the sheet then closes. `onSearch` adds a search bar.
  */
 export function OptionSheet({

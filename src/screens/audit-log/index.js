@@ -19,6 +19,12 @@ export const auditLogArea = {
         },
     ],
     employeeTabs: [
-        { value: 'history', label: 'History', roles: STAFF_ROLES, Component: HistoryTab },
+        {
+            value: 'history',
+            label: 'History',
+            tile: { icon: 'history', tone: 'brand' },
+            roles: STAFF_ROLES,
+            Component: HistoryTab,
+        },
     ],
 };

@@ -40,6 +40,7 @@ export const documentsArea = {
         {
             value: 'documents',
             label: 'Documents',
+            tile: { icon: 'folder-open', tone: 'info' },
             roles: STAFF_ROLES,
             Component: EmployeeDocumentsTab,
         },

@@ -38,6 +38,12 @@ export const employeesArea = {
     ],
     employeeTabs: [
         { value: 'profile', label: 'Profile', roles: STAFF_ROLES, Component: ProfileTab },
-        { value: 'salary', label: 'Salary', roles: HR_AND_LEADERS, Component: SalaryTab },
+        {
+            value: 'salary',
+            label: 'Salary',
+            tile: { icon: 'wallet', tone: 'teal' },
+            roles: HR_AND_LEADERS,
+            Component: SalaryTab,
+        },
     ],
 };

@@ -10,7 +10,13 @@ const LOANS_LINK = { ...LOAN_TILE, title: 'Loans', screen: 'Loans' };
 export const loansArea = {
     screens: { Loans: LoansScreen, Loan: LoanScreen, LoanForm: LoanFormScreen },
     employeeTabs: [
-        { value: 'loans', label: 'Loans', roles: HR_AND_LEADERS, Component: EmployeeLoansTab },
+        {
+            value: 'loans',
+            label: 'Loans',
+            tile: LOAN_TILE,
+            roles: HR_AND_LEADERS,
+            Component: EmployeeLoansTab,
+        },
     ],
     getHomeLinks: ({ home: { loans } }) =>
         loans && [

@@ -42,6 +42,7 @@ export const payrollArea = {
         {
             value: 'payslips',
             label: 'Payslips',
+            tile: { icon: 'rupee-sign', tone: 'payroll' },
             roles: HR_AND_LEADERS,
             Component: EmployeePayslipsTab,
         },

@@ -42,6 +42,12 @@ export const performanceArea = {
         },
     ],
     employeeTabs: [
-        { value: 'performance', label: 'Performance', roles: STAFF_ROLES, Component: ReviewTab },
+        {
+            value: 'performance',
+            label: 'Performance',
+            tile: { icon: 'bullseye', tone: 'leave' },
+            roles: STAFF_ROLES,
+            Component: ReviewTab,
+        },
     ],
 };

@@ -30,7 +30,7 @@ export function PipsScreen({ navigation }) {
             title="Improvement plans"
             action={exportAction}
             toolbar={<Tabs tabs={TABS} value={tab} onChange={setTab} />}
-            addAction={canStart ? addAction : undefined}
+            addAction={canStart && list.items.length > 0 ? addAction : undefined}
         >
             <PagedList
                 list={list}
