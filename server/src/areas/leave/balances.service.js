@@ -3,14 +3,11 @@ import { toYear } from '@mohar/core/dates.js';
 import { formatCount } from '@mohar/core/format.js';
 import { getAvailableDays, getClosingBalance, sumEntries } from '@mohar/core/leave/account.js';
 import { roundDays } from '@mohar/core/leave/entitlement.js';
-import {
-    getAccessibleEmployee,
-    whereHasStatus,
-    whereMatchesEveryTerm,
-} from '#areas/employees/directory.service.js';
+import { getAccessibleEmployee, whereHasStatus } from '#areas/employees/directory.service.js';
+import { fetchEmployeePage } from '#areas/employees/search.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import { EMPLOYEE_CHUNK_SIZE, loadAccounts, lockLeave, postEntries } from './ledger.service.js';
 
@@ -56,21 +53,20 @@ export async function listEmployeeBalances(context, { id, year = toYear(context.
 /** Returns a page of current employees, each with their `balances`. */
 export async function listTeamBalances(
     context,
-    { q, departmentId, year = toYear(context.today), ...page },
+    { departmentId, year = toYear(context.today), ...page },
 ) {
     const query = selectFrom(context, 'employees')
         .join(...onForeignKey('departments', 'employees.departmentId'))
         .modify(limitToDepartment, context)
         .modify(whereDefined, { departmentId })
         .modify(whereHasStatus, context, 'current')
-        .modify(whereMatchesEveryTerm, q)
         .select(
             'employees.id',
             'employees.name',
             'employees.code',
             'departments.name as departmentName',
         );
-    const { items, nextCursor } = await fetchPage(query, page, ['employees.name', 'employees.id']);
+    const { items, nextCursor } = await fetchEmployeePage(query, page);
     const { listAccounts } = await loadAccounts(
         context,
         items.map(({ id }) => id),

@@ -3,13 +3,12 @@ import { planSchedule, projectSchedule } from '@mohar/core/loans.js';
 import { HR_AND_LEADERS } from '@mohar/core/roles.js';
 import { buildLoanDeciderCondition } from '#areas/approvals/approvals.service.js';
 import { countPendingLoans } from '#areas/approvals/pending-counts.service.js';
-import { selectWithEmployee } from '#areas/employees/directory.service.js';
+import { selectWithEmployee, whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import {
     countRows,
     fetchPage,
     onForeignKey,
     selectFrom,
-    whereContains,
     whereDefined,
 } from '#platform/database/queries.js';
 import { assertFound } from '#platform/database/records.js';
@@ -48,7 +47,7 @@ export function selectLoans(context) {
 export function listLoans(context, { q, status, employeeId, ...page }) {
     const query = selectLoans(context)
         .modify(whereDefined, { 'loans.status': status, 'loans.employeeId': employeeId })
-        .modify(whereContains, ['employees.name', 'employees.code'], q);
+        .modify(whereMatchesEveryTerm, q);
     return fetchPage(query, page, ['loans.id'], status === 'requested' ? 'asc' : 'desc');
 }
 

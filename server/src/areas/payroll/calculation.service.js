@@ -5,7 +5,12 @@ import { createUpdateTable } from '@mohar/core/rates/updates.js';
 import { loadRateTables, loadRateUpdates } from '#areas/rates/rates.service.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { addArrears } from './backdated-changes.js';
-import { loadInputs, loadSparseInputs, selectPayableEmployees } from './inputs.queries.js';
+import {
+    loadEmployeeInputs,
+    loadInputs,
+    loadSparseInputs,
+    selectPayableEmployees,
+} from './inputs.queries.js';
 
 const BATCH_SIZE = 1_000;
 
@@ -90,9 +95,10 @@ export async function createInputReader(context, calculation) {
     const sparseInputs = await loadSparseInputs(context, calculation);
     let lastId;
     return async function readNextInputs() {
-        const employees = await selectPayableEmployees(context)
+        const nextEmployees = selectPayableEmployees(context)
             .modify((query) => lastId && query.where('id', '>', lastId))
             .limit(BATCH_SIZE);
+        const employees = await loadEmployeeInputs(context, nextEmployees);
         lastId = employees.at(-1)?.id ?? lastId;
         return loadCompleteInputs(context, calculation, employees, sparseInputs);
     };
@@ -101,7 +107,10 @@ export async function createInputReader(context, calculation) {
 /** Returns the result of prepareCalculation, with one employee's `input` for computeLine. */
 export async function prepareEmployeeCalculation(context, { month, employeeId }) {
     const calculation = await prepareCalculation(context, month);
-    const employees = await selectPayableEmployees(context).where({ id: employeeId });
+    const employees = await loadEmployeeInputs(
+        context,
+        selectPayableEmployees(context).where({ id: employeeId }),
+    );
     const sparseInputs = await loadSparseInputs(context, calculation, [employeeId]);
     const [input] = await loadCompleteInputs(context, calculation, employees, sparseInputs);
     return { ...calculation, input };

@@ -4,7 +4,7 @@ import { LOCKED_LINE_FIELDS } from '@mohar/core/payroll/arrears.js';
 import { listDueEmis } from '#areas/loans/repayments.service.js';
 import { listUnpaidClaims } from '#areas/reimbursements/payouts.service.js';
 import { toTaxYear } from '#areas/tax/tax-years.service.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { fetchAsJson, onForeignKey, selectFrom } from '#platform/database/queries.js';
 
 const EMPLOYEE_FIELDS = [
     'id',
@@ -25,6 +25,7 @@ const EMPLOYEE_FIELDS = [
     'voluntaryPfPct',
     'hasDisability',
     'isPtExempt',
+    'hasPan',
 ];
 const PREVIOUS_LINE_FIELDS = [
     'employeeId',
@@ -65,10 +66,13 @@ const NONE = [];
 const getEmployeeId = (row) => row.employeeId;
 
 export function selectPayableEmployees(context) {
-    return selectFrom(context, 'employees')
-        .whereNot({ status: 'draft' })
-        .select(...EMPLOYEE_FIELDS, context.db.raw('pan is not null as has_pan'))
-        .orderBy('id');
+    return selectFrom(context, 'employees').whereNot({ status: 'draft' }).orderBy('id');
+}
+
+/** `query` narrows selectPayableEmployees. */
+export function loadEmployeeInputs({ db }, query) {
+    const employees = query.select('*', db.raw('pan is not null as has_pan')).as('employees');
+    return fetchAsJson(db.from(employees), EMPLOYEE_FIELDS);
 }
 
 /** Loads the inputs that few employees have, for everyone or only `employeeIds`. */
@@ -103,17 +107,18 @@ export async function loadSparseInputs(context, { month, runId }, employeeIds) {
     };
 }
 
-function selectPreviousLines(context, idRange, lastLockedMonth) {
+function fetchPreviousLines(context, idRange, lastLockedMonth) {
     const lastLine = selectFrom(context, 'payslipLines')
         .whereRaw('payslip_lines.employee_id = employees.id')
         .where('month', '<=', lastLockedMonth)
         .select(PREVIOUS_LINE_FIELDS)
         .orderBy('month', 'desc')
         .limit(1);
-    return selectFrom(context, 'employees')
+    const lines = selectFrom(context, 'employees')
         .whereBetween('employees.id', idRange)
         .joinRaw('cross join lateral ? as line', [lastLine])
         .select('line.*');
+    return fetchAsJson(context.db.from(lines.as('lines')), PREVIOUS_LINE_FIELDS);
 }
 
 /** `employees` are ascending by id. Returns one input for each, without its arrears. */
@@ -156,7 +161,7 @@ export async function loadInputs(context, { period, lockedPeriods }, employees, 
     );
     const previousLines = indexBy(
         period.lastLockedMonth
-            ? await selectPreviousLines(context, idRange, period.lastLockedMonth)
+            ? await fetchPreviousLines(context, idRange, period.lastLockedMonth)
             : NONE,
         getEmployeeId,
     );

@@ -51,6 +51,19 @@ export async function hasRows(query) {
     return Boolean(await query.clone().clearSelect().first(query.client.raw('1 as found')));
 }
 
+/**
+ * Returns the `fields` of the rows of `query`. Each row travels as one JSON value, which Node reads
+ * several times faster than as many columns. A timestamp arrives as text.
+ */
+export async function fetchAsJson(query, fields) {
+    const aliases = fields.map((field) => `"${field}"`);
+    const { rows } = await query.client.raw(
+        `select to_json(source) as value from ? as source (${aliases})`,
+        [query.select(fields)],
+    );
+    return rows.map(({ value }) => value);
+}
+
 function decodeCursor(cursor, columnCount) {
     const values = Buffer.from(cursor, 'base64url').toString().split('\0');
     if (values.length !== columnCount) {
