@@ -12,7 +12,7 @@ import { PAY_LISTS } from './lists/pay.js';
 import { PEOPLE_LISTS } from './lists/people.js';
 import { TIME_LISTS } from './lists/time.js';
 
-export const ROWS_PER_BATCH = 250;
+export const ROWS_PER_BATCH = 100;
 const MAX_XLSX_ROW_COUNT = 200_000;
 
 /** A list has `columns`, and either `selectRows(context, filters)` with `sortColumns`, or `readRows(context)`. */
