@@ -63,11 +63,12 @@ const styles = StyleSheet.create({
     panel: { width: PANEL_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 6 },
     fill: {
         position: 'absolute',
-        top: 0,
-        bottom: 6,
+        // Inset by a point, so that its colour cannot fringe the corners of the card above it.
+        top: 1,
+        bottom: 7,
         width: PANEL_WIDTH * 2,
         borderRadius: RADIUS.card,
     },
-    left: { left: 0 },
-    right: { right: 0 },
+    left: { left: 1 },
+    right: { right: 1 },
 });

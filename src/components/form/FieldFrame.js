@@ -11,7 +11,7 @@ export function FieldFrame({ label, isOptional, hint, error, children }) {
     return (
         <Stack gap={6}>
             {label ? (
-                <Inline wrap gap={0} justify="space-between">
+                <Inline wrap rowGap={0} justify="space-between">
                     <Text variant="label">{label}</Text>
                     {isOptional && isInForm ? (
                         <Text variant="caption" color="muted">

@@ -25,8 +25,7 @@ export function Input({ icon, isNarrow, multiline, minHeight = 84, style, ...pro
                 outlineStyle={styles.outline}
                 contentStyle={[
                     styles.content,
-                    { paddingLeft: icon ? ICON_INSET : SPACE.card },
-                    isNarrow && styles.narrow,
+                    isNarrow ? styles.narrow : { paddingLeft: icon ? ICON_INSET : SPACE.card },
                     multiline && [styles.multiline, { minHeight }],
                 ]}
                 {...props}

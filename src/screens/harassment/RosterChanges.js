@@ -100,6 +100,7 @@ export function PendingChangeCard({ seat }) {
     const isOffline = useIsOffline();
     const canWithdraw = useCurrentUser().role === 'hr' && !seat.canConfirm;
     const buttons = [
+        seat.canConfirm && { name: 'confirm', label: 'Confirm', icon: 'check', tone: 'good' },
         seat.canConfirm && {
             name: 'decline',
             label: 'Decline',
@@ -107,7 +108,6 @@ export function PendingChangeCard({ seat }) {
             tone: 'bad',
             variant: 'tinted',
         },
-        seat.canConfirm && { name: 'confirm', label: 'Confirm', icon: 'check', tone: 'good' },
         canWithdraw && {
             name: 'withdraw',
             label: 'Withdraw',

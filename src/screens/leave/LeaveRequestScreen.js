@@ -32,7 +32,7 @@ function CancelLeaveButton({ request }) {
             <Button
                 label="Cancel this leave"
                 icon="ban"
-                variant="tinted"
+                variant="text"
                 tone="bad"
                 onPress={() => setIsConfirming(true)}
             />

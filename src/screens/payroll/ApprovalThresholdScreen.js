@@ -16,7 +16,7 @@ import { useCurrentUser } from '../../state/session.js';
 
 const thresholdSchema = companySchema.pick({ approvalThresholdInr: true });
 const REQUEST_BADGES = {
-    pending: { label: 'Waiting', icon: 'clock', tone: 'waiting' },
+    pending: { label: 'Pending', tone: 'waiting' },
     approved: { label: 'Approved', tone: 'good' },
     rejected: { label: 'Rejected', tone: 'bad' },
     withdrawn: { label: 'Withdrawn' },

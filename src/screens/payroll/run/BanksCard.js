@@ -15,7 +15,7 @@ function BankRow({ name, count, amount, tone, onPress }) {
     return (
         <Touchable onPress={onPress} style={[styles.row, isLargeText && styles.wrappedRow]}>
             <View style={[styles.dot, { backgroundColor: tones[tone].bar }]} />
-            <Inline fill wrap gap={0} justify="space-between">
+            <Inline fill wrap gap={6} rowGap={0} justify="space-between">
                 <Text>{name}</Text>
                 <Text variant="caption" color="muted">
                     {formatPeople(count)}
