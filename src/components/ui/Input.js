@@ -4,6 +4,7 @@ import { FONT, RADIUS, SPACE } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 
 const ICON_INSET = 40;
+const NARROW_PADDING = { paddingLeft: 8, paddingRight: 4 };
 const MAX_FONT_SCALE = 2;
 const MAX_NARROW_FONT_SCALE = 1.15;
 
@@ -25,7 +26,7 @@ export function Input({ icon, isNarrow, multiline, minHeight = 84, style, ...pro
                 outlineStyle={styles.outline}
                 contentStyle={[
                     styles.content,
-                    isNarrow ? styles.narrow : { paddingLeft: icon ? ICON_INSET : SPACE.card },
+                    isNarrow ? NARROW_PADDING : { paddingLeft: icon ? ICON_INSET : SPACE.card },
                     multiline && [styles.multiline, { minHeight }],
                 ]}
                 {...props}
@@ -46,7 +47,6 @@ const styles = StyleSheet.create({
         minHeight: 48,
         fontFamily: FONT.medium,
     },
-    narrow: { paddingLeft: 8, paddingRight: 4 },
     multiline: { paddingTop: 12, paddingBottom: 12 },
     icon: {
         position: 'absolute',
