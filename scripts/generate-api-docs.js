@@ -1,7 +1,7 @@
 // Writes docs/openapi.json and docs/api-routes.md from the route declarations.
 // With --check, exits 1 if they are out of date instead.
 import { readFile, writeFile } from 'node:fs/promises';
-import { idField } from '@mohar/core/schemas/fields.js';
+import { createIdField } from '@mohar/core/schemas/fields.js';
 import { areas } from '@mohar/server/areas/index.js';
 import { API_PREFIX } from '@mohar/server/platform/http/app.js';
 import { PUBLIC } from '@mohar/server/platform/http/route.js';
@@ -38,7 +38,7 @@ function describeParameters(route) {
         name,
         in: 'path',
         required: true,
-        schema: toJsonSchema(route.params?.[name] ?? idField()),
+        schema: toJsonSchema(route.params?.[name] ?? createIdField()),
     }));
     const { properties = {}, required = [] } = route.query ? toJsonSchema(route.query) : {};
     const queryParameters = Object.entries(properties).map(([name, schema]) => ({

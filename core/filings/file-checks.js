@@ -26,14 +26,14 @@ function findIdentifierProblem(value, field, useCount) {
 }
 
 /** Returns a function that gives the problem, if any, that the PF or ESI portal has with one of `members`. */
-export function createMemberChecker(members, identifierField) {
-    const membersByIdentifier = groupBy(members, (member) => member[identifierField]);
+export function createMemberChecker(members, createIdentifierField) {
+    const membersByIdentifier = groupBy(members, (member) => member[createIdentifierField]);
     return function findMemberProblem(member) {
-        const identifier = member[identifierField];
+        const identifier = member[createIdentifierField];
         const useCount = membersByIdentifier.get(identifier).length;
-        const message = findIdentifierProblem(identifier, identifierField, useCount);
+        const message = findIdentifierProblem(identifier, createIdentifierField, useCount);
         if (message) {
-            return { message, field: identifierField, isBlocking: true };
+            return { message, field: createIdentifierField, isBlocking: true };
         }
         return ASCII_PATTERN.test(toPortalName(member.employeeName))
             ? null

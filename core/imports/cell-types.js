@@ -20,7 +20,7 @@ export function quoteCell(text) {
 }
 
 /** Ignores letter case, spaces and punctuation. */
-export function toLookupKey(text) {
+function toLookupKey(text) {
     return text
         .toLowerCase()
         .replace(/&/g, 'and')

@@ -35,7 +35,7 @@ function listHeadingKeys(heading) {
     return [words.sort().join(' '), text.replace(/ /g, '')].filter(Boolean);
 }
 
-export function statesPeriod(heading) {
+export function hasPeriodWord(heading) {
     return /annual|monthly/.test(listHeadingKeys(heading).join());
 }
 

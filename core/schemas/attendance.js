@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { latitudeField, longitudeField } from './company.js';
 import {
     dateField,
-    idField,
+    createIdField,
     instantField,
     listQuerySchema,
     monthField,
-    optionalField,
+    makeOptional,
     reasonField,
     reasonSchema,
     timeField,
@@ -26,8 +26,8 @@ export const punchSchema = z
 
 export const dayListQuerySchema = listQuerySchema.extend({
     date: dateField.regex(/^20/, 'Choose a date from 2000 on').optional(),
-    departmentId: idField().optional(),
-    employeeId: idField().optional(),
+    departmentId: createIdField().optional(),
+    employeeId: createIdField().optional(),
     filter: z.enum(['flagged', 'onTime', 'late', 'outside', 'absent', 'onLeave']).optional(),
 });
 
@@ -35,13 +35,13 @@ export const employeeMonthQuerySchema = z.object({ month: monthField });
 
 export const departmentMonthQuerySchema = listQuerySchema.extend({
     month: monthField,
-    departmentId: idField().optional(),
+    departmentId: createIdField().optional(),
 });
 
 /** A time that is left out stays as it is, and null removes it. */
 export const correctionSchema = reasonSchema.extend({
-    inAt: optionalField(instantField),
-    outAt: optionalField(instantField),
+    inAt: makeOptional(instantField),
+    outAt: makeOptional(instantField),
 });
 
 /** The form picks times of day, which the app then places on the record's date. */

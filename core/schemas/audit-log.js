@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateField, flagField, idField, listQuerySchema } from './fields.js';
+import { dateField, flagField, createIdField, listQuerySchema } from './fields.js';
 
 const nameField = z.string().max(100).optional();
 
@@ -7,8 +7,8 @@ export const auditLogQuerySchema = listQuerySchema.extend({
     entity: nameField,
     entityId: nameField,
     action: nameField,
-    actorId: idField().optional(),
-    employeeId: idField().optional(),
+    actorId: createIdField().optional(),
+    employeeId: createIdField().optional(),
     from: dateField.optional(),
     to: dateField.optional(),
     includePunches: flagField.default(true),

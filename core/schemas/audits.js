@@ -1,24 +1,24 @@
 import { z } from 'zod';
-import { dateField, flagField, idField, listQuerySchema, textField } from './fields.js';
+import { dateField, flagField, createIdField, listQuerySchema, createTextField } from './fields.js';
 
 export const AUDIT_KIND_LABELS = { dataQuality: 'Data quality', compliance: 'Compliance' };
 
 const kindField = z.enum(Object.keys(AUDIT_KIND_LABELS), 'Choose dataQuality or compliance');
-const ruleIdField = textField('Choose a check', 60);
+const ruleIdField = createTextField('Choose a check', 60);
 
 export const auditSchema = z.object({ kind: kindField });
 
 export const auditListQuerySchema = listQuerySchema.extend({ kind: kindField.optional() });
 
 export const findingListQuerySchema = listQuerySchema.extend({
-    auditId: idField().optional(),
+    auditId: createIdField().optional(),
     ruleId: ruleIdField.optional(),
-    assigneeId: idField().optional(),
+    assigneeId: createIdField().optional(),
     fixed: flagField.optional(),
 });
 
 export const assignmentSchema = z.object({
-    assigneeId: idField('Choose who will fix it'),
+    assigneeId: createIdField('Choose who will fix it'),
     due: dateField,
 });
 

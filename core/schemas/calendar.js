@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { dateField, idField, listQuerySchema, optionalField, textField } from './fields.js';
+import {
+    dateField,
+    createIdField,
+    listQuerySchema,
+    makeOptional,
+    createTextField,
+} from './fields.js';
 
 const YEAR_MESSAGE = 'Choose a year from 2000 to 2099';
 
@@ -11,11 +17,11 @@ export const yearField = z.coerce
 
 export const holidaySchema = z.object({
     date: dateField,
-    name: textField('Enter the holiday’s name', 80),
-    officeId: optionalField(idField()),
+    name: createTextField('Enter the holiday’s name', 80),
+    officeId: makeOptional(createIdField()),
 });
 
 export const holidayListQuerySchema = listQuerySchema.extend({
     year: yearField.optional(),
-    officeId: idField().optional(),
+    officeId: createIdField().optional(),
 });

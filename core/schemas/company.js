@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
     emailField,
-    idField,
-    optionalField,
+    createIdField,
+    makeOptional,
     rupeesField,
     stateField,
-    textField,
+    createTextField,
     timeField,
 } from './fields.js';
 
@@ -20,9 +20,9 @@ export const workWeekSchema = z.object({
 });
 
 export const companySchema = z.object({
-    name: textField('Enter the company’s name'),
+    name: createTextField('Enter the company’s name'),
     state: stateField,
-    address: optionalField(textField('Enter the address', 300)),
+    address: makeOptional(createTextField('Enter the address', 300)),
     payrollLockDay: z.int(LOCK_DAY_MESSAGE).min(1, LOCK_DAY_MESSAGE).max(31, LOCK_DAY_MESSAGE),
     approvalThresholdInr: rupeesField,
     ctcIncludesEmployerContributions: z.boolean('Choose yes or no'),
@@ -34,28 +34,28 @@ export const companyDetailsSchema = companySchema
     .partial({ ctcIncludesEmployerContributions: true });
 
 export const newCompanySchema = companySchema.pick({ name: true, state: true }).extend({
-    hrName: textField('Enter the HR admin’s name'),
+    hrName: createTextField('Enter the HR admin’s name'),
     hrEmail: emailField,
 });
 
 export const departmentSchema = z.object({
-    name: textField('Enter the department’s name', 80),
-    headUserId: optionalField(idField()),
+    name: createTextField('Enter the department’s name', 80),
+    headUserId: makeOptional(createIdField()),
 });
 
-function coordinateField(label, limit) {
+function createCoordinateField(label, limit) {
     const message = `Enter a ${label} from −${limit} to ${limit}`;
     return z.number(message).min(-limit, message).max(limit, message);
 }
 
-export const latitudeField = coordinateField('latitude', 90);
-export const longitudeField = coordinateField('longitude', 180);
+export const latitudeField = createCoordinateField('latitude', 90);
+export const longitudeField = createCoordinateField('longitude', 180);
 
 export const officeSchema = z.object({
-    name: textField('Enter the office’s name', 80),
+    name: createTextField('Enter the office’s name', 80),
     state: stateField,
-    lat: optionalField(latitudeField),
-    lng: optionalField(longitudeField),
+    lat: makeOptional(latitudeField),
+    lng: makeOptional(longitudeField),
     lateAfter: timeField.default('10:15'),
     geofenceRadiusMetres: z
         .int(RADIUS_MESSAGE)

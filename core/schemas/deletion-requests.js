@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { idField, listQuerySchema } from './fields.js';
+import { createIdField, listQuerySchema } from './fields.js';
 
 /** Without `employeeId`, the request is for the caller's own account. */
 export const deletionRequestSchema = z.object({
-    employeeId: idField('Choose an employee').optional(),
+    employeeId: createIdField('Choose an employee').optional(),
 });
 
 export const deletionRequestListQuerySchema = listQuerySchema.extend({
-    userId: idField().optional(),
+    userId: createIdField().optional(),
     status: z.enum(['received', 'done']).optional(),
 });

@@ -3,18 +3,18 @@ import {
     dateField,
     fileKeyField,
     flagField,
-    idField,
+    createIdField,
     listQuerySchema,
-    optionalField,
-    textField,
+    makeOptional,
+    createTextField,
     toPatchSchema,
 } from './fields.js';
 
 const ownerTypeField = z.enum(['employee', 'company'], 'Use employee or company');
 
 export const documentDetailsSchema = z.object({
-    title: textField('Enter a title'),
-    expiresOn: optionalField(dateField),
+    title: createTextField('Enter a title'),
+    expiresOn: makeOptional(dateField),
     isEmployeeFacing: z.boolean().default(false),
     isSharedWithManager: z.boolean().default(false),
 });
@@ -22,7 +22,7 @@ export const documentDetailsSchema = z.object({
 export const newDocumentSchema = documentDetailsSchema
     .extend({
         ownerType: ownerTypeField,
-        ownerId: optionalField(idField()),
+        ownerId: makeOptional(createIdField()),
         fileKey: fileKeyField,
     })
     .refine(({ ownerType, ownerId }) => ownerType === 'company' || Boolean(ownerId), {
@@ -34,7 +34,7 @@ export const documentChangesSchema = toPatchSchema(documentDetailsSchema);
 
 export const documentListSchema = listQuerySchema.extend({
     ownerType: ownerTypeField.optional(),
-    ownerId: idField().optional(),
+    ownerId: createIdField().optional(),
     needsRenewal: flagField.optional(),
     sort: z.enum(['newest', 'oldest', 'title']).default('newest'),
 });

@@ -3,15 +3,15 @@ import {
     dateField,
     emailField,
     flagField,
-    identifierField,
-    idField,
+    createIdentifierField,
+    createIdField,
     listQuerySchema,
-    optionalField,
+    makeOptional,
     positiveRupeesField,
     reasonField,
     rupeesField,
     stateField,
-    textField,
+    createTextField,
     toPatchSchema,
 } from './fields.js';
 
@@ -45,8 +45,8 @@ const VOLUNTARY_PF_MESSAGE = 'Enter a share from 0 to 88%';
 export const salaryAmountsSchema = z.object({
     ctcAnnual: positiveRupeesField,
     basicMonthly: positiveRupeesField,
-    hraMonthly: optionalField(rupeesField),
-    allowanceMonthly: optionalField(rupeesField),
+    hraMonthly: makeOptional(rupeesField),
+    allowanceMonthly: makeOptional(rupeesField),
 });
 
 export const SALARY_FIELDS = Object.keys(salaryAmountsSchema.shape);
@@ -54,23 +54,23 @@ export const SALARY_FIELDS = Object.keys(salaryAmountsSchema.shape);
 export const salarySchema = salaryAmountsSchema.extend({ effectiveFrom: dateField });
 
 export const employeeProfileSchema = z.object({
-    code: textField('Enter an employee code', 30),
-    name: textField('Enter their name'),
-    email: optionalField(emailField),
-    phone: optionalField(textField('Enter a phone number', 20)),
-    gender: optionalField(z.enum(Object.keys(GENDER_LABELS), 'Choose a gender')),
-    birthDate: optionalField(dateField),
-    designation: optionalField(textField('Enter a job title', 80)),
-    departmentId: idField('Choose a department'),
-    managerId: optionalField(idField()),
-    officeId: optionalField(idField()),
+    code: createTextField('Enter an employee code', 30),
+    name: createTextField('Enter their name'),
+    email: makeOptional(emailField),
+    phone: makeOptional(createTextField('Enter a phone number', 20)),
+    gender: makeOptional(z.enum(Object.keys(GENDER_LABELS), 'Choose a gender')),
+    birthDate: makeOptional(dateField),
+    designation: makeOptional(createTextField('Enter a job title', 80)),
+    departmentId: createIdField('Choose a department'),
+    managerId: makeOptional(createIdField()),
+    officeId: makeOptional(createIdField()),
     state: stateField.optional(),
     joinDate: dateField,
-    pan: optionalField(identifierField('pan')),
-    uan: optionalField(identifierField('uan')),
-    esicNo: optionalField(identifierField('esicNo')),
-    bankAccount: optionalField(identifierField('bankAccount')),
-    ifsc: optionalField(identifierField('ifsc')),
+    pan: makeOptional(createIdentifierField('pan')),
+    uan: makeOptional(createIdentifierField('uan')),
+    esicNo: makeOptional(createIdentifierField('esicNo')),
+    bankAccount: makeOptional(createIdentifierField('bankAccount')),
+    ifsc: makeOptional(createIdentifierField('ifsc')),
     isPfMember: z.boolean().optional(),
     isEpsMember: z.boolean().optional(),
     isPfOnFullBasic: z.boolean().optional(),
@@ -103,24 +103,24 @@ export const salaryPreviewSchema = employeeProfileSchema
         hasDisability: true,
         isPtExempt: true,
     })
-    .extend({ ...salaryAmountsSchema.shape, effectiveFrom: optionalField(dateField) });
+    .extend({ ...salaryAmountsSchema.shape, effectiveFrom: makeOptional(dateField) });
 
 export const employeeTransferSchema = employeeProfileSchema
     .pick({ departmentId: true, managerId: true, officeId: true, state: true, designation: true })
-    .extend({ reason: optionalField(reasonField) });
+    .extend({ reason: makeOptional(reasonField) });
 
 export const employeeRehireSchema = salaryAmountsSchema.extend({ joinDate: dateField });
 
 export const employeeExitSchema = z.object({
     lastDay: dateField,
     exitKind: z.enum(Object.keys(EXIT_KIND_LABELS), 'Choose why they left').default('resigned'),
-    reason: optionalField(reasonField),
+    reason: makeOptional(reasonField),
 });
 
 export const employeeListQuerySchema = listQuerySchema.extend({
-    departmentId: idField().optional(),
-    officeId: idField().optional(),
-    managerId: idField().optional(),
+    departmentId: createIdField().optional(),
+    officeId: createIdField().optional(),
+    managerId: createIdField().optional(),
     code: employeeProfileSchema.shape.code.optional(),
     email: emailField.optional(),
     state: stateField.optional(),

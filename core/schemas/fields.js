@@ -9,16 +9,16 @@ import { getDefaultMessage } from './default-messages.js';
 
 z.config({ customError: getDefaultMessage });
 
-export const MAX_RUPEES = 10_000_000_000;
+const MAX_RUPEES = 10_000_000_000;
 export const MAX_PAGE_SIZE = 200;
 const DEFAULT_PAGE_SIZE = 50;
 
-export function idField(message = 'Choose one from the list') {
+export function createIdField(message = 'Choose one from the list') {
     return z.uuid(message).toLowerCase();
 }
 
 /** Required, trimmed text. `message` is shown when it is missing or blank. */
-export function textField(message, maxLength = 120) {
+export function createTextField(message, maxLength = 120) {
     return z
         .string(message)
         .trim()
@@ -26,8 +26,16 @@ export function textField(message, maxLength = 120) {
         .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`);
 }
 
+export function createIntegerField(
+    min,
+    max,
+    message = `Enter a whole number from ${min} to ${max}`,
+) {
+    return z.int(message).min(min, message).max(max, message);
+}
+
 /** Makes a field optional: undefined leaves it unchanged; null or blank text clears it. */
-export function optionalField(schema) {
+export function makeOptional(schema) {
     const convertBlankToNull = (value) =>
         typeof value === 'string' && !value.trim() ? null : value;
     return z.preprocess(convertBlankToNull, schema.nullable()).optional();
@@ -78,7 +86,7 @@ export const rupeesField = z
 
 export const positiveRupeesField = rupeesField.gt(0, 'Enter an amount above ₹0');
 
-export const reasonField = textField('Give a reason', 500);
+export const reasonField = createTextField('Give a reason', 500);
 
 export const versionField = z.int32('Send the version of the record that you saw').min(1);
 
@@ -111,9 +119,9 @@ export function toPatchSchema(createSchema) {
 }
 
 /** `kind` is a key of IDENTIFIER_FORMATS. Case, spaces and hyphens are normalized first. */
-export function identifierField(kind) {
+export function createIdentifierField(kind) {
     const { pattern, message } = IDENTIFIER_FORMATS[kind];
     return z.string(message).overwrite(normalizeIdentifier).regex(pattern, message);
 }
 
-export const fileKeyField = idField('Attach a file');
+export const fileKeyField = createIdField('Attach a file');

@@ -6,21 +6,21 @@ import {
     dateField,
     fileKeyField,
     flagField,
-    identifierField,
-    idField,
+    createIdentifierField,
+    createIdField,
     listQuerySchema,
     monthField,
-    optionalField,
+    makeOptional,
     reasonField,
     rupeesField,
-    textField,
+    createTextField,
 } from './fields.js';
 
 export const INTERVAL_LABELS = { 1: 'Monthly', 3: 'Quarterly', 6: 'Half-yearly', 12: 'Yearly' };
 
 /** An optional code. Case, spaces and hyphens are normalized before `pattern` is tested. */
-export function codeField(pattern, message) {
-    return optionalField(z.string(message).overwrite(normalizeIdentifier).regex(pattern, message));
+export function createCodeField(pattern, message) {
+    return makeOptional(z.string(message).overwrite(normalizeIdentifier).regex(pattern, message));
 }
 
 export const filingListQuerySchema = listQuerySchema.extend({
@@ -28,7 +28,7 @@ export const filingListQuerySchema = listQuerySchema.extend({
     month: monthField.optional(),
     kind: z.enum(FILING_KINDS).optional(),
     status: z.enum(FILING_STATUSES).optional(),
-    ownerId: idField().optional(),
+    ownerId: createIdField().optional(),
     dueFrom: dateField.optional(),
     needsDueDate: flagField.optional(),
 });
@@ -39,33 +39,33 @@ export const calendarQuerySchema = z.object({ month: monthField });
 export const fileQuerySchema = z.object({ omitInvalid: flagField.default(false) });
 
 export const filedDetailsSchema = z.object({
-    reference: textField('Enter the reference number', 60),
+    reference: createTextField('Enter the reference number', 60),
     filedOn: dateField,
-    amountPaid: optionalField(rupeesField),
-    fileKey: optionalField(fileKeyField),
-    bsrCode: codeField(/^\d{7}$/, 'A BSR code has 7 digits'),
-    challanSerial: codeField(/^\d{1,5}$/, 'A challan serial number has up to 5 digits'),
+    amountPaid: makeOptional(rupeesField),
+    fileKey: makeOptional(fileKeyField),
+    bsrCode: createCodeField(/^\d{7}$/, 'A BSR code has 7 digits'),
+    challanSerial: createCodeField(/^\d{1,5}$/, 'A challan serial number has up to 5 digits'),
 });
 
 export const filingCorrectionSchema = filedDetailsSchema.extend({ reason: reasonField });
 
 export const dueDateSchema = z.object({
     dueDate: dateField,
-    reason: optionalField(reasonField),
+    reason: makeOptional(reasonField),
     isStateRule: z.boolean().optional(),
 });
 
-export const filingOwnerSchema = z.object({ ownerId: idField('Choose an owner') });
+export const filingOwnerSchema = z.object({ ownerId: createIdField('Choose an owner') });
 
 export const recurringDeadlineSchema = filingOwnerSchema.extend({
-    title: textField('Enter what is due', 80),
+    title: createTextField('Enter what is due', 80),
     firstDueDate: dateField,
     intervalMonths: z.literal(Object.keys(INTERVAL_LABELS).map(Number), 'Choose how often'),
 });
 
 export const filingSettingsSchema = z.object({
     enabledSchemes: z.array(z.enum(SCHEMES)).max(SCHEMES.length),
-    pfEstablishmentCode: optionalField(
+    pfEstablishmentCode: makeOptional(
         z
             .string()
             .overwrite((code) => normalizeIdentifier(code).replace(/\//g, ''))
@@ -74,11 +74,11 @@ export const filingSettingsSchema = z.object({
                 'The code has 5 letters, 7 digits and a 3-character extension',
             ),
     ),
-    esiEmployerCode: codeField(/^\d{17}$/, 'An employer code has 17 digits'),
-    tan: optionalField(identifierField('tan')),
+    esiEmployerCode: createCodeField(/^\d{17}$/, 'An employer code has 17 digits'),
+    tan: makeOptional(createIdentifierField('tan')),
     ptRegistrations: z.partialRecord(
         z.enum(STATE_CODES),
-        optionalField(textField('Enter the registration number', 30)),
+        makeOptional(createTextField('Enter the registration number', 30)),
     ),
-    defaultOwnerIds: z.partialRecord(z.enum(SCHEMES), idField('Choose an owner')),
+    defaultOwnerIds: z.partialRecord(z.enum(SCHEMES), createIdField('Choose an owner')),
 });

@@ -9,10 +9,10 @@ import { COMMITTEE_ROLE_LABELS } from '../harassment/committee.js';
 import {
     dateField,
     fileKeyField,
-    idField,
+    createIdField,
     listQuerySchema,
-    optionalField,
-    textField,
+    makeOptional,
+    createTextField,
     timeField,
 } from './fields.js';
 
@@ -20,17 +20,17 @@ const MAX_STATEMENT_LENGTH = 20_000;
 const MAX_ATTENDEE_COUNT = 50;
 export const FIRST_REPORT_YEAR = 2013;
 
-const statementField = (message) => textField(message, MAX_STATEMENT_LENGTH);
+const statementField = (message) => createTextField(message, MAX_STATEMENT_LENGTH);
 
 export const committeeMemberSchema = z.object({
-    userId: idField('Choose a person'),
+    userId: createIdField('Choose a person'),
     roleInCommittee: z.enum(Object.keys(COMMITTEE_ROLE_LABELS), 'Choose their seat'),
     isWoman: z.boolean().nullish(),
-    termEnd: optionalField(dateField),
+    termEnd: makeOptional(dateField),
 });
 
 export const workshopSchema = z.object({
-    title: textField('Enter what the workshop covered'),
+    title: createTextField('Enter what the workshop covered'),
     heldOn: dateField,
 });
 
@@ -46,14 +46,14 @@ export const caseListQuerySchema = listQuerySchema.extend({
 
 export const caseSchema = z.object({
     filedOn: dateField,
-    complainantRef: optionalField(textField('Enter a reference')),
-    respondentRef: optionalField(textField('Enter a reference')),
+    complainantRef: makeOptional(createTextField('Enter a reference')),
+    respondentRef: makeOptional(createTextField('Enter a reference')),
     summary: statementField('Describe the complaint'),
-    complainantEmployeeId: optionalField(idField()),
-    respondentEmployeeId: optionalField(idField()),
-    complainantName: optionalField(textField('Enter a name')),
-    respondentName: optionalField(textField('Enter a name')),
-    occurredOn: optionalField(dateField),
+    complainantEmployeeId: makeOptional(createIdField()),
+    respondentEmployeeId: makeOptional(createIdField()),
+    complainantName: makeOptional(createTextField('Enter a name')),
+    respondentName: makeOptional(createTextField('Enter a name')),
+    occurredOn: makeOptional(dateField),
 });
 
 /** The payload of the employee app's `complaint` request. */
@@ -72,13 +72,13 @@ export const replySchema = z.object({
 });
 
 export const hearingSchema = z.object({
-    title: textField('Say who will be heard'),
+    title: createTextField('Say who will be heard'),
     date: dateField,
     time: timeField,
 });
 
 export const minutesSchema = z.object({
-    attendeeIds: z.array(idField(), 'Choose who attended').max(MAX_ATTENDEE_COUNT),
+    attendeeIds: z.array(createIdField(), 'Choose who attended').max(MAX_ATTENDEE_COUNT),
     presentParties: z
         .array(z.enum(['complainant', 'respondent']))
         .max(2)
@@ -87,13 +87,13 @@ export const minutesSchema = z.object({
 });
 
 export const evidenceSchema = z.object({
-    title: textField('Say what this is'),
+    title: createTextField('Say what this is'),
     fileKey: fileKeyField,
 });
 
 export const reliefSchema = z.object({
     kind: z.enum(Object.keys(RELIEF_LABELS), 'Choose the relief'),
-    note: textField('Describe the relief', 2_000),
+    note: createTextField('Describe the relief', 2_000),
 });
 
 export const inquiryEndSchema = z.object({ inquiryEndedOn: dateField });
@@ -113,8 +113,8 @@ export const earlyClosureSchema = z.object({
 
 export const closureSchema = z.object({
     actionTaken: z.enum(Object.keys(EMPLOYER_ACTION_LABELS), 'Choose what the employer did'),
-    closingNote: optionalField(statementField('Add a note')),
+    closingNote: makeOptional(statementField('Add a note')),
     closedOn: dateField,
 });
 
-export const caseMemberSchema = z.object({ userId: idField('Choose a member') });
+export const caseMemberSchema = z.object({ userId: createIdField('Choose a member') });

@@ -4,11 +4,11 @@ import {
     dateField,
     fileKeyField,
     flagField,
-    idField,
+    createIdField,
     instantField,
     listQuerySchema,
-    optionalField,
-    textField,
+    makeOptional,
+    createTextField,
     toPatchSchema,
     versionSchema,
 } from './fields.js';
@@ -20,25 +20,25 @@ export const MAX_ACTIONS = 30;
 
 const severityField = z.enum(Object.keys(SEVERITY_LABELS), 'Choose a severity');
 const statusField = z.enum(Object.keys(INCIDENT_STATUS_LABELS), 'Choose a status');
-const noteField = textField('Write a note', 2_000);
+const noteField = createTextField('Write a note', 2_000);
 
 const incidentSchema = z.object({
-    title: textField('Say what happened in a few words'),
+    title: createTextField('Say what happened in a few words'),
     severity: severityField,
     occurredAt: instantField,
-    description: optionalField(textField('Describe what happened', 5_000)),
-    location: optionalField(textField('Enter where it happened')),
-    departmentId: optionalField(idField()),
-    ownerId: optionalField(idField()),
+    description: makeOptional(createTextField('Describe what happened', 5_000)),
+    location: makeOptional(createTextField('Enter where it happened')),
+    departmentId: makeOptional(createIdField()),
+    ownerId: makeOptional(createIdField()),
     employeeIds: z
-        .array(idField())
+        .array(createIdField())
         .max(MAX_INCIDENT_PEOPLE, `Name at most ${MAX_INCIDENT_PEOPLE} people`)
         .default([]),
 });
 
-export const newIncidentSchema = incidentSchema.extend({ photoKey: optionalField(fileKeyField) });
+export const newIncidentSchema = incidentSchema.extend({ photoKey: makeOptional(fileKeyField) });
 
-export const statusNoteSchema = z.object({ note: optionalField(noteField) });
+export const statusNoteSchema = z.object({ note: makeOptional(noteField) });
 
 export const incidentPatchSchema = toPatchSchema(incidentSchema).extend({
     status: statusField.optional(),
@@ -52,22 +52,22 @@ export const incidentPhotoSchema = z.object({ fileKey: fileKeyField });
 export const incidentListQuerySchema = listQuerySchema.extend({
     status: statusField.optional(),
     severity: severityField.optional(),
-    departmentId: idField().optional(),
+    departmentId: createIdField().optional(),
     isUnresolved: flagField.optional(),
 });
 
 const actionSchema = z.object({
     // Names an existing action, which then keeps its state.
-    id: idField().optional(),
-    text: textField('Say what will be done', 500),
-    ownerId: idField('Choose an owner'),
+    id: createIdField().optional(),
+    text: createTextField('Say what will be done', 500),
+    ownerId: createIdField('Choose an owner'),
     due: dateField,
     done: z.boolean().optional(),
 });
 
 export const rcaSchema = z.object({
     causes: z
-        .array(textField('Give a cause, or remove this step', 500), 'Give at least one cause')
+        .array(createTextField('Give a cause, or remove this step', 500), 'Give at least one cause')
         .min(1, 'Give at least one cause')
         .max(MAX_CAUSES, `Give at most ${MAX_CAUSES} causes`),
     actions: z
@@ -76,8 +76,10 @@ export const rcaSchema = z.object({
         .default([]),
 });
 
-export const newRcaSchema = rcaSchema.extend({ incidentId: idField('Choose an incident') });
+export const newRcaSchema = rcaSchema.extend({ incidentId: createIdField('Choose an incident') });
 
-export const rcaListQuerySchema = listQuerySchema.extend({ incidentId: idField().optional() });
+export const rcaListQuerySchema = listQuerySchema.extend({
+    incidentId: createIdField().optional(),
+});
 
 export const actionPatchSchema = versionSchema.extend({ done: z.boolean('Send true or false') });

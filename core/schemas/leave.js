@@ -4,12 +4,12 @@ import { yearField } from './calendar.js';
 import {
     dateField,
     flagField,
-    idField,
+    createIdField,
     listQuerySchema,
     monthField,
-    optionalField,
+    makeOptional,
     reasonField,
-    textField,
+    createTextField,
     versionSchema,
 } from './fields.js';
 
@@ -23,7 +23,7 @@ const daysField = z
     .refine((days) => roundDays(days) === days, 'Use at most two decimal places');
 
 export const leaveTypeSchema = z.object({
-    name: textField('Enter the leave type’s name', 60),
+    name: createTextField('Enter the leave type’s name', 60),
     paid: z.boolean().default(true),
     annualQuota: daysField,
     carryForwardMax: daysField,
@@ -34,26 +34,26 @@ export const leaveTypeSchema = z.object({
 
 /** The payload of the employee app's `leave` request. */
 export const ownLeaveRequestSchema = z.object({
-    leaveTypeId: idField('Choose a leave type'),
+    leaveTypeId: createIdField('Choose a leave type'),
     from: dateField,
     to: dateField,
     halfDay: z.boolean('Say whether this is a half day').default(false),
-    note: optionalField(textField('Enter a note', 500)),
+    note: makeOptional(createTextField('Enter a note', 500)),
 });
 
 export const ownLeaveCancelSchema = z.object({
-    leaveRequestId: idField('Choose the leave to cancel'),
-    reason: optionalField(reasonField),
+    leaveRequestId: createIdField('Choose the leave to cancel'),
+    reason: makeOptional(reasonField),
 });
 
 export const leaveRequestSchema = z.object({
-    employeeId: idField('Choose an employee'),
+    employeeId: createIdField('Choose an employee'),
     ...ownLeaveRequestSchema.shape,
 });
 
 export const leavePreviewQuerySchema = leaveRequestSchema
     .omit({ note: true })
-    .extend({ halfDay: flagField.default(false), id: idField().optional() });
+    .extend({ halfDay: flagField.default(false), id: createIdField().optional() });
 
 export const leaveOverrideSchema = z.object({
     overrideMode: z
@@ -64,7 +64,7 @@ export const leaveOverrideSchema = z.object({
 
 export const leaveApprovalSchema = versionSchema.extend({
     ...leaveOverrideSchema.shape,
-    overrideReason: optionalField(reasonField),
+    overrideReason: makeOptional(reasonField),
     // The override is refused if the request has become short by more than this.
     seenShortDays: daysField.optional(),
 });
@@ -72,9 +72,9 @@ export const leaveApprovalSchema = versionSchema.extend({
 export const leaveRequestListQuerySchema = listQuerySchema.extend({
     // 'decided' is every status but pending.
     status: z.enum(['pending', 'approved', 'rejected', 'cancelled', 'decided']).optional(),
-    employeeId: idField().optional(),
-    departmentId: idField().optional(),
-    leaveTypeId: idField().optional(),
+    employeeId: createIdField().optional(),
+    departmentId: createIdField().optional(),
+    leaveTypeId: createIdField().optional(),
     // Keeps the pending and approved requests that have this working day.
     date: dateField.optional(),
     canDecide: flagField.optional(),
@@ -82,20 +82,20 @@ export const leaveRequestListQuerySchema = listQuerySchema.extend({
 
 export const leaveCalendarQuerySchema = z.object({
     month: monthField,
-    departmentId: idField().optional(),
+    departmentId: createIdField().optional(),
 });
 
 export const leaveYearQuerySchema = z.object({ year: yearField.optional() });
 
-export const leaveLedgerQuerySchema = leaveYearQuerySchema.extend({ leaveTypeId: idField() });
+export const leaveLedgerQuerySchema = leaveYearQuerySchema.extend({ leaveTypeId: createIdField() });
 
 export const leaveBalanceListQuerySchema = listQuerySchema.extend({
     ...leaveYearQuerySchema.shape,
-    departmentId: idField().optional(),
+    departmentId: createIdField().optional(),
 });
 
 export const leaveAdjustmentSchema = z.object({
-    leaveTypeId: idField('Choose a leave type'),
+    leaveTypeId: createIdField('Choose a leave type'),
     year: yearField,
     change: z.enum(['add', 'remove', 'encash'], 'Choose add, remove or encash'),
     days: daysField.gt(0, 'Enter more than 0 days'),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import {
-    idField,
+    createIdField,
     listQuerySchema,
     monthField,
-    optionalField,
+    makeOptional,
     positiveRupeesField,
     reasonField,
-    textField,
+    createTextField,
     versionSchema,
 } from './fields.js';
 
@@ -24,10 +24,10 @@ export const loanTermsSchema = z.object({
 });
 
 export const loanSchema = z.object({
-    employeeId: idField('Choose an employee'),
+    employeeId: createIdField('Choose an employee'),
     principal: positiveRupeesField,
     ...loanTermsSchema.shape,
-    purpose: optionalField(textField('Enter the purpose', 200)),
+    purpose: makeOptional(createTextField('Enter the purpose', 200)),
 });
 
 /** The employee app's payload. The approver sets the rate. */
@@ -36,9 +36,9 @@ export const loanRequestSchema = loanSchema.omit({ employeeId: true, ratePct: tr
 export const loanApprovalSchema = versionSchema.extend(loanTermsSchema.partial().shape);
 export const disbursementSchema = z.object({ firstEmiMonth: monthField });
 export const prepaymentSchema = z.object({ amount: positiveRupeesField });
-export const emiMonthSchema = z.object({ month: monthField, reason: optionalField(reasonField) });
+export const emiMonthSchema = z.object({ month: monthField, reason: makeOptional(reasonField) });
 
 export const loanListQuerySchema = listQuerySchema.extend({
     status: z.enum(LOAN_STATUSES).optional(),
-    employeeId: idField().optional(),
+    employeeId: createIdField().optional(),
 });

@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { BANK_COLUMN_LABELS, BANK_PRESET_LABELS, resolveBankLayout } from '../filings/bank-file.js';
 import { FILE_DATE_PATTERNS } from '../filings/file-dates.js';
 import { DEFAULT_LEDGER_NAMES } from '../filings/journal.js';
-import { identifierField, optionalField, textField } from './fields.js';
-import { codeField } from './filings.js';
+import { createIdentifierField, makeOptional, createTextField } from './fields.js';
+import { createCodeField } from './filings.js';
 
 export const MAX_BANK_COLUMN_COUNT = 40;
 
 export const bankColumnSchema = z.object({
     source: z.enum(Object.keys(BANK_COLUMN_LABELS), 'Choose what the column holds'),
-    heading: textField('Enter the column’s heading', 60),
-    text: optionalField(textField('Enter the text', 60)),
+    heading: createTextField('Enter the column’s heading', 60),
+    text: makeOptional(createTextField('Enter the text', 60)),
 });
 
 function listLayoutErrors(layout) {
@@ -37,9 +37,9 @@ export const bankLayoutSchema = z
         format: z.enum(['csv', 'xlsx'], 'Choose a file type'),
         hasHeadingRow: z.boolean('Choose yes or no'),
         datePattern: z.enum(FILE_DATE_PATTERNS, 'Choose how dates are written'),
-        debitAccount: optionalField(identifierField('bankAccount')),
-        clientCode: codeField(/^[A-Z\d]{4}$/, 'A client code has 4 letters or digits'),
-        transactionType: codeField(/^[A-Z]$/, 'A transaction type is one letter'),
+        debitAccount: makeOptional(createIdentifierField('bankAccount')),
+        clientCode: createCodeField(/^[A-Z\d]{4}$/, 'A client code has 4 letters or digits'),
+        transactionType: createCodeField(/^[A-Z]$/, 'A transaction type is one letter'),
         columns: z.array(bankColumnSchema).max(MAX_BANK_COLUMN_COUNT),
     })
     .superRefine((layout, refinement) => {
@@ -52,7 +52,7 @@ export const ledgerNamesSchema = z.object(
     Object.fromEntries(
         Object.keys(DEFAULT_LEDGER_NAMES).map((ledger) => [
             ledger,
-            textField('Enter the ledger’s name', 100),
+            createTextField('Enter the ledger’s name', 100),
         ]),
     ),
 );

@@ -10,13 +10,13 @@ import {
 } from '../payroll/labels.js';
 import { EARLIEST_RUN_MONTH } from '../rates/starting-tables.js';
 import {
-    idField,
+    createIdField,
     listQuerySchema,
     monthField,
-    optionalField,
+    makeOptional,
     positiveRupeesField,
     reasonField,
-    textField,
+    createTextField,
     versionSchema,
 } from './fields.js';
 
@@ -42,20 +42,20 @@ export const lineListQuerySchema = listQuerySchema.extend({
         .string()
         .regex(/^([A-Z]{4}|none)$/, 'Give the first four letters of an IFSC')
         .optional(),
-    departmentId: idField().optional(),
-    employeeId: idField().optional(),
+    departmentId: createIdField().optional(),
+    employeeId: createIdField().optional(),
 });
 
 export const adjustmentSchema = z.object({
     kind: z.enum(Object.keys(PAY_ITEM_KIND_LABELS), 'Choose earning or deduction'),
     amount: positiveRupeesField,
-    reason: textField('Say what it is for'),
+    reason: createTextField('Say what it is for'),
 });
 
 export const lineChangesSchema = versionSchema
     .extend({
         held: z.boolean().optional(),
-        holdReason: optionalField(reasonField),
+        holdReason: makeOptional(reasonField),
         adjustments: z
             .array(adjustmentSchema)
             .max(
@@ -65,7 +65,7 @@ export const lineChangesSchema = versionSchema
             .optional(),
         // Null withdraws an earlier choice to carry forward or to record no pay.
         wayOut: z.enum(Object.keys(WAY_OUT_LABELS)).nullish(),
-        reason: optionalField(reasonField),
+        reason: makeOptional(reasonField),
     })
     .refine(({ wayOut, reason }) => !wayOut || reason, {
         path: ['reason'],
@@ -73,15 +73,15 @@ export const lineChangesSchema = versionSchema
     });
 
 export const payItemSchema = adjustmentSchema.extend({
-    employeeId: idField('Choose an employee'),
+    employeeId: createIdField('Choose an employee'),
     firstMonth: monthField,
     isRecurring: z.boolean().default(false),
-    lastMonth: optionalField(monthField),
+    lastMonth: makeOptional(monthField),
 });
 
 export const payItemEndSchema = versionSchema.extend({ lastMonth: monthField.nullable() });
 
 export const payItemListQuerySchema = listQuerySchema.extend({
-    employeeId: idField().optional(),
+    employeeId: createIdField().optional(),
     month: monthField.optional(),
 });

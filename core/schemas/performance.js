@@ -1,23 +1,26 @@
 import { z } from 'zod';
 import { COMPETENCY_LABELS, CYCLE_STATUSES, RELATIONS, TOTAL_WEIGHT } from '../performance.js';
-import { dateField, idField, listQuerySchema, optionalField, textField } from './fields.js';
+import {
+    dateField,
+    createIdField,
+    listQuerySchema,
+    makeOptional,
+    createTextField,
+    createIntegerField,
+} from './fields.js';
 
 export const MAX_KEY_RESULT_COUNT = 8;
 const MAX_REVIEWER_COUNT = 30;
 
-function wholeNumberField(min, max, message = `Enter a whole number from ${min} to ${max}`) {
-    return z.int(message).min(min, message).max(max, message);
-}
-
-const progressField = wholeNumberField(0, 100);
-const ratingField = wholeNumberField(1, 5, 'Choose a rating from 1 to 5');
+const progressField = createIntegerField(0, 100);
+const ratingField = createIntegerField(1, 5, 'Choose a rating from 1 to 5');
 const participantFields = {
-    cycleId: idField('Choose a cycle'),
-    employeeId: idField('Choose an employee'),
+    cycleId: createIdField('Choose a cycle'),
+    employeeId: createIdField('Choose an employee'),
 };
 
 export const cycleSchema = z.object({
-    name: textField('Enter the cycle’s name', 80),
+    name: createTextField('Enter the cycle’s name', 80),
     start: dateField,
     end: dateField,
 });
@@ -34,26 +37,26 @@ export const cycleChangesSchema = cycleSchema.extend({
 });
 
 export const participantListQuerySchema = listQuerySchema.extend({
-    departmentId: idField().optional(),
+    departmentId: createIdField().optional(),
     owes: z.enum(['goals', 'feedback', 'appraisal']).optional(),
 });
 
 export const reviewListQuerySchema = listQuerySchema.extend({
-    cycleId: idField().optional(),
-    employeeId: idField().optional(),
+    cycleId: createIdField().optional(),
+    employeeId: createIdField().optional(),
 });
 
-export const reviewQuerySchema = z.object({ cycleId: idField().optional() });
+export const reviewQuerySchema = z.object({ cycleId: createIdField().optional() });
 
 export const participantSchema = z.object(participantFields);
 
 export const goalSchema = z.object({
-    objective: textField('Enter the objective', 200),
-    weight: wholeNumberField(1, TOTAL_WEIGHT),
+    objective: createTextField('Enter the objective', 200),
+    weight: createIntegerField(1, TOTAL_WEIGHT),
     keyResults: z
         .array(
             z.object({
-                text: textField('Describe the key result', 200),
+                text: createTextField('Describe the key result', 200),
                 progressPct: progressField.default(0),
             }),
             'Add a key result',
@@ -65,20 +68,20 @@ export const goalSchema = z.object({
 export const newGoalSchema = goalSchema.extend(participantFields);
 
 export const goalProgressSchema = z.object({
-    goalId: idField('Choose a goal'),
-    keyResultIndex: wholeNumberField(0, MAX_KEY_RESULT_COUNT - 1, 'Choose a key result'),
+    goalId: createIdField('Choose a goal'),
+    keyResultIndex: createIntegerField(0, MAX_KEY_RESULT_COUNT - 1, 'Choose a key result'),
     progressPct: progressField,
 });
 
 const feedbackSubjectFields = {
     // The default is the subject's latest cycle that has started.
-    cycleId: idField('Choose a cycle').optional(),
-    subjectId: idField('Choose an employee'),
+    cycleId: createIdField('Choose a cycle').optional(),
+    subjectId: createIdField('Choose an employee'),
 };
 
 export const feedbackRequestSchema = z.object({
     ...feedbackSubjectFields,
-    reviewerId: idField('Choose a reviewer'),
+    reviewerId: createIdField('Choose a reviewer'),
     // The default follows the reporting lines.
     relation: z.enum(RELATIONS, 'Choose a relation').optional(),
 });
@@ -86,7 +89,7 @@ export const feedbackRequestSchema = z.object({
 export const feedbackRoundSchema = z.object({
     ...feedbackSubjectFields,
     reviewerIds: z
-        .array(idField())
+        .array(createIdField())
         .min(1, 'Choose at least one reviewer')
         .max(MAX_REVIEWER_COUNT, `Choose at most ${MAX_REVIEWER_COUNT} reviewers`),
 });
@@ -96,19 +99,19 @@ export const feedbackGroupSchema = participantSchema.extend({
 });
 
 export const feedbackListQuerySchema = listQuerySchema.extend({
-    cycleId: idField().optional(),
-    subjectId: idField().optional(),
+    cycleId: createIdField().optional(),
+    subjectId: createIdField().optional(),
 });
 
 export const feedbackAnswerSchema = z.object({
-    requestId: idField('Choose a feedback request'),
+    requestId: createIdField('Choose a feedback request'),
     ratings: z.record(z.enum(Object.keys(COMPETENCY_LABELS)), ratingField, 'Rate each competency'),
-    comment: optionalField(textField('Write a comment', 2000)),
+    comment: makeOptional(createTextField('Write a comment', 2000)),
 });
 
 export const appraisalSchema = z.object({
     rating: ratingField,
-    comment: textField('Write your comments', 5000),
+    comment: createTextField('Write your comments', 5000),
     status: z.enum(['draft', 'final']).default('draft'),
 });
 

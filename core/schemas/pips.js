@@ -3,24 +3,24 @@ import { PIP_PROGRESS_LABELS } from '../pips.js';
 import {
     dateField,
     flagField,
-    idField,
+    createIdField,
     listQuerySchema,
     reasonField,
-    textField,
+    createTextField,
 } from './fields.js';
 
 export const pipTermsSchema = z.object({
     start: dateField,
     end: dateField,
-    goals: textField('Write the goals to be met', 5_000),
+    goals: createTextField('Write the goals to be met', 5_000),
 });
 
-export const pipSchema = pipTermsSchema.extend({ employeeId: idField('Choose an employee') });
+export const pipSchema = pipTermsSchema.extend({ employeeId: createIdField('Choose an employee') });
 
 export const checkInSchema = z.object({
     date: dateField,
     progress: z.enum(Object.keys(PIP_PROGRESS_LABELS), 'Choose how it is going'),
-    note: textField('Note what you discussed', 2_000),
+    note: createTextField('Note what you discussed', 2_000),
 });
 
 export const pipExtensionSchema = z.object({ end: dateField, reason: reasonField });
@@ -31,7 +31,7 @@ export const pipOutcomeSchema = z.object({
 });
 
 export const pipListQuerySchema = listQuerySchema.extend({
-    employeeId: idField().optional(),
+    employeeId: createIdField().optional(),
     status: z.enum(['active', 'extended', 'passed', 'failed']).optional(),
     isRunning: flagField.optional(),
 });

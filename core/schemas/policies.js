@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { flagField, idField, listQuerySchema, textField } from './fields.js';
+import { flagField, createIdField, listQuerySchema, createTextField } from './fields.js';
 
 export const policySchema = z.object({
-    title: textField('Enter a title'),
-    bodyMd: textField('Write the policy', 50_000),
+    title: createTextField('Enter a title'),
+    bodyMd: createTextField('Write the policy', 50_000),
 });
 
 export const policyListQuerySchema = listQuerySchema.extend({
@@ -15,7 +15,7 @@ export const policyListQuerySchema = listQuerySchema.extend({
 export const editionParameter = z.coerce.number().pipe(z.int32().min(1));
 
 export const policyAckSchema = z.object({
-    policyId: idField('Choose a policy'),
+    policyId: createIdField('Choose a policy'),
     // The published version that the employee read. The default is the current one.
     version: z.int32().min(1).optional(),
 });

@@ -4,12 +4,13 @@ import { RENT_CITY_LABELS } from '../rates/income-tax-tables.js';
 import {
     dateField,
     listQuerySchema,
-    optionalField,
+    makeOptional,
     reasonField,
     rupeesField,
     stateField,
-    textField,
+    createTextField,
     versionSchema,
+    createIntegerField,
 } from './fields.js';
 
 const MAX_SLAB_COUNT = 20;
@@ -22,18 +23,13 @@ const percentField = z
     .multipleOf(0.01, 'Use at most two decimal places');
 const monthNumberField = z.int('Choose a month').min(1, 'Choose a month').max(12, 'Choose a month');
 
-function wholeNumberField(max) {
-    const message = `Enter a whole number from 0 to ${max}`;
-    return z.int(message).min(0, message).max(max, message);
-}
-
 function isAscending(values) {
     return values.every((value, index) => index === 0 || value > values[index - 1]);
 }
 
-function slabsField(shape) {
+function createSlabsField(shape) {
     return z
-        .array(z.object({ upTo: optionalField(rupeesField), ...shape }))
+        .array(z.object({ upTo: makeOptional(rupeesField), ...shape }))
         .max(MAX_SLAB_COUNT, `Use at most ${MAX_SLAB_COUNT} slabs`)
         .refine(
             (slabs) => isAscending(slabs.map(({ upTo }) => upTo ?? Infinity)),
@@ -45,10 +41,13 @@ function slabsField(shape) {
         );
 }
 
-const ptSlabsField = slabsField({ amount: rupeesField, specialAmount: optionalField(rupeesField) });
+const ptSlabsField = createSlabsField({
+    amount: rupeesField,
+    specialAmount: makeOptional(rupeesField),
+});
 
 const regimeSchema = z.object({
-    slabs: slabsField({ ratePct: percentField }).min(2, 'Give at least two slabs'),
+    slabs: createSlabsField({ ratePct: percentField }).min(2, 'Give at least two slabs'),
     standardDeduction: rupeesField,
     rebateIncomeLimit: rupeesField,
     maxRebate: rupeesField,
@@ -78,7 +77,7 @@ const RATE_PARAMETER_SCHEMAS = {
             employeePct: percentField,
             employerPct: percentField,
             epsPct: percentField,
-            epsEndAge: wholeNumberField(100),
+            epsEndAge: createIntegerField(0, 100),
             edliPct: percentField,
             adminPct: percentField,
             minAdminCharge: rupeesField,
@@ -99,9 +98,9 @@ const RATE_PARAMETER_SCHEMAS = {
             basis: z.enum(Object.keys(PT_BASIS_LABELS), 'Choose what the tax is judged on'),
             slabs: ptSlabsField,
             femaleSlabs: ptSlabsField.nullish(),
-            specialMonth: optionalField(monthNumberField),
+            specialMonth: makeOptional(monthNumberField),
             collectionMonths: z.array(monthNumberField).max(12).nullish(),
-            exemptFromAge: optionalField(wholeNumberField(100)),
+            exemptFromAge: makeOptional(createIntegerField(0, 100)),
         })
         .refine(({ basis, slabs }) => basis === 'none' || slabs.length > 0, {
             path: ['slabs'],
@@ -129,15 +128,15 @@ const RATE_PARAMETER_SCHEMAS = {
     }),
     wages: z.object({ components: wageComponentsField, minSharePct: percentField }),
     exit: z.object({
-        gratuityDaysPerYear: wholeNumberField(60),
-        gratuityMinYears: wholeNumberField(10),
+        gratuityDaysPerYear: createIntegerField(0, 60),
+        gratuityMinYears: createIntegerField(0, 10),
         maxGratuity: rupeesField,
         maxTaxFreeEncashment: rupeesField,
     }),
 };
 
 const rateKindField = z.enum(Object.keys(RATE_KIND_LABELS), 'Choose a kind of table');
-const sourceField = textField('Say where these rates come from', 300);
+const sourceField = createTextField('Say where these rates come from', 300);
 
 /** The schema of a new table of one `kind`. */
 export function createRateTableSchema(kind) {
@@ -174,7 +173,7 @@ export const applyRateUpdateSchema = versionSchema.extend({
     components: wageComponentsField.optional(),
 });
 
-export const declineRateUpdateSchema = versionSchema.extend({ reason: optionalField(reasonField) });
+export const declineRateUpdateSchema = versionSchema.extend({ reason: makeOptional(reasonField) });
 
 export const rateUpdateListQuerySchema = listQuerySchema.extend({
     status: z.enum(['open', 'applied', 'declined']).optional(),

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { SETTLEMENT_STATUS_LABELS } from '../payroll/labels.js';
 import {
     dateField,
-    idField,
+    createIdField,
     listQuerySchema,
-    optionalField,
+    makeOptional,
     positiveRupeesField,
-    textField,
+    createTextField,
     versionSchema,
 } from './fields.js';
 
@@ -14,27 +14,27 @@ const DAYS_MESSAGE = 'Enter a number of days from 0 to 365';
 
 export const settlementTermsSchema = z.object({
     // The default is all of the encashable balance.
-    encashedDays: optionalField(
+    encashedDays: makeOptional(
         z
             .number(DAYS_MESSAGE)
             .min(0, DAYS_MESSAGE)
             .max(365, DAYS_MESSAGE)
             .multipleOf(0.01, 'Use at most two decimal places'),
     ),
-    noticeShortfallDays: optionalField(
+    noticeShortfallDays: makeOptional(
         z.int(DAYS_MESSAGE).min(0, DAYS_MESSAGE).max(365, DAYS_MESSAGE),
     ),
 });
 
 export const newSettlementSchema = settlementTermsSchema.extend({
-    employeeId: idField('Choose an employee'),
+    employeeId: createIdField('Choose an employee'),
 });
 
 export const settlementComputeSchema = versionSchema.extend(settlementTermsSchema.shape);
 
 export const settlementPaymentSchema = z.object({
     paidOn: dateField,
-    paymentReference: optionalField(textField('Enter the bank’s reference', 60)),
+    paymentReference: makeOptional(createTextField('Enter the bank’s reference', 60)),
 });
 
 export const settlementRepaymentSchema = settlementPaymentSchema
@@ -46,5 +46,5 @@ export const employeeSettlementQuerySchema = z.object({ joinDate: dateField.opti
 
 export const settlementListQuerySchema = listQuerySchema.extend({
     status: z.enum(Object.keys(SETTLEMENT_STATUS_LABELS)).optional(),
-    employeeId: idField().optional(),
+    employeeId: createIdField().optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField, idField, textField } from './fields.js';
+import { emailField, createIdField, createTextField } from './fields.js';
 
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MINUTES = 5;
@@ -17,11 +17,11 @@ export const codeSignInSchema = codeRequestSchema.extend({
 
 export const refreshSchema = z.object({ refreshToken: z.string().max(500) });
 
-const deviceNameField = textField('Name the device', 80);
+const deviceNameField = createTextField('Name the device', 80);
 const encodedBytesField = z.string().max(20_000);
 
 // Only the fields that the server verifies. The phone's library omits `rawId` and `type` at times.
-function credentialSchema(responseShape) {
+function createCredentialSchema(responseShape) {
     return z
         .object({
             id: z.string().max(1400),
@@ -33,7 +33,7 @@ function credentialSchema(responseShape) {
 export const signInSchema = codeRequestSchema
     .extend({
         code: codeSignInSchema.shape.code.optional(),
-        passkey: credentialSchema({
+        passkey: createCredentialSchema({
             authenticatorData: encodedBytesField,
             signature: encodedBytesField,
         }).optional(),
@@ -43,7 +43,7 @@ export const signInSchema = codeRequestSchema
 
 export const passkeyRegistrationSchema = z.object({
     name: deviceNameField.default('Passkey'),
-    credential: credentialSchema({ attestationObject: encodedBytesField }),
+    credential: createCredentialSchema({ attestationObject: encodedBytesField }),
 });
 
-export const companySwitchSchema = z.object({ companyId: idField('Choose a company') });
+export const companySwitchSchema = z.object({ companyId: createIdField('Choose a company') });

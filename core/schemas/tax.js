@@ -1,18 +1,18 @@
 import { z } from 'zod';
 import { REGIME_LABELS } from '../payroll/labels.js';
 import { RENT_CITY_LABELS } from '../rates/income-tax-tables.js';
-import { financialYearField, optionalField, rupeesField, versionField } from './fields.js';
+import { financialYearField, makeOptional, rupeesField, versionField } from './fields.js';
 
 /** Yearly amounts. They count under the old regime only, each up to its legal limit. */
 export const declarationsSchema = z.object({
-    rentAnnual: optionalField(rupeesField),
-    rentCity: optionalField(z.enum(Object.keys(RENT_CITY_LABELS), 'Choose a city')),
-    investments: optionalField(rupeesField),
-    nps: optionalField(rupeesField),
-    healthInsurance: optionalField(rupeesField),
-    parentsHealthInsurance: optionalField(rupeesField),
+    rentAnnual: makeOptional(rupeesField),
+    rentCity: makeOptional(z.enum(Object.keys(RENT_CITY_LABELS), 'Choose a city')),
+    investments: makeOptional(rupeesField),
+    nps: makeOptional(rupeesField),
+    healthInsurance: makeOptional(rupeesField),
+    parentsHealthInsurance: makeOptional(rupeesField),
     areParentsSenior: z.boolean().optional(),
-    homeLoanInterest: optionalField(rupeesField),
+    homeLoanInterest: makeOptional(rupeesField),
 });
 
 export const earlierPaySchema = z

@@ -1,15 +1,21 @@
 import { z } from 'zod';
 import { ALL_ROLES } from '../roles.js';
-import { emailField, idField, listQuerySchema, optionalField, textField } from './fields.js';
+import {
+    emailField,
+    createIdField,
+    listQuerySchema,
+    makeOptional,
+    createTextField,
+} from './fields.js';
 
 const roleField = z.enum(ALL_ROLES, 'Choose a role');
 
 export const userSchema = z.object({
-    name: textField('Enter their name'),
+    name: createTextField('Enter their name'),
     email: emailField,
     role: roleField,
-    departmentId: optionalField(idField()),
-    employeeId: optionalField(idField()),
+    departmentId: makeOptional(createIdField()),
+    employeeId: makeOptional(createIdField()),
 });
 
 export const userListQuerySchema = listQuerySchema.extend({
@@ -21,6 +27,6 @@ export const userListQuerySchema = listQuerySchema.extend({
         .transform((roles) => roles.split(','))
         .pipe(z.array(roleField))
         .optional(),
-    departmentId: idField().optional(),
+    departmentId: createIdField().optional(),
     status: z.enum(['active', 'suspended']).optional(),
 });

@@ -3,7 +3,7 @@ import { ACCESS_TOKEN, signToken, verifyToken } from '@mohar/server/areas/sign-i
 import { createContext } from '@mohar/server/platform/context.js';
 
 /** A reply with an error status. It has the error's `status`, `code`, `fields` and `details`. */
-export class RequestFailure extends Error {
+class RequestFailure extends Error {
     constructor(requestLine, { status, body }) {
         super(body.error.message);
         Object.assign(this, body.error, { status, requestLine });

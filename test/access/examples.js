@@ -9,7 +9,7 @@ import { buildValue, toJsonSchema } from './schema-values.js';
 
 const FILE_FIELDS = ['fileKey', 'receiptKey'];
 
-export const findRoute = (name) => ROUTES.find((route) => route.name === name);
+const findRoute = (name) => ROUTES.find((route) => route.name === name);
 const getCollectionPath = (route) => route.path.split('/:')[0];
 
 function listCommonValues({ sample, employee, cycle, leaveType, hr }) {

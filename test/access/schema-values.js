@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const EXAMPLE_DATE = '2027-01-18';
+const EXAMPLE_DATE = '2027-01-18';
 const EXAMPLE_TEXTS = ['Example', '2027-01', '10:00'];
 const EXAMPLES_BY_FORMAT = {
     date: EXAMPLE_DATE,

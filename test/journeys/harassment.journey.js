@@ -1,5 +1,5 @@
 import { drawPhoto } from '../../dev/sample/drawings.js';
-import { enterCase, formCommittee } from '../support/committee.js';
+import { enterCase, createCommittee } from '../support/committee.js';
 import { expect, test } from '../support/journey.js';
 import { chooseFile, readPhone } from '../support/phone.js';
 
@@ -10,7 +10,7 @@ test('check 9: a manager off the committee finds no harassment case', async ({
     company,
     page,
 }) => {
-    const { presiding } = await formCommittee(company);
+    const { presiding } = await createCommittee(company);
     const { id, number } = await enterCase(presiding);
     await app.launchApp(await company.addUser('manager'));
     await expect(app.getRow('Internal committee')).toBeVisible();
@@ -30,7 +30,7 @@ test('check 9: a manager off the committee finds no harassment case', async ({
 });
 
 test('an inquiry leaves nothing in the phone’s storage', async ({ app, company, page }) => {
-    const { external } = await formCommittee(company);
+    const { external } = await createCommittee(company);
     await app.launchApp(external);
     await app.tapRow('Harassment cases');
     await app.tapButton('Enter a complaint');
@@ -81,7 +81,7 @@ test('an inquiry leaves nothing in the phone’s storage', async ({ app, company
 });
 
 test('a case’s actions are disabled offline', async ({ app, company, context }) => {
-    const { member } = await formCommittee(company);
+    const { member } = await createCommittee(company);
     const { number } = await enterCase(member);
     await app.launchApp(member);
     await app.tapRow('Committee work is waiting');
@@ -93,7 +93,7 @@ test('a case’s actions are disabled offline', async ({ app, company, context }
 });
 
 test('an appointment waits for the presiding member', async ({ app, company }) => {
-    const { presiding } = await formCommittee(company);
+    const { presiding } = await createCommittee(company);
     await app.launchApp(company.hr);
     await app.tapRow('Internal committee');
     await app.tapButton('Appoint a member');

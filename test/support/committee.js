@@ -13,7 +13,7 @@ export function proposeMember(company, client, roleInCommittee = 'member', value
 }
 
 /** Seats a lawful committee, and returns its members' clients. */
-export async function formCommittee(company) {
+export async function createCommittee(company) {
     const presiding = await addStaffUser(company, 'Lakshmi Narayan', 'female');
     const member = await addStaffUser(company, 'Revathi Prabhu', 'female');
     const maleMember = await addStaffUser(company, 'Suresh Gowda', 'male');

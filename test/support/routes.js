@@ -13,7 +13,7 @@ export function listPathParameters(route) {
 }
 
 /** A parameter that `params` does not name takes `params.id`. */
-export function fillPath(route, params) {
+function fillPath(route, params) {
     return route.path.replace(PATH_PARAMETER, (_, name) => params[name] ?? params.id);
 }
 

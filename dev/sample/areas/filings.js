@@ -80,7 +80,7 @@ export function planEvents(sample) {
     const isMissed = (filing) =>
         missedDeadlines.some(({ kind, month }) => kind === filing.kind && month === filing.month);
 
-    async function fileWhatIsDue(date) {
+    async function markDueFilingsFiled(date) {
         for (const filing of await sample.hr.listAll('/filings', { status: 'due' })) {
             const isReady = filing.kind === 'CUSTOM' || filing.amount !== null;
             if (
@@ -98,6 +98,6 @@ export function planEvents(sample) {
     );
     return [
         { date: sample.startDate, run: () => setUpFilings(sample) },
-        ...filingDates.map((date) => ({ date, run: () => fileWhatIsDue(date) })),
+        ...filingDates.map((date) => ({ date, run: () => markDueFilingsFiled(date) })),
     ];
 }

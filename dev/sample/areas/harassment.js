@@ -5,7 +5,7 @@ import { toSampleEmail } from '../organisation.js';
 const CASES_PATH = '/harassment-cases';
 
 /** The presiding member is appointed last, so that no appointment waits for her confirmation. */
-async function formCommittee(sample) {
+async function createCommittee(sample) {
     const { users } = sample;
     users.presiding = users.weavingManager;
     users.external = await sample.inviteUser({
@@ -189,7 +189,7 @@ export function planEvents(sample) {
     const workshopDate = shiftDate(sample.startDate, 40);
     const workshop = { title: 'Awareness session for all staff', heldOn: workshopDate };
     return [
-        { date: sample.startDate, run: () => formCommittee(sample) },
+        { date: sample.startDate, run: () => createCommittee(sample) },
         {
             date: workshopDate,
             run: () => sample.users.presiding.post('/committee-workshops', workshop),

@@ -17,7 +17,7 @@ const secretKeySchema = z
         'is not random; generate one with `openssl rand -hex 32`',
     );
 
-function urlSchema(protocol, message) {
+function createUrlSchema(protocol, message) {
     return z.string('is missing').pipe(z.url({ protocol, error: message }));
 }
 
@@ -50,8 +50,8 @@ const databaseEnvironmentSchema = z.object({
 });
 
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
-    PUBLIC_URL: urlSchema(/^https?$/, 'must be an https:// URL'),
-    SMTP_URL: urlSchema(/^smtps?$/, 'must be an smtp:// or smtps:// URL'),
+    PUBLIC_URL: createUrlSchema(/^https?$/, 'must be an https:// URL'),
+    SMTP_URL: createUrlSchema(/^smtps?$/, 'must be an smtp:// or smtps:// URL'),
     MAIL_FROM: z.string('is missing').includes('@', 'must be an e-mail address'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
     HOST: z.string().default('127.0.0.1'),

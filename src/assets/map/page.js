@@ -36,7 +36,7 @@ function drawMarks() {
     createMarks(map, scene).forEach((mark) => marks.addLayer(mark));
 }
 
-function frameScene() {
+function fitSceneBounds() {
     const { office, pin, device, isOverview } = scene;
     const bounds = L.latLngBounds([pin, device].filter(Boolean));
     if (office) {
@@ -66,7 +66,7 @@ function showScene(newScene) {
         document.documentElement.style.setProperty(`--${name}`, color);
     }
     if (!isAnswerToTap) {
-        frameScene();
+        fitSceneBounds();
     }
     L.setOptions(baseLayer, { colors: scene.colors });
     baseLayer.remove().addTo(map);
@@ -77,7 +77,7 @@ function showScene(newScene) {
 }
 
 map.on('moveend', drawMarks);
-map.on('resize', frameScene);
+map.on('resize', fitSceneBounds);
 map.on('click', ({ latlng }) => {
     if (scene.isEditable) {
         const { lat, lng } = latlng.wrap();

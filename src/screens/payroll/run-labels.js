@@ -3,7 +3,7 @@ import { RUN_STATUS_LABELS } from '@mohar/core/payroll/labels.js';
 
 export const PAYROLL_TILE = { icon: 'rupee-sign', tone: 'payroll' };
 export const RUN_STATUSES = Object.keys(RUN_STATUS_LABELS);
-export const WAITING_BADGE = { label: 'Waiting for you', icon: 'clock', tone: 'waiting' };
+const WAITING_BADGE = { label: 'Waiting for you', icon: 'clock', tone: 'waiting' };
 
 const STATUS_BADGES = {
     draft: { tone: 'neutral' },

@@ -1,13 +1,13 @@
 // Who may decide a request. The rules are SQL conditions, so that lists, counts and decisions
 // agree. Each condition needs `employees` and `departments` in the query; see selectWithEmployee.
 import { HR_AND_LEADERS } from '@mohar/core/roles.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { ForbiddenError } from '#platform/errors.js';
 
 const ACTOR_IS_NOT_SUBJECT = 'employees.id is distinct from cast(:actorEmployeeId as uuid)';
 
 /** True when an active user other than the request's subject meets `condition` on `approver`. */
-function anyApprover(condition) {
+function buildApproverExists(condition) {
     return `exists (
         select from users approver
         where approver.company_id = employees.company_id and approver.status = 'active'
@@ -21,7 +21,9 @@ const IS_MANAGER_OR_HEAD = `approver.role <> 'external'
 const IS_DEPARTMENT_MANAGER = `approver.role = 'manager'
     and approver.department_id = employees.department_id`;
 const IS_HR_OR_LEADER = "approver.role in ('hr', 'leader')";
-const ACTOR_IS_MANAGER_OR_HEAD = anyApprover(`approver.id = :actorId and ${IS_MANAGER_OR_HEAD}`);
+const ACTOR_IS_MANAGER_OR_HEAD = buildApproverExists(
+    `approver.id = :actorId and ${IS_MANAGER_OR_HEAD}`,
+);
 const SUBJECT_IS_HR = `exists (
     select from users subject
     where subject.company_id = employees.company_id and subject.employee_id = employees.id
@@ -29,17 +31,17 @@ const SUBJECT_IS_HR = `exists (
 )`;
 
 const TEAM_REQUEST_CONDITIONS = {
-    hr: `${ACTOR_IS_NOT_SUBJECT} or not ${anyApprover(`${IS_HR_OR_LEADER} or ${IS_DEPARTMENT_MANAGER}`)}`,
+    hr: `${ACTOR_IS_NOT_SUBJECT} or not ${buildApproverExists(`${IS_HR_OR_LEADER} or ${IS_DEPARTMENT_MANAGER}`)}`,
     manager: `${ACTOR_IS_MANAGER_OR_HEAD} or (
-        ${anyApprover(`approver.id = :actorId and ${IS_DEPARTMENT_MANAGER}`)}
-        and not ${anyApprover(IS_MANAGER_OR_HEAD)}
+        ${buildApproverExists(`approver.id = :actorId and ${IS_DEPARTMENT_MANAGER}`)}
+        and not ${buildApproverExists(IS_MANAGER_OR_HEAD)}
     )`,
     leader: `${ACTOR_IS_MANAGER_OR_HEAD} or ${SUBJECT_IS_HR}`,
 };
 
 const LOAN_CONDITIONS = {
     hr: `:amountColumn: <= :thresholdPaise
-        and (${ACTOR_IS_NOT_SUBJECT} or not ${anyApprover(IS_HR_OR_LEADER)})`,
+        and (${ACTOR_IS_NOT_SUBJECT} or not ${buildApproverExists(IS_HR_OR_LEADER)})`,
     leader: ACTOR_IS_NOT_SUBJECT,
 };
 
@@ -79,7 +81,7 @@ export function canApproveAmount(context, amountPaise) {
 
 export async function assertTeamDecider(context, employeeId) {
     const employee = await selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .where('employees.id', employeeId)
         .where(buildTeamDeciderCondition(context))
         .first('employees.id');

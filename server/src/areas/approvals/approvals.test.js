@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { insertRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { insertRows, buildJoin, selectFrom } from '#platform/database/queries.js';
 import { createId } from '#platform/database/records.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 import { buildLoanDeciderCondition, buildTeamDeciderCondition } from './approvals.service.js';
@@ -92,7 +92,7 @@ function selectDecisionRights(context, user) {
             'employees.version',
         );
     return selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .select('employees.id', {
             leave: buildTeamDeciderCondition({ ...context, actor }),
             smallLoan: buildLoanCondition(1),

@@ -2,7 +2,7 @@
 // attendance was not being recorded, so a missing punch says nothing.
 import { getMonthEnd, getMonthStart } from '@mohar/core/dates.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
-import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { loadScopeRows, resolveDepartmentId, sumCountRows } from './counts.service.js';
 import { toRecordId } from './record-ids.js';
 import { getOfficeOnDateSql } from './schedule.queries.js';
@@ -48,7 +48,7 @@ export async function listUnexplainedAbsences(context, { month, q, ...page }) {
     );
     const officeKeySql = `coalesce(cast(${getOfficeOnDateSql('cast(day as date)')} as text), 'none')`;
     const query = selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .joinRaw(
             `join lateral (
                  select array_agg(day order by day) as dates

@@ -1,4 +1,4 @@
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { getOfficeOnDateSql } from './schedule.queries.js';
 
 const RECORD_FIELDS = [
@@ -61,7 +61,7 @@ export function selectDay(context, date, { filter, absentOfficeIds } = {}) {
     const query = selectEmployedDays(context, context.db.raw('(select cast(? as date))', [date]), {
         isSparse,
     })
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .select(
             'employees.name as employeeName',
             'employees.code as employeeCode',

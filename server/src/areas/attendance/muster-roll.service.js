@@ -3,7 +3,7 @@ import { groupBy, indexBy } from '@mohar/core/collections.js';
 import { formatMonth, formatShortDate } from '@mohar/core/format.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { fetchInBatches } from '#platform/database/batches.js';
-import { onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { buildJoin, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { createXlsxResponse } from '#platform/spreadsheets/xlsx.js';
 import { resolveDepartmentId } from './counts.service.js';
 import { selectDays } from './days.queries.js';
@@ -39,7 +39,7 @@ function getMark(day) {
 
 async function* generateRowBatches(context, schedule, departmentId) {
     const query = selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .modify(whereDefined, { 'employees.departmentId': departmentId })
         .select('employees.id', 'code', 'employees.name', 'departments.name as departmentName');
     for await (const employees of fetchInBatches(

@@ -6,7 +6,7 @@ import {
     acquireLock,
     countRows,
     fetchPage,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereDefined,
 } from '#platform/database/queries.js';
@@ -20,7 +20,7 @@ const AUDIT = { table: 'audits', name: 'audit', jsonFields: ['rules'] };
 
 function selectAudits(context) {
     return selectFrom(context, 'audits')
-        .join(...onForeignKey('users', 'audits.runBy'))
+        .join(...buildJoin('users', 'audits.runBy'))
         .select('audits.*', 'users.name as runByName');
 }
 

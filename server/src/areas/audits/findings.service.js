@@ -2,7 +2,7 @@ import { formatCount } from '@mohar/core/format.js';
 import { recordAudit } from '#platform/audit/record.js';
 import {
     fetchPage,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
     whereDefined,
@@ -17,7 +17,7 @@ const MAX_HOME_COUNT = 1000;
 
 export async function listFindings(context, { q, auditId, ruleId, assigneeId, fixed, ...page }) {
     const query = selectFrom(context, 'auditFindings')
-        .leftJoin(...onForeignKey('users', 'auditFindings.assigneeId'))
+        .leftJoin(...buildJoin('users', 'auditFindings.assigneeId'))
         .modify(whereDefined, { ruleId, assigneeId, fixed })
         .modify(whereContains, ['subject'], q)
         .select('auditFindings.*', 'users.name as assigneeName');

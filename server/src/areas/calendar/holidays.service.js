@@ -1,6 +1,6 @@
 import { formatFullDate } from '@mohar/core/format.js';
 import { saveRecords } from '#platform/database/bulk-records.js';
-import { fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, selectFrom, whereContains } from '#platform/database/queries.js';
 import {
     assertFound,
     deleteRecord,
@@ -19,7 +19,7 @@ const HOLIDAY = {
 
 function selectHolidays(context) {
     return selectFrom(context, 'holidays')
-        .leftJoin(...onForeignKey('offices', 'holidays.officeId'))
+        .leftJoin(...buildJoin('offices', 'holidays.officeId'))
         .select('holidays.*', 'offices.name as officeName');
 }
 

@@ -1,6 +1,6 @@
 import { whereHasStatus } from '#areas/employees/directory.service.js';
 import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
-import { fetchPage, onForeignKey, selectFrom, whereContains } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, selectFrom, whereContains } from '#platform/database/queries.js';
 import {
     assertFound,
     deleteRecord,
@@ -10,7 +10,7 @@ import {
     updateRecord,
 } from '#platform/database/records.js';
 
-export const DEPARTMENT = {
+const DEPARTMENT = {
     table: 'departments',
     name: 'department',
     describe: (department) => `the department ${department.name}`,
@@ -25,7 +25,7 @@ function selectDepartments(context) {
         .where('headcounts.departmentId', context.db.ref('departments.id'))
         .select(context.db.raw('coalesce(sum(active_count), 0) + ?', [leavingCount]));
     return selectFrom(context, 'departments')
-        .leftJoin(...onForeignKey('users as heads', 'departments.headUserId'))
+        .leftJoin(...buildJoin('users as heads', 'departments.headUserId'))
         .select('departments.*', 'heads.name as headName', { activeCount });
 }
 

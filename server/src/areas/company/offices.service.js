@@ -9,7 +9,7 @@ import {
 } from '#platform/database/records.js';
 import { emitEvent } from '#platform/events.js';
 
-export const OFFICE = {
+const OFFICE = {
     table: 'offices',
     name: 'office',
     describe: (office) => `the office ${office.name}`,

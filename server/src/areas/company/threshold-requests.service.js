@@ -4,7 +4,7 @@ import {
     countRows,
     fetchPage,
     hasRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
 } from '#platform/database/queries.js';
 import { insertRecord, lockRecordAtVersion, updateRecord } from '#platform/database/records.js';
@@ -84,8 +84,8 @@ export async function decideThresholdRequest(context, { id, version, reason }, s
 
 export async function listThresholdRequests(context, page) {
     const query = selectFrom(context, THRESHOLD_REQUEST.table)
-        .join(...onForeignKey('users as requesters', 'thresholdRequests.requestedBy'))
-        .leftJoin(...onForeignKey('users as deciders', 'thresholdRequests.decidedBy'))
+        .join(...buildJoin('users as requesters', 'thresholdRequests.requestedBy'))
+        .leftJoin(...buildJoin('users as deciders', 'thresholdRequests.decidedBy'))
         .select(
             'thresholdRequests.*',
             'requesters.name as requestedByName',

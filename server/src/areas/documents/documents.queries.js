@@ -1,6 +1,6 @@
 import { getRenewalCutoff } from '@mohar/core/documents.js';
 import { isManager, limitToDepartment } from '#platform/access.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 
 // A leaver's paper is renewed only while they work here, and if it expires before their last day.
 const NEEDS_RENEWAL_SQL = `documents.expires_on <= :cutoff and not exists (
@@ -24,7 +24,7 @@ export function whereNeedsRenewal(query, context, needsRenewal = true) {
 
 export function selectReadableDocuments(context) {
     const query = selectFrom(context, 'documents')
-        .leftJoin(...onForeignKey('employees', 'documents.employeeId'))
+        .leftJoin(...buildJoin('employees', 'documents.employeeId'))
         .modify(limitToShared, context);
     if (isManager(context)) {
         const teamIds = selectFrom(context, 'employees')

@@ -2,7 +2,7 @@
 import { shiftDate } from '@mohar/core/dates.js';
 import { DIRECTORY_FIELDS } from '@mohar/core/employees.js';
 import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { FieldError } from '#platform/errors.js';
 
@@ -46,8 +46,8 @@ export async function getReferencedEmployee(context, id, fieldName = 'employeeId
  */
 export function selectWithEmployee(context, table) {
     return selectFrom(context, table)
-        .join(...onForeignKey('employees', `${table}.employeeId`))
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('employees', `${table}.employeeId`))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .modify(limitToDepartment, context)
         .select(
             `${table}.*`,

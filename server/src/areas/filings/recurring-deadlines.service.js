@@ -2,7 +2,7 @@ import { shiftDate } from '@mohar/core/dates.js';
 import {
     countRows,
     fetchPage,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
 } from '#platform/database/queries.js';
@@ -37,7 +37,7 @@ async function validateChanges(context, { firstDueDate, ownerId }) {
 
 export function listRecurringDeadlines(context, { q, ...page }) {
     const query = selectFrom(context, 'recurringDeadlines')
-        .leftJoin(...onForeignKey('users as owners', 'recurringDeadlines.ownerId'))
+        .leftJoin(...buildJoin('users as owners', 'recurringDeadlines.ownerId'))
         .select('recurringDeadlines.*', 'owners.name as ownerName')
         .modify(whereContains, ['title'], q);
     return fetchPage(query, page, ['recurringDeadlines.title', 'recurringDeadlines.id']);

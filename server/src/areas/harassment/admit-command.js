@@ -1,4 +1,4 @@
-import { emailField, idField } from '@mohar/core/schemas/fields.js';
+import { emailField, createIdField } from '@mohar/core/schemas/fields.js';
 import { z } from 'zod';
 import { createContext, OPERATOR_ACTOR, runInTransaction } from '#platform/context.js';
 import { FieldError } from '#platform/errors.js';
@@ -8,7 +8,7 @@ import { listAdmissibleSeats } from './case-members.service.js';
 import { listOrphanedCases } from './orphaned-cases.service.js';
 import { listWithheldUserIds } from './screening.service.js';
 
-const admissionSchema = z.object({ case: idField('must be a case id'), email: emailField });
+const admissionSchema = z.object({ case: createIdField('must be a case id'), email: emailField });
 
 /** Returns `[{ context, harassmentCase }]` for every company. */
 async function listAllOrphans(services) {

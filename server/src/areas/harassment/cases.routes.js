@@ -1,7 +1,7 @@
 // Any role can sit on the committee, so every route admits all roles and case-access.js decides.
 import { ALL_ROLES } from '@mohar/core/roles.js';
 import {
-    idField,
+    createIdField,
     listQuerySchema,
     toPatchSchema,
     versionSchema,
@@ -21,7 +21,7 @@ function defineVerb(summary, call, fields) {
     return { summary, call, allow: ALL_ROLES, body: versionSchema.extend(fields) };
 }
 
-const hearingId = idField('Choose a hearing');
+const hearingId = createIdField('Choose a hearing');
 
 export const caseRoutes = [
     defineRoute({

@@ -4,7 +4,7 @@ import { shiftDate, toYear } from '@mohar/core/dates.js';
 import { getInquiryDueDate, listDeadlines } from '@mohar/core/harassment/cases.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import {
     getAccessibleCase,
@@ -61,7 +61,7 @@ export function buildNewCase(values) {
 // Not limited to a department: any member must be able to name any employee as a party.
 function selectParties(context) {
     return selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .select('employees.id', 'employees.name', 'code', 'departments.name as departmentName');
 }
 

@@ -4,7 +4,7 @@ import {
     applySteps,
     CASES_PATH,
     enterCase,
-    formCommittee,
+    createCommittee,
 } from '../../../../test/support/committee.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 
@@ -13,7 +13,7 @@ let company, presiding, member, maleMember, external;
 
 beforeAll(async () => {
     company = await server.createCompany();
-    ({ presiding, member, maleMember, external } = await formCommittee(company));
+    ({ presiding, member, maleMember, external } = await createCommittee(company));
 });
 
 const getCase = (client, { id }) => client.get(`${CASES_PATH}/${id}`);

@@ -11,7 +11,7 @@ import {
     applySteps,
     CASES_PATH,
     enterCase,
-    formCommittee,
+    createCommittee,
     proposeMember,
     ROSTER_PATH,
 } from '../../../../test/support/committee.js';
@@ -46,7 +46,7 @@ const NON_MEMBER_KINDS = [
 const server = setUpTestServer({ hasOwnDatabase: true });
 let company, committee, nonMembers, markedCase, photo;
 
-async function plantMarker() {
+async function insertMarker() {
     const { presiding, member, external, maleMember } = committee;
     const attachment = Buffer.concat([photo, Buffer.from(MARKER)]);
     const respondentEmployeeId = maleMember.employee.id;
@@ -102,11 +102,11 @@ const confirmChange = (seat) => committee.presiding.postVerb(ROSTER_PATH, seat, 
 beforeAll(async () => {
     photo = await drawPhoto({ title: 'Messages' });
     company = await server.createCompany();
-    committee = await formCommittee(company);
+    committee = await createCommittee(company);
     const formerMember = await company.addUser('manager');
     const newerMember = await company.addUser('hr');
     const formerSeat = await confirmChange(await proposeMember(company, formerMember));
-    markedCase = await plantMarker();
+    markedCase = await insertMarker();
     await confirmChange(await company.hr.postVerb(ROSTER_PATH, formerSeat, 'remove'));
     await confirmChange(await proposeMember(company, newerMember));
     await company.hr.post('/audits', { kind: 'compliance' });

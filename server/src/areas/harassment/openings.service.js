@@ -1,4 +1,4 @@
-import { fetchPage, hasRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { fetchPage, hasRows, buildJoin, selectFrom } from '#platform/database/queries.js';
 import { getAccessibleCase, recordCaseAudit } from './case-access.js';
 
 // The app reloads a case after each change, so reads within this interval count as one opening.
@@ -23,7 +23,7 @@ export async function recordOpening(context, harassmentCase) {
 export async function listOpenings(context, caseId, page) {
     await getAccessibleCase(context, caseId);
     const query = selectFrom(context, 'caseOpenings')
-        .join(...onForeignKey('users', 'caseOpenings.userId'))
+        .join(...buildJoin('users', 'caseOpenings.userId'))
         .where({ caseId })
         .select('userId', 'at', 'users.name');
     return fetchPage(query, page, ['caseOpenings.at', 'caseOpenings.userId'], 'desc');

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { waitUntil } from '../../../../dev/server/company-driver.js';
 import { runAdminCommand } from '../../../../test/support/admin-command.js';
-import { CASES_PATH, formCommittee, proposeMember } from '../../../../test/support/committee.js';
+import { CASES_PATH, createCommittee, proposeMember } from '../../../../test/support/committee.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 import { admitToCaseCommand } from './admit-command.js';
 
@@ -47,7 +47,7 @@ test('the operator is alerted to a complaint that no member can open', async () 
 
 test('the first presiding member is told to ask for earlier complaints, even with none', async () => {
     const company = await server.createCompany();
-    const { presiding } = await formCommittee(company);
+    const { presiding } = await createCommittee(company);
     const mail = await waitUntil(() =>
         server.mailbox.messages.find(
             ({ to, subject }) => to === presiding.user.email && subject.includes('first task'),
@@ -71,7 +71,7 @@ test('the operator cannot admit a later member whom the complaint names', async 
 test('admit-to-case hands a complaint sent before any committee to its presiding member', async () => {
     const company = await server.createCompany({ name: 'Nilgiri Foods' });
     await sendComplaint(company);
-    const { presiding } = await formCommittee(company);
+    const { presiding } = await createCommittee(company);
     const { stdout } = await runAdminCommand(server, ['admit-to-case']);
     const [, id] = stdout.match(/^(\S+): Nilgiri Foods, filed 2027-01-18, received$/m);
     await runAdminCommand(server, ['admit-to-case', '--case', id, '--email', presiding.user.email]);

@@ -1,7 +1,7 @@
 import { formatFullDate } from '@mohar/core/format.js';
 import { COMMITTEE_ROLE_LABELS, getLatestTermEnd } from '@mohar/core/harassment/committee.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { acquireLock, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { acquireLock, buildJoin, selectFrom } from '#platform/database/queries.js';
 import { insertRecord, lockRecordAtVersion, updateRecord } from '#platform/database/records.js';
 import { FieldError, ForbiddenError, RuleError } from '#platform/errors.js';
 import { enqueueMail } from '#platform/mail.js';
@@ -99,7 +99,7 @@ function setReferral(context, seat, isReferred) {
 }
 
 /** The mail is sent whether or not a complaint is waiting, so it reveals none. */
-function briefFirstPresidingMember(context, { email }) {
+function notifyFirstPresidingMember(context, { email }) {
     return enqueueMail(context, {
         to: email,
         subject: `Your first task as presiding member at ${context.company.name}`,
@@ -109,7 +109,7 @@ function briefFirstPresidingMember(context, { email }) {
 
 async function applyChange(context, seat) {
     if (seat.roleInCommittee === 'presiding' && !(await isConfirmationRequired(context))) {
-        await briefFirstPresidingMember(context, await loadSeat(context, seat.id));
+        await notifyFirstPresidingMember(context, await loadSeat(context, seat.id));
     }
     const changes =
         seat.status === 'proposed'
@@ -133,7 +133,7 @@ async function submitProposal(context, seat) {
 
 async function getCandidate(context, { userId, roleInCommittee }) {
     const user = await selectFrom(context, 'users')
-        .leftJoin(...onForeignKey('employees', 'users.employeeId'))
+        .leftJoin(...buildJoin('employees', 'users.employeeId'))
         .where({ 'users.id': userId, 'users.status': 'active' })
         .first('users.*', 'employees.gender');
     if (!user) {

@@ -4,7 +4,7 @@ import {
     addStaffUser,
     CASES_PATH,
     enterCase,
-    formCommittee,
+    createCommittee,
     proposeMember,
     ROSTER_PATH,
 } from '../../../../test/support/committee.js';
@@ -63,7 +63,7 @@ describe('with a committee and a case', () => {
     let harassmentCase;
 
     beforeEach(async () => {
-        committee = await formCommittee(company);
+        committee = await createCommittee(company);
         harassmentCase = await enterCase(committee.member);
     });
 

@@ -1,10 +1,10 @@
 import { listWithheldMembers } from '@mohar/core/harassment/screening.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { listSeatsInTerm } from './seats.service.js';
 
 function findSupervisors(context, employeeId = null) {
     return selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .where('employees.id', employeeId)
         .first('managerId', 'headUserId');
 }

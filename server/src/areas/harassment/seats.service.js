@@ -1,6 +1,6 @@
 // Reads of the roster. A seat is a row of committee_members.
 import { checkComposition } from '@mohar/core/harassment/committee.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { ForbiddenError } from '#platform/errors.js';
 
 export const HELD_STATUSES = ['active', 'leaving'];
@@ -17,7 +17,7 @@ const OWN_EMPLOYEE_IDS = `array_remove(array(
 
 export function selectSeats(context) {
     return selectFrom(context, 'committeeMembers')
-        .join(...onForeignKey('users', 'committeeMembers.userId'))
+        .join(...buildJoin('users', 'committeeMembers.userId'))
         .select('committeeMembers.*', 'users.name', 'users.email', 'users.status as userStatus');
 }
 
@@ -30,7 +30,7 @@ export function listSeatsInTerm(context) {
         .orderBy([{ column: 'roleInCommittee', order: 'desc' }, 'users.name']);
 }
 
-export async function listSittingMembers(context) {
+async function listSittingMembers(context) {
     const seats = await listSeatsInTerm(context);
     return seats.filter((seat) => seat.userStatus === 'active');
 }

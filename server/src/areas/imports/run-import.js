@@ -14,7 +14,7 @@ import { listSheetNotes } from './sheet-notes.js';
 const ROWS_PER_TURN = 50;
 
 /** As flatMap, but lets other requests run between slices of `rows`. */
-async function flatMapInTurns(rows, mapRow) {
+async function flatMapInChunks(rows, mapRow) {
     const results = [];
     for (const slice of splitIntoChunks(rows, ROWS_PER_TURN)) {
         results.push(...slice.flatMap(mapRow));
@@ -77,7 +77,7 @@ async function processRows(context, importer, { layout, report, readRows, isComm
     }
 
     function planRows(rows, planRow) {
-        return flatMapInTurns(rows, ({ rowNumber, values }) => {
+        return flatMapInChunks(rows, ({ rowNumber, values }) => {
             try {
                 const plan = planRow(values, rowNumber);
                 return report.addPlan(rowNumber, plan) ? [plan] : [];
@@ -89,7 +89,7 @@ async function processRows(context, importer, { layout, report, readRows, isComm
     }
 
     for await (const batch of readRows()) {
-        const rows = await flatMapInTurns(batch, readValidRow);
+        const rows = await flatMapInChunks(batch, readValidRow);
         const plans = await planRows(
             rows,
             await importer.loadPlanner(rows.map(({ values }) => values)),

@@ -1,7 +1,7 @@
 import { groupBy } from '@mohar/core/collections.js';
 import { formatCount, formatFullDate } from '@mohar/core/format.js';
 import { DATE, quoteCell } from '@mohar/core/imports/cell-types.js';
-import { statesPeriod, toColumnLetter } from '@mohar/core/imports/headings.js';
+import { hasPeriodWord, toColumnLetter } from '@mohar/core/imports/headings.js';
 import { parseTypedDate } from '@mohar/core/imports/typed-dates.js';
 
 const MAX_LISTED_NAME_COUNT = 12;
@@ -22,7 +22,7 @@ export function listSheetNotes({ sheet, fields, columns, today }) {
             ? quoteCell(sheet.headings[index])
             : `column ${toColumnLetter(index)}`;
     const assumedPeriods = columns
-        .filter(({ fieldName, heading }) => fields[fieldName].hasPeriod && !statesPeriod(heading))
+        .filter(({ fieldName, heading }) => fields[fieldName].hasPeriod && !hasPeriodWord(heading))
         .map(
             ({ fieldName, index }) =>
                 `${nameColumn(index)} as ${fieldName.endsWith('Annual') ? 'yearly' : 'monthly'}`,

@@ -1,6 +1,6 @@
 // An action's owner may manage another department. They see and complete the action, not its incident.
 import { isManager } from '#platform/access.js';
-import { fetchPage, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, selectFrom } from '#platform/database/queries.js';
 import { assertVersion, lockRecord, updateRecord } from '#platform/database/records.js';
 import { getRca, RCA_ACTION } from './rcas.service.js';
 
@@ -13,8 +13,8 @@ function selectOwnOpenActions(context) {
 
 export async function listOwnActions(context, page) {
     const query = selectOwnOpenActions(context)
-        .join(...onForeignKey('rcas', 'rcaActions.rcaId'))
-        .join(...onForeignKey('incidents', 'rcas.incidentId'))
+        .join(...buildJoin('rcas', 'rcaActions.rcaId'))
+        .join(...buildJoin('incidents', 'rcas.incidentId'))
         .select('rcaActions.*', 'incidentId', 'title as incidentTitle', 'departmentId');
     const { items, nextCursor } = await fetchPage(query, page, ['rcaActions.due', 'rcaActions.id']);
     const actions = items.map(({ departmentId, incidentId, incidentTitle, ...action }) =>

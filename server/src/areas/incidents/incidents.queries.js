@@ -3,7 +3,7 @@ import { limitToDepartment } from '#platform/access.js';
 import {
     countRows,
     fetchPage,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
     whereDefined,
@@ -11,8 +11,8 @@ import {
 
 export function selectIncidents(context) {
     return selectFrom(context, 'incidents')
-        .leftJoin(...onForeignKey('departments', 'incidents.departmentId'))
-        .leftJoin(...onForeignKey('users as owners', 'incidents.ownerId'))
+        .leftJoin(...buildJoin('departments', 'incidents.departmentId'))
+        .leftJoin(...buildJoin('users as owners', 'incidents.ownerId'))
         .select('incidents.*', 'departments.name as departmentName', 'owners.name as ownerName');
 }
 
@@ -60,8 +60,8 @@ export function listPhotos(context, incidentId) {
 
 export function listEvents(context, incidentId) {
     return selectFrom(context, 'incidentEvents')
-        .join(...onForeignKey('users', 'incidentEvents.userId'))
-        .leftJoin(...onForeignKey('users as owners', 'incidentEvents.ownerId'))
+        .join(...buildJoin('users', 'incidentEvents.userId'))
+        .leftJoin(...buildJoin('users as owners', 'incidentEvents.ownerId'))
         .where({ incidentId })
         .orderBy(['at', 'incidentEvents.id'])
         .select('at', 'kind', 'note', 'users.name as userName', {

@@ -2,7 +2,7 @@ import { groupBy, indexBy } from '@mohar/core/collections.js';
 import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
 import {
     fetchPage,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
     whereDefined,
@@ -27,14 +27,14 @@ export const RCA_ACTION = {
 
 function selectRcas(context) {
     return selectFrom(context, 'rcas')
-        .join(...onForeignKey('incidents', 'rcas.incidentId'))
+        .join(...buildJoin('incidents', 'rcas.incidentId'))
         .select('rcas.*', 'incidents.title as incidentTitle', 'incidents.departmentId');
 }
 
 async function attachActions(context, rcas) {
     const rcaIds = rcas.map(({ id }) => id);
     const actions = await selectFrom(context, 'rcaActions')
-        .join(...onForeignKey('users', 'rcaActions.ownerId'))
+        .join(...buildJoin('users', 'rcaActions.ownerId'))
         .whereIn('rcaId', rcaIds)
         .orderBy('rcaActions.id')
         .select('rcaActions.*', 'users.name as ownerName');

@@ -7,7 +7,7 @@ import { getAccessibleEmployee, whereHasStatus } from '#areas/employees/director
 import { fetchEmployeePage } from '#areas/employees/search.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { buildJoin, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import { EMPLOYEE_CHUNK_SIZE, loadAccounts, lockLeave, postEntries } from './ledger.service.js';
 
@@ -56,7 +56,7 @@ export async function listTeamBalances(
     { departmentId, year = toYear(context.today), ...page },
 ) {
     const query = selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .modify(limitToDepartment, context)
         .modify(whereDefined, { departmentId })
         .modify(whereHasStatus, context, 'current')
@@ -82,7 +82,7 @@ export async function listTeamBalances(
 export async function getLedger(context, { id, leaveTypeId, year = toYear(context.today) }) {
     const account = await loadPaidAccount(context, { id, leaveTypeId, year });
     const postedEntries = await selectFrom(context, 'leaveLedger')
-        .leftJoin(...onForeignKey('leaveRequests', 'leaveLedger.requestId'))
+        .leftJoin(...buildJoin('leaveRequests', 'leaveLedger.requestId'))
         .where({ 'leaveLedger.employeeId': id, 'leaveLedger.leaveTypeId': leaveTypeId, year })
         .orderBy('position')
         .select(

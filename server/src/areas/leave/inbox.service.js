@@ -4,7 +4,7 @@ import { countPendingTeamRequests } from '#areas/approvals/pending-counts.servic
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
-import { countRows, fetchPage, onForeignKey, whereDefined } from '#platform/database/queries.js';
+import { countRows, fetchPage, buildJoin, whereDefined } from '#platform/database/queries.js';
 import {
     ACTIVE_STATUSES,
     addAlsoAway,
@@ -82,9 +82,9 @@ export async function addRequestFacts(context, request) {
 
 export async function getLeaveRequest(context, id) {
     const query = selectRequests(context)
-        .leftJoin(...onForeignKey('users as enterers', 'leaveRequests.enteredBy'))
-        .leftJoin(...onForeignKey('users as deciders', 'leaveRequests.decidedBy'))
-        .leftJoin(...onForeignKey('users as cancellers', 'leaveRequests.cancelledBy'))
+        .leftJoin(...buildJoin('users as enterers', 'leaveRequests.enteredBy'))
+        .leftJoin(...buildJoin('users as deciders', 'leaveRequests.decidedBy'))
+        .leftJoin(...buildJoin('users as cancellers', 'leaveRequests.cancelledBy'))
         .select(
             'enterers.name as enteredByName',
             'deciders.name as decidedByName',

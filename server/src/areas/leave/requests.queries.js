@@ -2,7 +2,7 @@ import { countShortDays, getBalanceImpact } from '@mohar/core/leave/requests.js'
 import { groupBy } from '@mohar/core/collections.js';
 import { buildTeamDeciderCondition } from '#areas/approvals/approvals.service.js';
 import { selectWithEmployee } from '#areas/employees/directory.service.js';
-import { onForeignKey } from '#platform/database/queries.js';
+import { buildJoin } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { ForbiddenError } from '#platform/errors.js';
 import { loadAccounts } from './ledger.service.js';
@@ -31,7 +31,7 @@ export const LEAVE_REQUEST = {
 
 export function selectRequests(context) {
     return selectWithEmployee(context, 'leaveRequests')
-        .join(...onForeignKey('leaveTypes', 'leaveRequests.leaveTypeId'))
+        .join(...buildJoin('leaveTypes', 'leaveRequests.leaveTypeId'))
         .select('leaveTypes.name as leaveTypeName', 'leaveTypes.paid', 'employees.officeId', {
             canDecide: buildTeamDeciderCondition(context),
         });

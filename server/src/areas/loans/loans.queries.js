@@ -7,7 +7,7 @@ import { selectWithEmployee, whereMatchesEveryTerm } from '#areas/employees/dire
 import {
     countRows,
     fetchPage,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereDefined,
 } from '#platform/database/queries.js';
@@ -35,7 +35,7 @@ function buildServicerCondition(context) {
 export function selectLoans(context) {
     const { db } = context;
     return selectWithEmployee(context, 'loans')
-        .leftJoin(...onForeignKey('users as deciders', 'loans.decidedBy'))
+        .leftJoin(...buildJoin('users as deciders', 'loans.decidedBy'))
         .select(
             'deciders.name as decidedByName',
             'employees.status as employeeStatus',

@@ -29,7 +29,7 @@ function createLoanChangedError(subject) {
     );
 }
 
-export function insertRepayments(context, repayments) {
+function insertRepayments(context, repayments) {
     const rows = repayments.map((repayment) => ({
         id: createId(),
         createdAt: context.now,

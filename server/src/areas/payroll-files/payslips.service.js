@@ -2,7 +2,7 @@ import { getFinancialYear, getFinancialYearRange } from '@mohar/core/dates.js';
 import { snakeCase } from 'change-case';
 import { getRegistrations } from '#areas/filings/settings.service.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { assertFound } from '#platform/database/records.js';
 import { ApiError, RuleError } from '#platform/errors.js';
 import { FileResponse } from '#platform/http/responses.js';
@@ -44,8 +44,8 @@ const YEAR_TO_DATE_JOIN = `cross join lateral (
 
 function selectLinesWithPeople(context) {
     return selectFrom(context, 'payslipLines')
-        .leftJoin(...onForeignKey('employees', 'payslipLines.employeeId'))
-        .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
+        .leftJoin(...buildJoin('employees', 'payslipLines.employeeId'))
+        .leftJoin(...buildJoin('departments', 'payslipLines.departmentId'))
         .select('payslipLines.*', 'departments.name as departmentName')
         .select('designation', 'joinDate', 'lastDay', 'pan', 'uan', 'esicNo');
 }

@@ -3,7 +3,7 @@ import { hasDraftFiles } from '@mohar/core/filings/run-files.js';
 import { formatMonth } from '@mohar/core/format.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { fetchInBatches } from '#platform/database/batches.js';
-import { onForeignKey } from '#platform/database/queries.js';
+import { buildJoin } from '#platform/database/queries.js';
 import { createMoneyColumn, EMPLOYEE_COLUMNS } from '#platform/spreadsheets/columns.js';
 import { createXlsxResponse } from '#platform/spreadsheets/xlsx.js';
 import { LINE_SORT_COLUMNS, selectRunLines } from './run-lines.service.js';
@@ -61,7 +61,7 @@ async function* appendTotalRow(lineBatches) {
 export async function createRegister(context, runId) {
     const run = await getRunForFile(context, runId, 'register');
     const query = selectRunLines(context, run)
-        .leftJoin(...onForeignKey('departments', 'payslipLines.departmentId'))
+        .leftJoin(...buildJoin('departments', 'payslipLines.departmentId'))
         .select('employeeCode', 'employeeName', 'departments.name as departmentName')
         .select('state', 'paidDays', 'unpaidDays', ...AMOUNT_FIELDS);
     recordDownload(context, run, 'the salary register');

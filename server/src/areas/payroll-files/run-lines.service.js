@@ -1,7 +1,7 @@
 import { splitPfChallan } from '@mohar/core/filings/provident-fund.js';
 import { getPfRate } from '@mohar/core/payroll/contributions.js';
 import { fetchInBatches } from '#platform/database/batches.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 
 export const LINE_SORT_COLUMNS = ['sortRank', 'employeeName', 'payslipLines.employeeId'];
 export const PF_FIELDS = [
@@ -20,7 +20,7 @@ export function selectRunLines(context, run) {
 /** Adds the employee's row as it stands now, for the PAN, UAN and ESI number. */
 function selectLinesWithEmployees(context, run) {
     return selectRunLines(context, run)
-        .leftJoin(...onForeignKey('employees', 'payslipLines.employeeId'))
+        .leftJoin(...buildJoin('employees', 'payslipLines.employeeId'))
         .select('employeeId', 'employeeCode', 'employeeName');
 }
 

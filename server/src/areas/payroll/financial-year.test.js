@@ -85,7 +85,7 @@ async function createScenario() {
                 firstMonth,
             });
         },
-        async function lend(person, firstEmiMonth) {
+        async function disburseLoan(person, firstEmiMonth) {
             person.lent += 10_000;
             const loan = await hr.post('/loans', {
                 employeeId: person.id,

@@ -4,7 +4,7 @@ import { LOCKED_LINE_FIELDS } from '@mohar/core/payroll/arrears.js';
 import { listDueEmis } from '#areas/loans/repayments.service.js';
 import { listUnpaidClaims } from '#areas/reimbursements/payouts.service.js';
 import { toTaxYear } from '#areas/tax/tax-years.service.js';
-import { fetchAsJson, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { fetchAsJson, buildJoin, selectFrom } from '#platform/database/queries.js';
 
 const EMPLOYEE_FIELDS = [
     'id',
@@ -82,7 +82,7 @@ export async function loadSparseInputs(context, { month, runId }, employeeIds) {
             (query) => employeeIds && query.whereIn('employeeId', employeeIds),
         );
     const settlements = await selectRows('settlementStatements')
-        .join(...onForeignKey('settlements', 'settlementStatements.settlementId'))
+        .join(...buildJoin('settlements', 'settlementStatements.settlementId'))
         .where({ month })
         .whereIn('status', ['approved', 'paid'])
         .select(

@@ -23,7 +23,7 @@ import {
 const PAY_ITEM = { table: 'payItems', name: 'payItem' };
 
 /** Returns the month of the latest run that is submitted, approved or locked, or '' if none is. */
-export async function getLastFrozenMonth(context) {
+async function getLastFrozenMonth(context) {
     return (await listRunMonths(context)).findLast((run) => !isRunOpen(run))?.month ?? '';
 }
 

@@ -3,7 +3,7 @@ import { explainLine } from '@mohar/core/payroll/explanations/index.js';
 import { describeIssues } from '@mohar/core/payroll/issues.js';
 import { LINE_STATUSES } from '@mohar/core/payroll/labels.js';
 import { getAccessibleEmployee } from '#areas/employees/directory.service.js';
-import { fetchPage, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, selectFrom } from '#platform/database/queries.js';
 
 export function presentLine(line) {
     const {
@@ -48,7 +48,7 @@ export function presentPayslip(line, rates) {
 export async function listEmployeePayslips(context, employeeId, page) {
     await getAccessibleEmployee(context, employeeId);
     const query = selectFrom(context, 'payslipLines')
-        .join(...onForeignKey('payrollRuns', 'payslipLines.runId'))
+        .join(...buildJoin('payrollRuns', 'payslipLines.runId'))
         .where({ employeeId })
         .select(
             'runId as id',

@@ -6,7 +6,7 @@ import { CAUSE_LABELS } from '@mohar/core/payroll/labels.js';
 import { createSummary } from '@mohar/core/payroll/summary.js';
 import { canApproveAmount } from '#areas/approvals/approvals.service.js';
 import { countUnexplainedAbsences } from '#areas/attendance/absences.service.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { fetchLinePage } from './line-list.js';
 import { listReviewItems } from './review-items.js';
@@ -42,7 +42,7 @@ export function getLockDate({ payrollLockDay }, month) {
 
 async function listTimeline(context, runId) {
     const events = await selectFrom(context, 'payrollRunEvents')
-        .leftJoin(...onForeignKey('users', 'payrollRunEvents.actorId'))
+        .leftJoin(...buildJoin('users', 'payrollRunEvents.actorId'))
         .where({ runId })
         .select(
             'position',

@@ -27,7 +27,7 @@ const editEmployee = (changes) =>
     hr.patch(`/employees/${employee.id}`, { version: employee.version, ...changes });
 
 describe('a run’s steps', () => {
-    test('a line carries the spec’s figures', async () => {
+    test('a line carries its gross, deductions and net', async () => {
         const run = await computeMonth(hr, MONTH);
         expect(await hr.listAll(`/payroll-runs/${run.id}/lines`)).toMatchObject([
             {

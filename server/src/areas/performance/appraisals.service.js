@@ -1,5 +1,5 @@
 import { selectWithEmployee, whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
-import { fetchPage, onForeignKey, whereDefined } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, whereDefined } from '#platform/database/queries.js';
 import {
     getRecord,
     insertRecord,
@@ -15,7 +15,7 @@ const APPRAISAL = { table: 'appraisals', name: 'appraisal', teamFields: ['status
 /** Nobody reads a draft of their own appraisal. */
 export function selectAppraisals(context) {
     return selectWithEmployee(context, 'appraisals')
-        .leftJoin(...onForeignKey('users', 'appraisals.appraisedBy'))
+        .leftJoin(...buildJoin('users', 'appraisals.appraisedBy'))
         .select('users.name as appraisedByName')
         .where((visible) =>
             visible

@@ -13,7 +13,7 @@ import {
     fetchPage,
     hasRows,
     insertRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereDefined,
 } from '#platform/database/queries.js';
@@ -37,7 +37,7 @@ function presentRequest(request) {
 
 export async function listFeedbackRequests(context, { cycleId, subjectId, ...page }) {
     const query = selectFrom(context, 'feedbackRequests')
-        .join(...onForeignKey('employees', 'feedbackRequests.subjectId'))
+        .join(...buildJoin('employees', 'feedbackRequests.subjectId'))
         .modify(limitToDepartment, context)
         .modify(whereDefined, { cycleId, subjectId })
         .select('feedbackRequests.*');

@@ -4,7 +4,7 @@ import {
     whereMatchesEveryTerm,
 } from '#areas/employees/directory.service.js';
 import { assertDepartmentAccess, limitToDepartment } from '#platform/access.js';
-import { fetchPage, onForeignKey, selectFrom, whereDefined } from '#platform/database/queries.js';
+import { fetchPage, buildJoin, selectFrom, whereDefined } from '#platform/database/queries.js';
 import { FieldError, ForbiddenError, RuleError } from '#platform/errors.js';
 import { assertCycleNotClosed, getCycle } from './cycles.service.js';
 
@@ -17,7 +17,7 @@ const OWED_CONDITIONS = {
 /** Returns the employee's cycles, latest first. */
 export function listEmployeeCycles(context, employeeId) {
     return selectFrom(context, 'cycleParticipants')
-        .join(...onForeignKey('performanceCycles', 'cycleParticipants.cycleId'))
+        .join(...buildJoin('performanceCycles', 'cycleParticipants.cycleId'))
         .where({ employeeId })
         .select('id', 'name', 'start', 'end', 'status')
         .orderBy('start', 'desc');
@@ -77,8 +77,8 @@ export async function listParticipants(context, cycleId, { q, departmentId, owes
         .limit(1);
     const query = selectFrom(context, 'employees')
         .joinRaw('cross join lateral ? participants', [participant])
-        .join(...onForeignKey('departments', 'employees.departmentId'))
-        .leftJoin(...onForeignKey('users as heads', 'departments.headUserId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
+        .leftJoin(...buildJoin('users as heads', 'departments.headUserId'))
         .select(
             'participants.*',
             'employees.name as employeeName',
@@ -107,7 +107,7 @@ export async function listRatingSpreads(context, cycleId, page) {
         .sum({ count: 'participantCount' })
         .groupBy('finalRating');
     const departments = ratedCounts
-        .join(...onForeignKey('departments', 'cycleCounts.departmentId'))
+        .join(...buildJoin('departments', 'cycleCounts.departmentId'))
         .select(
             'departments.id',
             'departments.name',

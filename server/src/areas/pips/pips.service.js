@@ -15,7 +15,7 @@ import {
 import {
     fetchPage,
     insertRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereDefined,
 } from '#platform/database/queries.js';
@@ -48,7 +48,7 @@ export function listPips(context, { q, employeeId, status, isRunning, ...page })
 
 function listEvents(context, pipId) {
     return selectFrom(context, 'pipEvents')
-        .join(...onForeignKey('users', 'pipEvents.userId'))
+        .join(...buildJoin('users', 'pipEvents.userId'))
         .where({ pipId })
         .orderBy(['date', 'pipEvents.id'])
         .select('date', 'kind', 'newEnd', 'note', 'users.name as userName');

@@ -3,7 +3,7 @@ import { isCurrentEmployee } from '@mohar/core/employees.js';
 import { whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
 import { limitToDepartment } from '#platform/access.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { acquireLock, fetchPage, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { acquireLock, fetchPage, buildJoin, selectFrom } from '#platform/database/queries.js';
 import { RuleError } from '#platform/errors.js';
 import { getPolicy } from './policies.service.js';
 
@@ -81,7 +81,7 @@ export async function listUnacknowledged(context, policyId, { q, ...page }) {
         employeeId: context.db.ref('employees.id'),
     });
     const query = selectFrom(context, 'employees')
-        .join(...onForeignKey('departments', 'employees.departmentId'))
+        .join(...buildJoin('departments', 'employees.departmentId'))
         .where('employees.status', 'active')
         .whereNotExists(ownAck)
         .modify(limitToDepartment, context)

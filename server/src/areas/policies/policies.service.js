@@ -4,7 +4,7 @@ import { isManager, limitToDepartment } from '#platform/access.js';
 import {
     fetchPage,
     insertRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
     whereDefined,
@@ -49,7 +49,7 @@ function presentPolicy(context, row) {
 
 function selectEditions(context, policyId) {
     return selectFrom(context, 'policyEditions')
-        .leftJoin(...onForeignKey('users', 'policyEditions.publishedBy'))
+        .leftJoin(...buildJoin('users', 'policyEditions.publishedBy'))
         .where({ policyId })
         .select('edition', 'title', 'publishedAt', 'users.name as publishedByName')
         .orderBy('edition', 'desc');

@@ -9,7 +9,7 @@ import {
     countRows,
     fetchPage,
     hasRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereDefined,
 } from '#platform/database/queries.js';
@@ -30,8 +30,8 @@ const DELETION_REQUEST = { table: 'deletionRequests', name: 'deletionRequest' };
 
 function selectRequests(context) {
     const query = selectFrom(context, 'deletionRequests')
-        .leftJoin(...onForeignKey('users', 'deletionRequests.userId'))
-        .leftJoin(...onForeignKey('employees', 'deletionRequests.employeeId'))
+        .leftJoin(...buildJoin('users', 'deletionRequests.userId'))
+        .leftJoin(...buildJoin('employees', 'deletionRequests.employeeId'))
         .select(
             'deletionRequests.*',
             context.db.raw('coalesce(users.name, employees.name) as subject_name'),
@@ -54,7 +54,7 @@ function assertHasLeft(context, employee) {
 async function assertFullyPaid(context, employee) {
     const lastMonth = toMonth(employee.lastDay);
     const lastLine = await selectFrom(context, 'payslipLines')
-        .join(...onForeignKey('payrollRuns', 'payslipLines.runId'))
+        .join(...buildJoin('payrollRuns', 'payslipLines.runId'))
         .where('payslipLines.employeeId', employee.id)
         .orderBy('payslipLines.month', 'desc')
         .first('payslipLines.month', 'payslipLines.heldBalancePaise', 'payrollRuns.status');

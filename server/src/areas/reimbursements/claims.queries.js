@@ -1,12 +1,7 @@
 import { buildTeamDeciderCondition } from '#areas/approvals/approvals.service.js';
 import { countPendingTeamRequests } from '#areas/approvals/pending-counts.service.js';
 import { selectWithEmployee } from '#areas/employees/directory.service.js';
-import {
-    fetchPage,
-    onForeignKey,
-    whereContains,
-    whereDefined,
-} from '#platform/database/queries.js';
+import { fetchPage, buildJoin, whereContains, whereDefined } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { ForbiddenError } from '#platform/errors.js';
 import { CLAIM } from './payouts.service.js';
@@ -21,7 +16,7 @@ const HAS_DUPLICATE_RECEIPT = `(
 
 function selectClaims(context) {
     return selectWithEmployee(context, 'reimbursements')
-        .leftJoin(...onForeignKey('users as deciders', 'reimbursements.decidedBy'))
+        .leftJoin(...buildJoin('users as deciders', 'reimbursements.decidedBy'))
         .select(
             'deciders.name as decidedByName',
             context.db.raw('? as can_decide', [buildTeamDeciderCondition(context)]),

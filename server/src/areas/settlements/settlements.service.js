@@ -11,7 +11,7 @@ import { isManager } from '#platform/access.js';
 import {
     fetchPage,
     hasRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
     whereDefined,
@@ -92,8 +92,8 @@ export function saveStatement(context, settlementId, { line, rates }) {
 export async function getSettlement(context, id) {
     const settlement = assertFound(
         await selectWithEmployee(context, 'settlements')
-            .leftJoin(...onForeignKey('users as submitters', 'settlements.submittedBy'))
-            .leftJoin(...onForeignKey('users as approvers', 'settlements.approvedBy'))
+            .leftJoin(...buildJoin('users as submitters', 'settlements.submittedBy'))
+            .leftJoin(...buildJoin('users as approvers', 'settlements.approvedBy'))
             .where('settlements.id', id)
             .first('submitters.name as submittedByName', 'approvers.name as approvedByName'),
     );
@@ -148,7 +148,7 @@ export async function createSettlement(context, { employeeId, ...terms }) {
  */
 export async function reconcileChangedExits(context, { employeeIds }) {
     const outdatedSettlements = await selectFrom(context, 'settlements')
-        .join(...onForeignKey('employees', 'settlements.employeeId'))
+        .join(...buildJoin('employees', 'settlements.employeeId'))
         .whereRaw('settlements.employee_id = any(?)', [employeeIds])
         .whereRaw(
             '(settlements.join_date, settlements.last_day) is distinct from (employees.join_date, employees.last_day)',

@@ -1,6 +1,6 @@
 import { recordAudit } from '#platform/audit/record.js';
 import { loadContext, runInTransaction } from '#platform/context.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { createId } from '#platform/database/records.js';
 import { ApiError, UnauthorizedError } from '#platform/errors.js';
 import { ACCESS_TOKEN, REFRESH_TOKEN, signToken, verifyToken } from './tokens.js';
@@ -24,7 +24,7 @@ function toActor(user, sessionId) {
 
 function findSessionUser(db, { companyId, sessionId }) {
     return db('sessions')
-        .join(...onForeignKey('users', 'sessions.userId'))
+        .join(...buildJoin('users', 'sessions.userId'))
         .where({
             'sessions.companyId': companyId,
             'sessions.id': sessionId,

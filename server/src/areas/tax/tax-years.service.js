@@ -3,7 +3,7 @@ import { toPaise } from '@mohar/core/money.js';
 import { describeAnnualTax } from '@mohar/core/payroll/explanations/income-tax.js';
 import { EMPLOYEE, getAccessibleEmployee } from '#areas/employees/directory.service.js';
 import { saveRecords } from '#platform/database/bulk-records.js';
-import { hasRows, onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { hasRows, buildJoin, selectFrom } from '#platform/database/queries.js';
 import {
     assertVersion,
     insertRecord,
@@ -60,7 +60,7 @@ export async function assertYearOpen(context, financialYear) {
 async function getLatestComputation(context, employeeId, financialYear) {
     const { firstMonth, lastMonth } = getFinancialYearRange(financialYear);
     const line = await selectFrom(context, 'payslipLines')
-        .join(...onForeignKey('payrollRuns', 'payslipLines.runId'))
+        .join(...buildJoin('payrollRuns', 'payslipLines.runId'))
         .where({ employeeId })
         .whereBetween('payslipLines.month', [firstMonth, lastMonth])
         .whereNotNull('tax')

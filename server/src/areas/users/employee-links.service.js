@@ -1,5 +1,5 @@
 // Keeps each account in step with the employee record of the same person.
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { updateRecord } from '#platform/database/records.js';
 import { isLastHrUser, revokeAccess, USER } from './users.service.js';
 
@@ -42,7 +42,7 @@ export async function moveLinkedUser(context, employee, previousDepartmentId) {
 /** The last HR user keeps their access until there is another, so the company is never locked out. */
 export async function suspendLeavers(context) {
     const users = await selectFrom(context, 'users')
-        .join(...onForeignKey('employees', 'users.employeeId'))
+        .join(...buildJoin('employees', 'users.employeeId'))
         .where('users.status', 'active')
         .where('employees.lastDay', '<', context.today)
         .forNoKeyUpdate('users')

@@ -4,7 +4,7 @@ import {
     acquireLock,
     fetchPage,
     hasRows,
-    onForeignKey,
+    buildJoin,
     selectFrom,
     whereContains,
     whereDefined,
@@ -27,7 +27,7 @@ export const USER = {
 
 function selectUsers(context) {
     const query = selectFrom(context, 'users')
-        .leftJoin(...onForeignKey('departments', 'users.departmentId'))
+        .leftJoin(...buildJoin('departments', 'users.departmentId'))
         .whereNull('users.erasedAt')
         .select('users.*', 'departments.name as departmentName');
     // A manager assigns work to colleagues in the department and to HR.
@@ -67,7 +67,7 @@ export async function isLastHrUser(context, user) {
     return !(await hasRows(activeHrUsers.whereNot({ id: user.id })));
 }
 
-export async function assertNotLastHrUser(context, user) {
+async function assertNotLastHrUser(context, user) {
     if (await isLastHrUser(context, user)) {
         throw new RuleError(
             'last_hr_user',

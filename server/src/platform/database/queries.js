@@ -11,9 +11,9 @@ export function selectFrom(context, table) {
 
 /**
  * Returns the arguments of a join on a foreign key within one company:
- * `.join(...onForeignKey('employees', 'loans.employeeId'))`. `table` may be 'users as owners'.
+ * `.join(...buildJoin('employees', 'loans.employeeId'))`. `table` may be 'users as owners'.
  */
-export function onForeignKey(table, foreignKey) {
+export function buildJoin(table, foreignKey) {
     const alias = table.split(' as ').at(-1);
     const [sourceTable] = foreignKey.split('.');
     return [

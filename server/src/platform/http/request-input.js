@@ -1,6 +1,6 @@
 import querystring from 'node:querystring';
 import { promisify } from 'node:util';
-import { idField } from '@mohar/core/schemas/fields.js';
+import { createIdField } from '@mohar/core/schemas/fields.js';
 import express from 'express';
 import multer from 'multer';
 import { ApiError, FieldError, NotFoundError } from '../errors.js';
@@ -8,7 +8,7 @@ import { parseInput } from '../validation.js';
 
 const BYTES_PER_MB = 1024 * 1024;
 const MAX_JSON_BYTES = BYTES_PER_MB;
-const ID_PARAMETER = idField();
+const ID_PARAMETER = createIdField();
 const parseJsonBody = promisify(express.json({ limit: MAX_JSON_BYTES }));
 
 function createTooLargeError(subject, maxBytes) {

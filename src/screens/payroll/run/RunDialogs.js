@@ -8,7 +8,7 @@ import { formatPeople } from '../run-labels.js';
 
 const STALE_RUN_CODES = ['compute_again', 'rates_changed'];
 
-function nameRun({ month }) {
+function formatRunName({ month }) {
     return `${formatMonthName(month)} payroll`;
 }
 
@@ -54,7 +54,7 @@ export function SubmitRunDialog({ run, onClose }) {
 
     return (
         <DecisionDialog
-            title={`Submit ${nameRun(run)}?`}
+            title={`Submit ${formatRunName(run)}?`}
             message={`The figures are frozen from here. ${approver}`}
             submitLabel={isStale ? 'Compute again' : 'Submit run'}
             successMessage={isStale ? 'Computed again. Review it, then submit.' : 'Run submitted'}
@@ -69,7 +69,7 @@ export function SubmitRunDialog({ run, onClose }) {
 export function ApproveRunDialog({ run, onClose }) {
     return (
         <DecisionDialog
-            title={`Approve ${nameRun(run)}?`}
+            title={`Approve ${formatRunName(run)}?`}
             message="These amounts and bank accounts are exactly what will be paid."
             submitLabel="Approve run"
             submitIcon="check"
@@ -86,7 +86,7 @@ export function ApproveRunDialog({ run, onClose }) {
 export function SendRunBackDialog({ run, onClose }) {
     return (
         <DecisionDialog
-            title={`Send ${nameRun(run)} back?`}
+            title={`Send ${formatRunName(run)} back?`}
             message="HR can change it again, and it then needs a new approval."
             reasonLabel="What needs changing"
             submitLabel="Send run back"
@@ -101,7 +101,7 @@ export function SendRunBackDialog({ run, onClose }) {
 export function LockRunDialog({ run, onClose }) {
     return (
         <DecisionDialog
-            title={`Lock ${nameRun(run)}?`}
+            title={`Lock ${formatRunName(run)}?`}
             message="This can’t be undone. Employees get their payslips, EMIs and claims are settled, and the filings are filled in."
             submitLabel="Lock for good"
             submitIcon="lock"
@@ -124,7 +124,7 @@ export function DeleteRunDialog({ run, onClose }) {
     const navigation = useNavigation();
     return (
         <DecisionDialog
-            title={`Delete ${nameRun(run)}?`}
+            title={`Delete ${formatRunName(run)}?`}
             message="Its holds and adjustments go with it. You can start the month again."
             submitLabel="Delete run"
             tone="bad"

@@ -4,7 +4,7 @@ import { toPaise } from '@mohar/core/money.js';
 import { computeEsi, computePf } from '@mohar/core/payroll/contributions.js';
 import { createFullMonthInputs } from '@mohar/core/payroll/estimate.js';
 import { sumComponents } from '@mohar/core/payroll/salary.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { buildEmployeeFinding, linkToField, selectEmployees } from './employee-findings.js';
 import { defineDuplicateRule, defineIdentifierRule } from './identifiers.js';
 
@@ -72,7 +72,7 @@ const exitedManager = {
     title: 'Manager who has left',
     async listFindings(context) {
         const rows = await selectEmployees(context)
-            .join(...onForeignKey('employees as managers', 'employees.managerId'))
+            .join(...buildJoin('employees as managers', 'employees.managerId'))
             .where({ 'employees.status': 'active', 'managers.status': 'exited' })
             .where('managers.lastDay', '<', context.today)
             .select('managers.lastDay');
@@ -95,7 +95,7 @@ const negativeBalance = {
             .sum({ balance: 'days' });
         const rows = await selectEmployees(context)
             .join(balances.as('balances'), 'balances.employeeId', 'employees.id')
-            .join(...onForeignKey('leaveTypes', 'balances.leaveTypeId'))
+            .join(...buildJoin('leaveTypes', 'balances.leaveTypeId'))
             .where({ status: 'active' })
             .select('balance', 'leaveTypeId', 'leaveTypes.name as typeName');
         return rows.map((row) => {
@@ -137,7 +137,7 @@ const expiredDocument = {
     title: 'Expired document',
     async listFindings(context) {
         const documents = await selectFrom(context, 'documents')
-            .leftJoin(...onForeignKey('employees', 'documents.employeeId'))
+            .leftJoin(...buildJoin('employees', 'documents.employeeId'))
             .where('expiresOn', '<', context.today)
             .whereRaw("employees.status is distinct from 'exited'")
             .select('documents.id', 'employeeId', 'title', 'expiresOn', 'employees.name');

@@ -1,7 +1,7 @@
 // Each test has a record that trips the rule beside one that does not.
 import { beforeEach, describe, expect, test } from 'vitest';
 import { drawPhoto } from '../../../../../dev/sample/drawings.js';
-import { formCommittee, proposeMember } from '../../../../../test/support/committee.js';
+import { createCommittee, proposeMember } from '../../../../../test/support/committee.js';
 import { addLeaveFixture } from '../../../../../test/support/leave-fixture.js';
 import {
     declineOpenRateUpdates,
@@ -263,7 +263,7 @@ describe('compliance', () => {
 
     test('a missing committee', async () => {
         expect(await listFlaggedRefs('committee')).toEqual(['missing']);
-        await formCommittee(company);
+        await createCommittee(company);
         expect(await listFlaggedRefs('committee')).toEqual([]);
     });
 

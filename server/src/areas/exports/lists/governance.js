@@ -1,6 +1,6 @@
 import { describeFiling } from '@mohar/core/filings/kinds.js';
 import { listFilings } from '#areas/filings/filings.service.js';
-import { onForeignKey, selectFrom } from '#platform/database/queries.js';
+import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { defineColumns, defineEmployeeList, formatEnum, selectRelated } from '../columns.js';
 
 // Deadlines are derived, so most of them have no row to select.
@@ -54,7 +54,7 @@ export const GOVERNANCE_LISTS = {
     rcaActions: {
         selectRows: (context) =>
             selectFrom(context, 'rcaActions')
-                .join(...onForeignKey('rcas', 'rcaActions.rcaId'))
+                .join(...buildJoin('rcas', 'rcaActions.rcaId'))
                 .select('text', 'due', 'done', 'causes')
                 .modify(selectRelated, 'title', {
                     table: 'incidents',
@@ -84,12 +84,10 @@ export const GOVERNANCE_LISTS = {
     }),
     auditFindings: {
         selectRows: (context) =>
-            selectFrom(context, 'auditFindings')
-                .select('*')
-                .modify(selectRelated, 'assigneeName', {
-                    table: 'users',
-                    foreignKey: 'auditFindings.assigneeId',
-                }),
+            selectFrom(context, 'auditFindings').select('*').modify(selectRelated, 'assigneeName', {
+                table: 'users',
+                foreignKey: 'auditFindings.assigneeId',
+            }),
         sortColumns: ['id'],
         columns: defineColumns({
             Audit: formatEnum('kind'),
