@@ -1,6 +1,6 @@
 import { fetchPage } from './queries.js';
 
-const DEFAULT_BATCH_SIZE = 2_000;
+const DEFAULT_BATCH_SIZE = 500;
 
 /** Yields every row of `query` in arrays of at most `batchSize`. See fetchPage for `sortColumns`. */
 export async function* fetchInBatches(query, sortColumns, batchSize = DEFAULT_BATCH_SIZE) {
