@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import { verifyAuditChain } from '@mohar/server/platform/audit/verify.js';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createRandom } from '../../dev/random.js';
 import { connectClient, setUpInstallation } from './installation.js';
@@ -54,7 +55,7 @@ test.each(Object.entries(KILL_SCENARIOS))(
                 killWindowMs = KILL_WINDOW_FACTOR * (performance.now() - startedAt);
             }
             expect(await round.readState()).toEqual(round.wholeState);
-            expect(await round.company.hr.get('/audit-log/verification')).toMatchObject({
+            expect(await round.company.runAsSystem(verifyAuditChain)).toMatchObject({
                 isIntact: true,
             });
             tally.addOutcome(`${name}, ${isAbsent ? 'absent and sent again' : 'whole'}`);
