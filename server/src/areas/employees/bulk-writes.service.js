@@ -6,10 +6,18 @@ import { selectFrom } from '#platform/database/queries.js';
 import { emitEvent } from '#platform/events.js';
 import { EMPLOYEE } from './directory.service.js';
 import { lockReportingLines } from './reporting-lines.service.js';
-import { moveOpeningSalary, saveSalaryRows } from './salaries.service.js';
+import { moveOpeningSalary, pickSalaryAmounts, saveSalaryRows } from './salaries.service.js';
 
 const EVENT_CHUNK_SIZE = 500;
 const MIN_COUNT_TO_ANALYZE = 400;
+
+function toProfileWrite({ before, values, employee, salary }) {
+    if (before) {
+        return { before, values, summary: `changed ${EMPLOYEE.describe(employee)}` };
+    }
+    const partValues = pickSalaryAmounts(salary.values);
+    return { values, partValues, summary: `added ${EMPLOYEE.describe(employee)}` };
+}
 
 async function followChanges(context, changedWrites) {
     const linkedUsers = await selectFrom(context, 'users')
@@ -42,10 +50,7 @@ export async function startBulkWrites(context) {
     async function saveBatch(writes) {
         const profileWrites = writes
             .filter(({ values }) => Object.keys(values).length > 0)
-            .map((write) => ({
-                ...write,
-                summary: `${write.before ? 'changed' : 'added'} ${EMPLOYEE.describe(write.employee)}`,
-            }));
+            .map(toProfileWrite);
         await saveRecords(context, EMPLOYEE, profileWrites);
         employeeIds.push(...writes.map(({ employee }) => employee.id));
         // On the statistics of a near-empty table, each foreign key check scans the whole company.
@@ -55,7 +60,9 @@ export async function startBulkWrites(context) {
         }
         await saveSalaryRows(
             context,
-            writes.flatMap(({ employee, salary }) => (salary ? [{ employee, ...salary }] : [])),
+            writes.flatMap(({ before, employee, salary }) =>
+                salary ? [{ employee, isNewEmployee: !before, ...salary }] : [],
+            ),
         );
         await followChanges(
             context,

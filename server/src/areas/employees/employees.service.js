@@ -7,6 +7,7 @@ import { recordAudit } from '#platform/audit/record.js';
 import { selectFrom } from '#platform/database/queries.js';
 import {
     assertFound,
+    createId,
     getRecord,
     insertRecord,
     lockRecordAtVersion,
@@ -20,8 +21,10 @@ import { findReportingLoops } from './reporting-lines.service.js';
 import {
     amendSalary,
     getCurrentSalary,
+    loadSalaryBuilder,
     moveOpeningSalary,
-    saveSalary,
+    pickSalaryAmounts,
+    saveSalaryRows,
 } from './salaries.service.js';
 
 const VISIBLE_ENDING_LENGTH = 4;
@@ -135,8 +138,11 @@ export async function createEmployee(context, values) {
         profile.state ??
         (await findOfficeState(context, profile.officeId)) ??
         context.company.state;
-    const employee = await insertRecord(context, EMPLOYEE, { ...profile, state });
-    await saveSalary(context, employee, { ...amounts, effectiveFrom: employee.joinDate });
+    const employee = { ...profile, id: createId(), state };
+    const buildSalaryRow = await loadSalaryBuilder(context);
+    const salary = buildSalaryRow(employee, { ...amounts, effectiveFrom: employee.joinDate });
+    await insertRecord(context, EMPLOYEE, employee, { partValues: pickSalaryAmounts(salary) });
+    await saveSalaryRows(context, [{ employee, values: salary, isNewEmployee: true }]);
     return publishChange(context, employee.id);
 }
 

@@ -97,11 +97,18 @@ export async function loadSalaryBuilder(context) {
     };
 }
 
-/** Bulk-saves `[{ employee, before?, values }]`, where `values` come from buildSalaryRow. */
+export function pickSalaryAmounts({ employeeId, effectiveFrom, ...amounts }) {
+    return amounts;
+}
+
+/**
+ * Bulk-saves `[{ employee, before?, values, isNewEmployee? }]`, where `values` come from
+ * buildSalaryRow. A new employee's salary is logged in the entry that adds them.
+ */
 export function saveSalaryRows(context, writes) {
     const addSummary = (write) => ({
         ...write,
-        summary: `set ${describeSalary(write.employee, write.values)}`,
+        summary: write.isNewEmployee ? null : `set ${describeSalary(write.employee, write.values)}`,
     });
     return saveRecords(context, SALARY, writes.map(addSummary));
 }

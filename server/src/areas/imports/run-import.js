@@ -11,12 +11,12 @@ import { createReport } from './report.js';
 import { MissingValuesError } from './row-errors.js';
 import { listSheetNotes } from './sheet-notes.js';
 
-const ROWS_PER_TURN = 50;
+const ROWS_PER_CHUNK = 50;
 
 /** As flatMap, but lets other requests run between slices of `rows`. */
 async function flatMapInChunks(rows, mapRow) {
     const results = [];
-    for (const slice of splitIntoChunks(rows, ROWS_PER_TURN)) {
+    for (const slice of splitIntoChunks(rows, ROWS_PER_CHUNK)) {
         results.push(...slice.flatMap(mapRow));
         await yieldToEventLoop();
     }
@@ -88,17 +88,24 @@ async function processRows(context, importer, { layout, report, readRows, isComm
         });
     }
 
-    for await (const batch of readRows()) {
-        const rows = await flatMapInChunks(batch, readValidRow);
-        const plans = await planRows(
-            rows,
-            await importer.loadPlanner(rows.map(({ values }) => values)),
-        );
+    async function savePlans(plans) {
         if (isCommit && plans.length > 0 && !report.hasErrors()) {
             await importer.savePlans(plans);
             packAuditEntries(context);
         }
     }
+
+    let unsavedPlans = [];
+    for await (const batch of readRows()) {
+        // This batch is parsed while PostgreSQL stores the previous one.
+        const [, rows] = await Promise.all([
+            savePlans(unsavedPlans),
+            flatMapInChunks(batch, readValidRow),
+        ]);
+        const planRow = await importer.loadPlanner(rows.map(({ values }) => values));
+        unsavedPlans = await planRows(rows, planRow);
+    }
+    await savePlans(unsavedPlans);
     await importer.finishRun?.();
 }
 

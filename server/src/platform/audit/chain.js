@@ -7,7 +7,7 @@ import { readPendingEntries } from './pending-entries.js';
 
 export const CHAIN_KEY_PURPOSE = 'audit-chain';
 // An import appends an entry for each row, and must let other requests run meanwhile.
-const ENTRIES_PER_TURN = 200;
+const ENTRIES_PER_CHUNK = 200;
 
 export function hashDetails({ salt, body }) {
     return hash('sha256', salt + body);
@@ -88,7 +88,7 @@ export async function appendAuditEntries(context) {
     }
     let head = await selectFrom(context, 'auditHeads').forUpdate().first();
     let detailRows = [];
-    for (const entries of readPendingEntries(context, ENTRIES_PER_TURN)) {
+    for (const entries of readPendingEntries(context, ENTRIES_PER_CHUNK)) {
         // These entries are signed while PostgreSQL stores the details of the previous ones.
         const [, links] = await Promise.all([
             insertRows(context, 'auditDetails', detailRows),

@@ -21,14 +21,15 @@ function updateRows(context, table, rows, fields) {
 /**
  * The bulk form of insertRecord and updateRecord, with the same audit entries. Each of `writes` is
  * `{ before?, values, summary }`, where `before` is the locked record. New records all have the same
- * fields.
+ * fields. A record that is part of another has no `summary`, and so no entry: that other write logs
+ * its values as `partValues`.
  */
 export async function saveRecords(context, entity, writes) {
     const timestamp = context.now.toISOString();
     const newRows = [];
     const updatedRows = [];
     const updatedFields = new Set();
-    for (const { before = null, values, summary } of writes) {
+    for (const { before = null, values, summary, partValues } of writes) {
         const after = before
             ? { ...before, ...values }
             : {
@@ -43,12 +44,14 @@ export async function saveRecords(context, entity, writes) {
         } else {
             newRows.push(after);
         }
-        recordChange(context, entity, {
-            action: before ? 'update' : 'create',
-            summary,
-            before,
-            after,
-        });
+        if (summary) {
+            recordChange(context, entity, {
+                action: before ? 'update' : 'create',
+                summary,
+                before,
+                after: { ...after, ...partValues },
+            });
+        }
     }
     await insertRows(context, entity.table, newRows);
     if (updatedRows.length > 0) {

@@ -95,7 +95,8 @@ export async function lockRecordAtVersion(context, entity, { id, version }) {
     return record;
 }
 
-export async function insertRecord(context, entity, values, audit) {
+/** `partValues` are logged with the record's own; see saveRecords. */
+export async function insertRecord(context, entity, values, { partValues, ...audit } = {}) {
     const [after] = await context
         .db(entity.table)
         .insert({
@@ -106,8 +107,14 @@ export async function insertRecord(context, entity, values, audit) {
             updatedAt: context.now,
         })
         .returning('*');
-    const summary = audit?.summary ?? `added ${entity.describe(after)}`;
-    recordChange(context, entity, { action: 'create', ...audit, summary, before: null, after });
+    const summary = audit.summary ?? `added ${entity.describe(after)}`;
+    recordChange(context, entity, {
+        action: 'create',
+        ...audit,
+        summary,
+        before: null,
+        after: { ...after, ...partValues },
+    });
     return after;
 }
 

@@ -4,7 +4,7 @@ import { splitIntoChunks } from '@mohar/core/collections.js';
 import { FileResponse } from '../http/responses.js';
 
 const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const ROWS_PER_TURN = 100;
+const ROWS_PER_CHUNK = 25;
 const MIN_COLUMN_WIDTH = 12;
 const MONEY_STYLE = { numFmt: '#,##0.00' };
 const TEXT_STYLE = { numFmt: '@' };
@@ -25,7 +25,7 @@ async function writeSheet(workbook, output, { name, columns, rowBatches, hasHead
         });
     }
     for await (const rows of rowBatches) {
-        for (const chunk of splitIntoChunks(rows, ROWS_PER_TURN)) {
+        for (const chunk of splitIntoChunks(rows, ROWS_PER_CHUNK)) {
             for (const row of chunk) {
                 const sheetRow = sheet.addRow(columns.map(({ getValue }) => getValue(row) ?? null));
                 // ExcelJS caches styles by object identity, so cells share the same two objects.

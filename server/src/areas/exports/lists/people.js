@@ -70,12 +70,10 @@ export const PEOPLE_LISTS = {
     employees,
     departments: {
         selectRows: (context) =>
-            selectFrom(context, 'departments')
-                .select('name')
-                .modify(selectRelated, 'headName', {
-                    table: 'users',
-                    foreignKey: 'departments.headUserId',
-                }),
+            selectFrom(context, 'departments').select('name').modify(selectRelated, 'headName', {
+                table: 'users',
+                foreignKey: 'departments.headUserId',
+            }),
         sortColumns: ['name'],
         columns: defineColumns({ Department: 'name', Head: 'headName' }),
     },
