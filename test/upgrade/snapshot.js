@@ -26,7 +26,7 @@ export function readRows(databaseUrl) {
         );
         const rowsByTable = {};
         for (const { table_name: table, columns } of tables) {
-            const { rows } = await db.raw('select json_agg(source) as items from ? source', [
+            const { rows } = await db.raw('select json_agg(source.*) as items from ? source', [
                 db(table).select(columns),
             ]);
             if (rows[0].items) {
