@@ -6,6 +6,16 @@ import { formatCount, formatFullDate } from './format.js';
 
 const MIN_WORKING_AGE = 14;
 
+export const NEW_EMPLOYEE_DEFAULTS = {
+    status: 'active',
+    isPfMember: true,
+    isEpsMember: true,
+    isPfOnFullBasic: false,
+    voluntaryPfPct: 0,
+    hasDisability: false,
+    isPtExempt: false,
+};
+
 /** All that a manager reads, a list carries and the phone stores of a record. */
 export const DIRECTORY_FIELDS = [
     'code',

@@ -1,5 +1,6 @@
 // Rules for one row of an employee sheet. `before` is the stored record, if there is one.
 import { pickFields } from '../collections.js';
+import { NEW_EMPLOYEE_DEFAULTS } from '../employees.js';
 import { employeeExitSchema, employeeProfileSchema } from '../schemas/employees.js';
 import { cleanCellText } from './rows.js';
 
@@ -9,17 +10,8 @@ const RECORD_FIELDS = [
     'lastDay',
     'exitKind',
 ];
-const DEFAULTS = {
-    status: 'active',
-    isPfMember: true,
-    isEpsMember: true,
-    isPfOnFullBasic: false,
-    voluntaryPfPct: 0,
-    hasDisability: false,
-    isPtExempt: false,
-};
 const BLANK_EMPLOYEE = Object.fromEntries(
-    ['id', ...RECORD_FIELDS].map((field) => [field, DEFAULTS[field] ?? null]),
+    ['id', ...RECORD_FIELDS].map((field) => [field, NEW_EMPLOYEE_DEFAULTS[field] ?? null]),
 );
 const EXIT_MESSAGE = 'Record an exit or a rehire on this employee’s page, not in a sheet';
 

@@ -4,7 +4,7 @@ import { RENT_CITY_LABELS } from '../rates/income-tax-tables.js';
 import { financialYearField, makeOptional, rupeesField, versionField } from './fields.js';
 
 /** Yearly amounts. They count under the old regime only, each up to its legal limit. */
-export const declarationsSchema = z.object({
+const declarationsSchema = z.object({
     rentAnnual: makeOptional(rupeesField),
     rentCity: makeOptional(z.enum(Object.keys(RENT_CITY_LABELS), 'Choose a city')),
     investments: makeOptional(rupeesField),

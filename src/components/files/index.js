@@ -4,5 +4,4 @@ export { FileSourceButtons } from './FileSourceButtons.js';
 export { FileThumbnail } from './FileThumbnail.js';
 export { ListExportSheet, SpreadsheetExportSheet, useListExport } from './ListExportSheet.js';
 export { UploadStatus } from './UploadStatus.js';
-export { useFileExport } from './useFileExport.js';
 export { useUpload } from './useUpload.js';

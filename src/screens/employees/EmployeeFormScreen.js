@@ -1,4 +1,5 @@
 import { pickFields } from '@mohar/core/collections.js';
+import { NEW_EMPLOYEE_DEFAULTS } from '@mohar/core/employees.js';
 import {
     employeeProfileSchema,
     newEmployeeSchema,
@@ -24,16 +25,6 @@ import { FocusedField } from './FocusedField.js';
 import { MaskedIdentifier } from './IdentifiersCard.js';
 import { SalaryFields, useSalaryForm } from './SalaryFields.js';
 import { SalaryForm } from './SalaryFormScreen.js';
-
-const NEW_EMPLOYEE_VALUES = {
-    status: 'active',
-    isPfMember: true,
-    isEpsMember: true,
-    isPfOnFullBasic: false,
-    voluntaryPfPct: 0,
-    hasDisability: false,
-    isPtExempt: false,
-};
 
 const STATUS_OPTIONS = [
     {
@@ -79,7 +70,7 @@ function NewEmployeeForm({ company }) {
     const today = useToday();
     const form = useSalaryForm({
         schema: newEmployeeSchema,
-        defaultValues: { ...NEW_EMPLOYEE_VALUES, state: company.state, joinDate: today },
+        defaultValues: { ...NEW_EMPLOYEE_DEFAULTS, state: company.state, joinDate: today },
         onSubmit: createEmployee,
     });
     return (
