@@ -18,10 +18,26 @@ export function indexBy(items, getKey) {
     return new Map(items.map((item) => [getKey(item), item]));
 }
 
+/** Returns `compute` with a cache of its result for each distinct argument. The cache has no limit. */
+export function memoize(compute) {
+    const results = new Map();
+    return (argument) => {
+        if (!results.has(argument)) {
+            results.set(argument, compute(argument));
+        }
+        return results.get(argument);
+    };
+}
+
 /** Returns a copy of `object` with only the `keys` whose value is not undefined. */
 export function pickFields(object, keys) {
-    const definedKeys = keys.filter((key) => object[key] !== undefined);
-    return Object.fromEntries(definedKeys.map((key) => [key, object[key]]));
+    const picked = {};
+    for (const key of keys) {
+        if (object[key] !== undefined) {
+            picked[key] = object[key];
+        }
+    }
+    return picked;
 }
 
 export function splitIntoChunks(items, chunkSize) {

@@ -2,9 +2,9 @@
 // `format(value)`. `placeholderValue` is what a dash or "Nil" means; without it, they are blank.
 import { formatFullDate, formatMonth, formatNumber, formatRupees } from '../format.js';
 import { parseTypedNumber } from '../typed-numbers.js';
+import { quoteCell } from './cell-text.js';
 import { parseTypedDate, parseTypedFinancialYear, parseTypedMonth } from './typed-dates.js';
 
-const MAX_QUOTED_LENGTH = 40;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 const DECIMAL_OR_THOUSANDS = /^\D*[1-9]\d{0,2}\.\d{3}$/;
 // Excel writes a question mark for each character that the CSV's code page lacks.
@@ -12,12 +12,6 @@ const LOST_CHARACTERS = /\?\?|\uFFFD/;
 
 /** Its message is shown to the user beside the cell's row and column. */
 export class CellError extends Error {}
-
-export function quoteCell(text) {
-    const characters = [...text.slice(0, 2 * MAX_QUOTED_LENGTH)];
-    const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
-    return `“${characters.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
-}
 
 /** Ignores letter case, spaces and punctuation. */
 function toLookupKey(text) {

@@ -2,7 +2,7 @@
 import { pickFields } from '../collections.js';
 import { NEW_EMPLOYEE_DEFAULTS } from '../employees.js';
 import { employeeExitSchema, employeeProfileSchema } from '../schemas/employees.js';
-import { cleanCellText } from './rows.js';
+import { cleanCellText } from './cell-text.js';
 
 const RECORD_FIELDS = [
     ...Object.keys(employeeProfileSchema.shape),

@@ -1,6 +1,6 @@
 // Matches a sheet's headings to an import's fields; see fields.js. A mapping has, for each column,
 // a field's name or null.
-import { quoteCell } from './cell-types.js';
+import { quoteCell } from './cell-text.js';
 
 const MAX_HEADING_LENGTH = 100;
 const CANONICAL_WORDS = [

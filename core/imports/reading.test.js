@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { cleanCellText } from './cell-text.js';
 import { EMPLOYEE_FIELDS } from './employee-fields.js';
 import { joinNameParts } from './employee-rows.js';
 import { createHeadingMatcher, findMappingProblems, toColumnLetter } from './headings.js';
-import { cleanCellText, listMatchedColumns, parseRow } from './rows.js';
+import { createRowParser, listMatchedColumns } from './rows.js';
 import { parseTypedDate, parseTypedFinancialYear, parseTypedMonth } from './typed-dates.js';
 
 const TODAY = '2027-01-18';
@@ -12,11 +13,8 @@ const matchColumns = (headings) =>
 
 function parseCells(cellsByHeading) {
     const columns = matchColumns(Object.keys(cellsByHeading));
-    return parseRow(Object.values(cellsByHeading).map(cleanCellText), {
-        fields: EMPLOYEE_FIELDS,
-        columns,
-        today: TODAY,
-    });
+    const parseRow = createRowParser({ fields: EMPLOYEE_FIELDS, columns, today: TODAY });
+    return parseRow(Object.values(cellsByHeading).map(cleanCellText));
 }
 
 describe('dates', () => {

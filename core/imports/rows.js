@@ -1,29 +1,11 @@
-import { CellError, quoteCell } from './cell-types.js';
+import { groupBy, memoize } from '../collections.js';
+import { quoteCell } from './cell-text.js';
+import { CellError } from './cell-types.js';
 import { getValueName } from './headings.js';
 
-const MAX_CELL_LENGTH = 1_000;
-// Zero-width joiners are kept, because Indian scripts need them.
-const INVISIBLE_CHARACTERS = /(?![\t\n\r]|\u200c|\u200d)[\p{Cc}\p{Cf}]/gu;
-const FORCED_TEXT = /^'(?=[\d=+@-])(.*)$|^="(.*)"$/;
 const EXCEL_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|#+)$/;
 const UNKNOWN_PLACEHOLDER = /^(n[/.]?a\.?|null|not (available|applicable))$/i;
 const NOTHING_PLACEHOLDER = /^([₹?] ?)?[-–—]+$|^(nil|none)$/i;
-const TOTAL_LABEL = /^(grand |sub[ -]?)?totals?( employees| staff)?( ?: ?\d*)?$/i;
-
-/** Removes stray spaces, invisible characters, and the marks that force a cell to be text. */
-export function cleanCellText(text) {
-    return text
-        .slice(0, MAX_CELL_LENGTH)
-        .replace(INVISIBLE_CHARACTERS, '')
-        .replace(/\s+/g, ' ')
-        .trim()
-        .replace(FORCED_TEXT, '$1$2')
-        .normalize();
-}
-
-export function isTotalRow(cells) {
-    return TOTAL_LABEL.test(cells.find(Boolean));
-}
 
 /** Returns `{ index, heading, fieldName, valueName }` for each column that `mapping` matches. */
 export function listMatchedColumns(fields, headings, mapping) {
@@ -56,39 +38,67 @@ function parseCell({ type, isLiteral, blankPattern, convert }, text, today) {
     return convert ? convert(value) : value;
 }
 
-/** Returns the row's `values`, without its blank cells, and its `errors`: `[{ index, message }]`. */
-export function parseRow(cells, { fields, columns, today }) {
-    const values = {};
-    const errors = {};
-    for (const { index, fieldName, valueName } of columns) {
+function validateValue({ schema, isRequired }, value, index) {
+    if (value === undefined) {
+        return isRequired ? { error: { index, message: 'This can’t be blank' } } : {};
+    }
+    const { data, error } = schema?.safeParse(value) ?? { data: value };
+    return error ? { error: { index, message: error.issues[0].message } } : { value: data };
+}
+
+/** Returns `{ value }` or `{ error }` for the `texts` of `columns`, which are parts of one sum. */
+function parseValue({ fields, today }, columns, texts) {
+    let sum;
+    for (const [position, { index, fieldName }] of columns.entries()) {
         try {
-            const value = parseCell(fields[fieldName], cells[index], today);
-            if (value !== undefined) {
-                values[valueName] =
-                    valueName in values
-                        ? Math.round((values[valueName] + value) * 100) / 100
-                        : value;
+            const part = parseCell(fields[fieldName], texts[position], today);
+            if (part !== undefined) {
+                sum = sum === undefined ? part : Math.round((sum + part) * 100) / 100;
             }
         } catch (error) {
             if (!(error instanceof CellError)) {
                 throw error;
             }
-            errors[valueName] ??= { index, message: error.message };
+            return { error: { index, message: error.message } };
         }
     }
-    for (const { index, valueName } of columns) {
-        const { schema, isRequired } = fields[valueName];
-        if (values[valueName] === undefined) {
-            if (isRequired) {
-                errors[valueName] ??= { index, message: 'This can’t be blank' };
-            }
-        } else if (schema) {
-            const { data, error } = schema.safeParse(values[valueName]);
-            values[valueName] = data;
+    const [{ valueName, index }] = columns;
+    return validateValue(fields[valueName], sum, index);
+}
+
+function createValueParser(layout, columns) {
+    const parseTexts = (texts) => parseValue(layout, columns, texts);
+    if (columns.length > 1) {
+        return (cells) => parseTexts(columns.map(({ index }) => cells[index]));
+    }
+    // Most columns repeat a few texts, such as 'Yes' or a state's name.
+    const parseText = memoize((text) => parseTexts([text]));
+    return (cells) => parseText(cells[columns[0].index]);
+}
+
+/**
+ * Returns `parseRow(cells)`, which gives the row's `values`, without its blank cells, and its `errors`:
+ * `[{ index, message }]`. It caches every text that it reads, so use one for each batch of rows.
+ *
+ * @param {object} layout `{ fields, columns, today }`
+ * @param {string[]} [valueNames] the only values to read
+ */
+export function createRowParser(layout, valueNames = Object.keys(layout.fields)) {
+    const matchedColumns = layout.columns.filter(({ valueName }) => valueNames.includes(valueName));
+    const valueParsers = Array.from(
+        groupBy(matchedColumns, ({ valueName }) => valueName),
+        ([valueName, columns]) => ({ valueName, parseCells: createValueParser(layout, columns) }),
+    );
+    return function parseRow(cells) {
+        const row = { values: {}, errors: [] };
+        for (const { valueName, parseCells } of valueParsers) {
+            const { value, error } = parseCells(cells);
             if (error) {
-                errors[valueName] ??= { index, message: error.issues[0].message };
+                row.errors.push(error);
+            } else if (value !== undefined) {
+                row.values[valueName] = value;
             }
         }
-    }
-    return { values, errors: Object.values(errors) };
+        return row;
+    };
 }

@@ -20,6 +20,9 @@ function toProfileWrite({ before, values, employee, salary }) {
 }
 
 async function followChanges(context, changedWrites) {
+    if (changedWrites.length === 0) {
+        return;
+    }
     const linkedUsers = await selectFrom(context, 'users')
         .whereNotNull('employeeId')
         .select('employeeId');

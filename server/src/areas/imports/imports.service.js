@@ -21,15 +21,12 @@ const PREVIEW_LIFETIME_MS = 2 * 3_600_000;
 const MAX_FILE_NAME_LENGTH = 120;
 const MAX_SAMPLE_LENGTH = 60;
 
-function listPaidLeaveTypes(context) {
-    return selectFrom(context, 'leaveTypes')
+export async function loadFields(context, kind) {
+    const leaveTypes = await selectFrom(context, 'leaveTypes')
         .where({ paid: true })
         .select('id', 'name')
         .orderBy('name');
-}
-
-export async function loadFields(context, kind) {
-    return getImportFields({ kind, leaveTypes: await listPaidLeaveTypes(context) });
+    return getImportFields({ kind, leaveTypes });
 }
 
 function recordImportAudit(context, { id, kind }, { action, verb, after }) {
@@ -92,8 +89,8 @@ function assertPreview(record) {
 }
 
 export async function createImport(context, { kind, file }) {
-    const leaveTypes = await listPaidLeaveTypes(context);
-    const { sheet, batches } = await readSheet({ bytes: file.bytes, kind, leaveTypes });
+    const fields = await loadFields(context, kind);
+    const { sheet, batches } = await readSheet({ bytes: file.bytes, kind, fields });
     sheet.fileName = file.name.slice(-MAX_FILE_NAME_LENGTH);
     const { companyId, now } = context;
     const [record] = await context
@@ -109,11 +106,7 @@ export async function createImport(context, { kind, file }) {
         })
         .returning('*');
     await saveBatches(context, record.id, batches);
-    const preview = await runImport(context, {
-        record,
-        sheet,
-        fields: getImportFields({ kind, leaveTypes }),
-    });
+    const preview = await runImport(context, { record, sheet, fields });
     recordImportAudit(context, record, { action: 'upload', verb: 'uploaded' });
     return saveContents(context, record, { sheet, preview });
 }

@@ -1,27 +1,14 @@
 // A preview and a commit are the same run over the sheet; only a commit saves.
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { splitIntoChunks } from '@mohar/core/collections.js';
 import { findMappingProblems } from '@mohar/core/imports/headings.js';
-import { listMatchedColumns, parseRow } from '@mohar/core/imports/rows.js';
+import { createRowParser, listMatchedColumns } from '@mohar/core/imports/rows.js';
 import { packAuditEntries } from '#platform/audit/pending-entries.js';
+import { forEachYielding } from '#platform/chunks.js';
 import { FieldError } from '#platform/errors.js';
 import { readBatches } from './batches.queries.js';
 import { IMPORTER_FACTORIES } from './importers/index.js';
 import { createReport } from './report.js';
 import { MissingValuesError } from './row-errors.js';
 import { listSheetNotes } from './sheet-notes.js';
-
-const ROWS_PER_CHUNK = 50;
-
-/** As flatMap, but lets other requests run between slices of `rows`. */
-async function flatMapInChunks(rows, mapRow) {
-    const results = [];
-    for (const slice of splitIntoChunks(rows, ROWS_PER_CHUNK)) {
-        results.push(...slice.flatMap(mapRow));
-        await yieldToEventLoop();
-    }
-    return results;
-}
 
 /** The returned function tells whether an earlier row has the same key, and reports it on both rows. */
 function createDuplicateCheck({ getKey, keyField, keyLabel }, report) {
@@ -60,32 +47,43 @@ function reportRowError(report, rowNumber, error) {
     }
 }
 
+function listCodes(rows, layout) {
+    const parseRow = createRowParser(layout, ['code']);
+    return rows.flatMap(({ cells }) => parseRow(cells).values.code ?? []);
+}
+
 async function processRows(context, importer, { layout, report, readRows, isCommit }) {
     const checkDuplicate = createDuplicateCheck(importer, report);
 
-    function readValidRow({ rowNumber, cells }) {
+    /** Returns null for a row that has a problem, which it reports. */
+    function readValidValues({ rowNumber, cells }, parseRow) {
         if (cells.length > layout.sheet.maxCellCount) {
             const message =
                 'This row has more cells than there are headings. Put quotation marks around any value with a comma.';
             report.addError(rowNumber, { message });
-            return [];
+            return null;
         }
-        const { values, errors } = parseRow(cells, layout);
+        const { values, errors } = parseRow(cells);
         errors.forEach((error) => report.addError(rowNumber, error));
         const isDuplicate = checkDuplicate(rowNumber, values);
-        return errors.length === 0 && !isDuplicate ? [{ rowNumber, values }] : [];
+        return errors.length === 0 && !isDuplicate ? values : null;
     }
 
-    function planRows(rows, planRow) {
-        return flatMapInChunks(rows, ({ rowNumber, values }) => {
+    async function planRows(rows, planRow) {
+        const parseRow = createRowParser(layout);
+        const plans = [];
+        await forEachYielding(rows, (row) => {
             try {
-                const plan = planRow(values, rowNumber);
-                return report.addPlan(rowNumber, plan) ? [plan] : [];
+                const values = readValidValues(row, parseRow);
+                const plan = values && planRow(values, row.rowNumber);
+                if (plan && report.addPlan(row.rowNumber, plan)) {
+                    plans.push(plan);
+                }
             } catch (error) {
-                reportRowError(report, rowNumber, error);
-                return [];
+                reportRowError(report, row.rowNumber, error);
             }
         });
+        return plans;
     }
 
     async function savePlans(plans) {
@@ -96,14 +94,10 @@ async function processRows(context, importer, { layout, report, readRows, isComm
     }
 
     let unsavedPlans = [];
-    for await (const batch of readRows()) {
-        // This batch is parsed while PostgreSQL stores the previous one.
-        const [, rows] = await Promise.all([
-            savePlans(unsavedPlans),
-            flatMapInChunks(batch, readValidRow),
-        ]);
-        const planRow = await importer.loadPlanner(rows.map(({ values }) => values));
-        unsavedPlans = await planRows(rows, planRow);
+    for await (const rows of readRows()) {
+        const planRow = await importer.loadPlanner(listCodes(rows, layout));
+        // Planning sends no query, so it runs while PostgreSQL stores the previous batch.
+        [, unsavedPlans] = await Promise.all([savePlans(unsavedPlans), planRows(rows, planRow)]);
     }
     await savePlans(unsavedPlans);
     await importer.finishRun?.();

@@ -1,6 +1,7 @@
 import { groupBy } from '@mohar/core/collections.js';
 import { formatCount, formatFullDate } from '@mohar/core/format.js';
-import { DATE, quoteCell } from '@mohar/core/imports/cell-types.js';
+import { quoteCell } from '@mohar/core/imports/cell-text.js';
+import { DATE } from '@mohar/core/imports/cell-types.js';
 import { hasPeriodWord, toColumnLetter } from '@mohar/core/imports/headings.js';
 import { parseTypedDate } from '@mohar/core/imports/typed-dates.js';
 

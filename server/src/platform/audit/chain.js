@@ -1,13 +1,13 @@
 // Each company's log is a chain of HMACs. An entry's MAC covers its columns, the previous MAC and a
 // salted hash of its details, so the details can be erased without breaking the chain.
 import { hash, randomUUID } from 'node:crypto';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { Readable } from 'node:stream';
+import { forEachYielding } from '../chunks.js';
 import { insertRows, selectFrom } from '../database/queries.js';
 import { readPendingEntries } from './pending-entries.js';
 
 export const CHAIN_KEY_PURPOSE = 'audit-chain';
-// An import appends an entry for each row, and must let other requests run meanwhile.
-const ENTRIES_PER_CHUNK = 200;
+const ENTRIES_PER_CHUNK = 250;
 
 export function hashDetails({ salt, body }) {
     return hash('sha256', salt + body);
@@ -59,26 +59,27 @@ function splitEntry(context, { actor = context.actor, ...entry }) {
     };
 }
 
-/** Returns the rows that link `entries` after `head` ({ sequence, mac }), and the new head. */
-async function linkEntries(context, head, entries) {
-    await yieldToEventLoop();
+/** Yields the rows that link the pending entries after `head` ({ sequence, mac }), in chunks. */
+async function* linkEntries(context, head) {
     let { sequence, mac } = head;
     const at = context.now.toISOString();
-    const entryRows = [];
-    const detailRows = [];
-    for (const entry of entries) {
-        sequence += 1;
-        const { columns, details } = splitEntry(context, entry);
-        const detailRow = { sequence, salt: randomUUID(), body: JSON.stringify(details) };
-        const row = { ...columns, sequence, at, detailsHash: hashDetails(detailRow) };
-        mac = context.keyring.signText(
-            CHAIN_KEY_PURPOSE,
-            serializeLink(context.companyId, row, mac),
-        );
-        entryRows.push({ ...row, mac });
-        detailRows.push(detailRow);
+    for (const entries of readPendingEntries(context, ENTRIES_PER_CHUNK)) {
+        const entryRows = [];
+        const detailRows = [];
+        await forEachYielding(entries, (entry) => {
+            sequence += 1;
+            const { columns, details } = splitEntry(context, entry);
+            const detailRow = { sequence, salt: randomUUID(), body: JSON.stringify(details) };
+            const row = { sequence, at, detailsHash: hashDetails(detailRow), ...columns };
+            mac = context.keyring.signText(
+                CHAIN_KEY_PURPOSE,
+                serializeLink(context.companyId, row, mac),
+            );
+            entryRows.push({ mac, ...row });
+            detailRows.push(detailRow);
+        });
+        yield { entryRows, detailRows, head: { sequence, mac } };
     }
-    return { entryRows, detailRows, head: { sequence, mac } };
 }
 
 /** Appends `context.auditEntries`. `context.db` must be a transaction that is about to commit. */
@@ -87,16 +88,11 @@ export async function appendAuditEntries(context) {
         return;
     }
     let head = await selectFrom(context, 'auditHeads').forUpdate().first();
-    let detailRows = [];
-    for (const entries of readPendingEntries(context, ENTRIES_PER_CHUNK)) {
-        // These entries are signed while PostgreSQL stores the details of the previous ones.
-        const [, links] = await Promise.all([
-            insertRows(context, 'auditDetails', detailRows),
-            linkEntries(context, head, entries),
-        ]);
-        await insertRows(context, 'auditEntries', links.entryRows);
-        ({ head, detailRows } = links);
+    // The stream reads ahead, so one chunk is signed while PostgreSQL stores the previous one.
+    for await (const chunk of Readable.from(linkEntries(context, head))) {
+        await insertRows(context, 'auditDetails', chunk.detailRows);
+        await insertRows(context, 'auditEntries', chunk.entryRows);
+        head = chunk.head;
     }
-    await insertRows(context, 'auditDetails', detailRows);
     await selectFrom(context, 'auditHeads').update(head);
 }

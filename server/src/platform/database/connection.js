@@ -1,3 +1,4 @@
+import { memoize } from '@mohar/core/collections.js';
 import { camelCase, snakeCase } from 'change-case';
 import knex from 'knex';
 import pg from 'pg';
@@ -11,18 +12,8 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-function memoizeByName(convert) {
-    const results = new Map();
-    return (name) => {
-        if (!results.has(name)) {
-            results.set(name, convert(name));
-        }
-        return results.get(name);
-    };
-}
-
-export const toColumnName = memoizeByName((name) => (name === '*' ? name : snakeCase(name)));
-const toFieldName = memoizeByName(camelCase);
+export const toColumnName = memoize((name) => (name === '*' ? name : snakeCase(name)));
+const toFieldName = memoize(camelCase);
 
 /** Returns copies of `rows` that have only `sourceKeys`, under the names in `targetKeys`. */
 export function renameKeys(rows, sourceKeys, targetKeys) {

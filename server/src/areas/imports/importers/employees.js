@@ -48,9 +48,8 @@ function assertCanBeAdded(values) {
 /** Returns a function that gives the code of a stored employee's manager, or null. */
 async function loadManagerCodes(context, employees) {
     const managerIds = employees.flatMap((employee) => employee?.managerId ?? []);
-    const managers = await selectFrom(context, 'employees')
-        .whereRaw('id = any(?)', [managerIds])
-        .select('id', 'code');
+    const query = selectFrom(context, 'employees').whereRaw('id = any(?)', [managerIds]);
+    const managers = managerIds.length > 0 ? await query.select('id', 'code') : [];
     const managersById = indexBy(managers, ({ id }) => id);
     return (employee) => managersById.get(employee?.managerId)?.code ?? null;
 }
@@ -128,13 +127,10 @@ export async function createEmployeeImporter(context, run) {
         return `${code} · ${departments.getName(departmentId)} · from ${formatFullDate(joinDate)}\n${gross}`;
     }
 
-    async function loadPlanner(rows) {
-        const { employeeIds, findEmployee } = await matchEmployeesByCode(context, rows, run);
+    async function loadPlanner(codes) {
+        const { employeeIds, findEmployee } = await matchEmployeesByCode(context, codes, run);
         const findSalaryOn = await loadSalaries(context, employeeIds);
-        const getManagerCode = await loadManagerCodes(
-            context,
-            rows.map(({ code }) => findEmployee(code)),
-        );
+        const getManagerCode = await loadManagerCodes(context, codes.map(findEmployee));
         return (cells, rowNumber) => {
             const before = findEmployee(cells.code);
             const { values, employee, managerCode } = planProfile(cells, before, rowNumber);

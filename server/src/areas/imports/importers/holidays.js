@@ -1,5 +1,5 @@
 import { formatWeekdayFullDate } from '@mohar/core/format.js';
-import { quoteCell } from '@mohar/core/imports/cell-types.js';
+import { quoteCell } from '@mohar/core/imports/cell-text.js';
 import { addHolidays, editHoliday } from '#areas/calendar/holidays.service.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';

@@ -11,8 +11,9 @@ import { createTaxOpeningImporter } from './tax-openings.js';
  *   getKey       (values) => the parts that identify a row; two rows must not share them
  *   keyField     the field on which such a pair is reported
  *   keyLabel     the parts in users' words
- *   loadPlanner  async (rows) => planRow(values, rowNumber), which returns a plan or throws a
- *                FieldError or a MissingValuesError
+ *   loadPlanner  async (codes) => planRow(values, rowNumber), for the employee codes of one batch.
+ *                planRow returns a plan, or throws a FieldError or a MissingValuesError. It must
+ *                not depend on whether earlier batches are saved.
  *   savePlans    async (plans) => saves those that add or change something
  *   finishRun    optional
  *

@@ -24,8 +24,8 @@ export async function createLeaveBalanceImporter(context, run) {
     // One year's balance changes what the next opens with, so a sheet holds one year.
     let sheetYear;
 
-    async function loadPlanner(rows) {
-        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, rows, run);
+    async function loadPlanner(codes) {
+        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, codes, run);
         if (run.isCommit) {
             await lockLeave(context);
         }

@@ -57,8 +57,8 @@ function assertRepayable(employee, loan) {
 export async function createLoanImporter(context, run) {
     const { openMonth, assertMonthOpen } = await loadOpenMonth(context, run);
 
-    async function loadPlanner(rows) {
-        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, rows, run);
+    async function loadPlanner(codes) {
+        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, codes, run);
         const listLoans = await loadRowsByEmployee(selectPaidOutLoans(context), employeeIds);
         return ({
             code,

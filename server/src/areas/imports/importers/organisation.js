@@ -1,8 +1,8 @@
 // The departments and offices that an employee sheet names. Those that are new are created.
 import { indexBy } from '@mohar/core/collections.js';
 import { formatCount } from '@mohar/core/format.js';
+import { cleanCellText } from '@mohar/core/imports/cell-text.js';
 import { findStateOfOffice } from '@mohar/core/imports/places.js';
-import { cleanCellText } from '@mohar/core/imports/rows.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { createDepartment } from '#areas/company/departments.service.js';
 import { createOffice } from '#areas/company/offices.service.js';

@@ -9,8 +9,8 @@ import { matchEmployeesByCode, loadRowsByEmployee } from './people.queries.js';
 export async function createPayItemImporter(context, run) {
     const { openMonth, assertMonthOpen } = await loadOpenMonth(context, run);
 
-    async function loadPlanner(rows) {
-        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, rows, run);
+    async function loadPlanner(codes) {
+        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, codes, run);
         const oneOffs = selectFrom(context, 'payItems').whereRaw('first_month = last_month');
         const listItems = await loadRowsByEmployee(oneOffs, employeeIds);
         return ({ code, month: givenMonth, kind, amount, reason }) => {

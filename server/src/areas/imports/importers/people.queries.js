@@ -2,10 +2,10 @@ import { groupBy, indexBy } from '@mohar/core/collections.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 
-/** Loads the employees whose codes `rows` give. A commit locks them. */
-export async function matchEmployeesByCode(context, rows, { isCommit }) {
+/** Loads the employees who have `codes`. A commit locks them. */
+export async function matchEmployeesByCode(context, codes, { isCommit }) {
     const query = selectFrom(context, 'employees').whereRaw('lower(code) = any(?)', [
-        rows.map(({ code }) => code.toLowerCase()),
+        codes.map((code) => code.toLowerCase()),
     ]);
     const employees = await (isCommit ? query.forNoKeyUpdate() : query);
     const employeesByCode = indexBy(employees, ({ code }) => code.toLowerCase());
@@ -24,7 +24,8 @@ export async function matchEmployeesByCode(context, rows, { isCommit }) {
 
 /** Runs `query` for `employeeIds`, and returns a function that gives one employee's rows. */
 export async function loadRowsByEmployee(query, employeeIds) {
-    const rows = await query.whereRaw('employee_id = any(?)', [employeeIds]);
+    const rows =
+        employeeIds.length > 0 ? await query.whereRaw('employee_id = any(?)', [employeeIds]) : [];
     const rowsByEmployeeId = groupBy(rows, ({ employeeId }) => employeeId);
     return (employee) => rowsByEmployeeId.get(employee.id) ?? [];
 }

@@ -1,7 +1,8 @@
 // Resolves an employee sheet's managers, who may be stored or on any row of the sheet.
-import { quoteCell } from '@mohar/core/imports/cell-types.js';
+import { quoteCell } from '@mohar/core/imports/cell-text.js';
 import { joinNameParts } from '@mohar/core/imports/employee-rows.js';
-import { parseRow } from '@mohar/core/imports/rows.js';
+import { createRowParser } from '@mohar/core/imports/rows.js';
+import { forEachYielding } from '#platform/chunks.js';
 import { fetchInBatches } from '#platform/database/batches.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { createId } from '#platform/database/records.js';
@@ -11,14 +12,6 @@ const IDENTITY_FIELDS = ['code', 'name', 'firstName', 'middleName', 'lastName', 
 const CODE_IN_BRACKETS = /\(([^()]+)\)$/;
 const TITLES_AND_SEPARATORS = /(\b(mrs?|ms|dr)\.? |[ [\]:–-])+/g;
 const STORED_BATCH_SIZE = 1_000;
-
-async function forEachRow({ layout, readRows }, valueNames, visitValues) {
-    const columns = layout.columns.filter(({ valueName }) => valueNames.includes(valueName));
-    const narrowLayout = { ...layout, columns };
-    for await (const batch of readRows()) {
-        batch.forEach(({ cells }) => visitValues(parseRow(cells, narrowLayout).values));
-    }
-}
 
 /** Ignores a title and separators, so '007 - Ms. Meera Nair' is '007 meera nair'. */
 function toPersonKey(text) {
@@ -31,12 +24,30 @@ function listReferenceKeys(text) {
     return [key, CODE_IN_BRACKETS.exec(key)?.[1] ?? key, toPersonKey(text)];
 }
 
+/** Returns the sheet's `people`, and the keys by which its rows refer to managers. */
+async function readSheetPeople({ layout, readRows }) {
+    const people = [];
+    const managerTexts = new Set();
+    for await (const rows of readRows()) {
+        const parseRow = createRowParser(layout, [...IDENTITY_FIELDS, 'manager']);
+        for (const { cells } of rows) {
+            const { values } = parseRow(cells);
+            managerTexts.add(values.manager ?? '');
+            if (values.code) {
+                people.push({
+                    code: values.code,
+                    name: joinNameParts(values),
+                    email: values.email,
+                });
+            }
+        }
+    }
+    return { people, references: new Set([...managerTexts].flatMap(listReferenceKeys)) };
+}
+
 /** Indexes only the people whom some row names as a manager, which keeps a large import small. */
 async function loadManagers(context, run, managerIds) {
-    const references = new Set();
-    await forEachRow(run, ['manager'], ({ manager }) => {
-        listReferenceKeys(manager ?? '').forEach((key) => references.add(key));
-    });
+    const { people, references } = await readSheetPeople(run);
     const byCode = new Map();
     const byOtherKey = new Map();
     const storedIdsByCode = new Map();
@@ -73,11 +84,7 @@ async function loadManagers(context, run, managerIds) {
             addCandidate(employee);
         }
     }
-    await forEachRow(run, IDENTITY_FIELDS, (values) => {
-        if (values.code) {
-            addCandidate({ ...values, name: joinNameParts(values) });
-        }
-    });
+    await forEachYielding(people, addCandidate);
     return { byCode, byOtherKey };
 }
 

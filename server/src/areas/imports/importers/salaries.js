@@ -16,8 +16,8 @@ export async function createSalaryImporter(context, run) {
     // Saved last, so that a person's second revision is planned on the same rows as in the preview.
     const writes = [];
 
-    async function loadPlanner(rows) {
-        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, rows, run);
+    async function loadPlanner(codes) {
+        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, codes, run);
         const findSalaryOn = await loadSalaries(context, employeeIds);
         return (values) => {
             const { code, effectiveFrom, grossMonthly } = values;

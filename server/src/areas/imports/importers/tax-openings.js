@@ -23,8 +23,8 @@ export async function createTaxOpeningImporter(context, run) {
     const openYear = getFinancialYear((await loadOpenMonth(context, run)).openMonth);
     const hasRuns = (await listRunMonths(context)).length > 0;
 
-    async function loadPlanner(rows) {
-        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, rows, run);
+    async function loadPlanner(codes) {
+        const { employeeIds, getEmployee } = await matchEmployeesByCode(context, codes, run);
         const listTaxYears = await loadRowsByEmployee(selectFrom(context, 'taxYears'), employeeIds);
         return ({ code, financialYear = openYear, ...figures }) => {
             const employee = getEmployee(code);

@@ -1,3 +1,4 @@
+import { pickFields } from '@mohar/core/collections.js';
 import { Piscina } from 'piscina';
 import { ApiError } from '#platform/errors.js';
 
@@ -15,10 +16,19 @@ const readerPool = new Piscina({
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB, maxYoungGenerationSizeMb: 16 },
 });
 
-/** Reads `{ bytes, kind, leaveTypes }` off the main thread, and returns `{ sheet, batches }`. */
-export async function readSheet(task) {
+/** Returns what createHeadingMatcher needs of `fields`, without the functions that a thread cannot receive. */
+function pickFieldHeadings(fields) {
+    const properties = ['label', 'headings', 'partHeadings', 'valueName'];
+    return Object.fromEntries(
+        Object.entries(fields).map(([name, field]) => [name, pickFields(field, properties)]),
+    );
+}
+
+/** Reads a file's `bytes` off the main thread, and returns `{ sheet, batches }`. */
+export async function readSheet({ bytes, kind, fields }) {
+    const task = { bytes, kind, fieldHeadings: pickFieldHeadings(fields) };
     // Each waiting request holds a database connection.
-    if (task.bytes.length > LARGE_FILE_BYTES && readerPool.queueSize >= MAX_WAITING_FILE_COUNT) {
+    if (bytes.length > LARGE_FILE_BYTES && readerPool.queueSize >= MAX_WAITING_FILE_COUNT) {
         throw new ApiError(
             503,
             'busy',

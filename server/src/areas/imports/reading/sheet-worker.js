@@ -3,14 +3,13 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { EXTENSIONS_BY_MIME, formatFileSize } from '@mohar/core/files.js';
 import { formatCount } from '@mohar/core/format.js';
-import { getImportFields } from '@mohar/core/imports/fields.js';
+import { cleanCellText, isTotalRow } from '@mohar/core/imports/cell-text.js';
 import { createHeadingMatcher } from '@mohar/core/imports/headings.js';
 import {
     IMPORT_KINDS,
     MAX_IMPORT_COLUMN_COUNT,
     MAX_IMPORT_ROW_COUNT,
 } from '@mohar/core/imports/kinds.js';
-import { cleanCellText, isTotalRow } from '@mohar/core/imports/rows.js';
 import { fileTypeFromBuffer } from 'file-type';
 import { listCsvTables } from './csv-tables.js';
 import { createTooLargeError, createUnreadableError, SheetError } from './file-errors.js';
@@ -18,20 +17,20 @@ import { createTooLargeError, createUnreadableError, SheetError } from './file-e
 const HEADING_SEARCH_ROW_COUNT = 50;
 const ROWS_PER_BATCH = 250;
 const MAX_TEXT_BYTES = 80 * 1024 * 1024;
-const ZIP_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
-const OTHER_DOCUMENT_EXTENSIONS = ['ods', 'docx', 'xml'];
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const LEGACY_EXCEL_EXTENSION = 'cfb';
 
 async function listTables(bytes) {
-    const type = await fileTypeFromBuffer(bytes).catch(() => ({ ext: 'zip' }));
-    const isZip = ZIP_EXTENSIONS.includes(type?.ext);
+    // file-type would scan a whole ZIP. The workbook reader refuses one that is not an .xlsx.
+    const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
+    const type = isZip ? undefined : await fileTypeFromBuffer(bytes);
     if (isZip || type?.ext === LEGACY_EXCEL_EXTENSION) {
         // Loaded on demand, because it takes longer than reading most CSV files.
         const { listWorkbookTables } = await import('./workbook-tables.js');
         return listWorkbookTables(bytes, { isZip });
     }
     // Text can begin like some binary format, so only a document or a photo is refused by its type.
-    if (EXTENSIONS_BY_MIME[type?.mime] || OTHER_DOCUMENT_EXTENSIONS.includes(type?.ext)) {
+    if (EXTENSIONS_BY_MIME[type?.mime] || type?.ext === 'xml') {
         throw createUnreadableError();
     }
     return listCsvTables(bytes);
@@ -105,8 +104,8 @@ function readBody({ table, headings, rowNumber: headingRowNumber }, maxRowCount)
     return body;
 }
 
-async function readSheet({ bytes, kind, leaveTypes }) {
-    const matchHeadings = createHeadingMatcher(getImportFields({ kind, leaveTypes }));
+async function readSheet({ bytes, kind, fieldHeadings }) {
+    const matchHeadings = createHeadingMatcher(fieldHeadings);
     const tables = await listTables(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
     const [headingRow, ...otherHeadingRows] = tables
         .flatMap((table) => findHeadingRow(table, matchHeadings) ?? [])
