@@ -1,10 +1,8 @@
 // A date is a 'YYYY-MM-DD' string, a month is 'YYYY-MM' and a financial year is 'YYYY-YY'.
 // These strings compare chronologically with < and >. An instant is a Date or an ISO 8601 string.
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { differenceInYears } from 'date-fns/differenceInYears';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
@@ -46,7 +44,8 @@ export function countDaysBetween(from, to) {
 }
 
 export function countFullYearsBetween(from, to) {
-    return differenceInYears(parseISO(to), parseISO(from));
+    const isBeforeAnniversary = to.slice(5) < from.slice(5);
+    return toYear(to) - toYear(from) - (isBeforeAnniversary ? 1 : 0);
 }
 
 /** Both ends are inclusive. The list is empty when `to` is earlier than `from`. */
@@ -74,7 +73,8 @@ export function getMonthNumber(dateOrMonth) {
 }
 
 export function shiftMonth(month, monthCount) {
-    return toMonth(toDateString(addMonths(parseISO(month), monthCount)));
+    const monthIndex = toYear(month) * 12 + getMonthNumber(month) - 1 + monthCount;
+    return `${Math.floor(monthIndex / 12)}-${String((monthIndex % 12) + 1).padStart(2, '0')}`;
 }
 
 export function countMonthsBetween(from, to) {

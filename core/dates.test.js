@@ -33,6 +33,15 @@ test('months shift across a year boundary', () => {
     expect(shiftMonth('2027-01', -2)).toBe('2026-11');
 });
 
+test('the month after December is January of the next year', () => {
+    expect(shiftMonth('2026-12', 1)).toBe('2027-01');
+});
+
+test('in a common year, a year from 29 February is complete on 1 March', () => {
+    expect(countFullYearsBetween('2024-02-29', '2025-02-28')).toBe(0);
+    expect(countFullYearsBetween('2024-02-29', '2025-03-01')).toBe(1);
+});
+
 test('a reversed range has no dates', () => {
     expect(listDates('2027-01-05', '2027-01-01')).toEqual([]);
 });

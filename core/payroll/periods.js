@@ -1,6 +1,7 @@
 // Calendar facts are computed once for a run, so that no line does date arithmetic.
 import {
     countDaysInMonth,
+    countFullYearsBetween,
     getFinancialYear,
     getFinancialYearRange,
     getMonthEnd,
@@ -63,8 +64,5 @@ export function createRunPeriod(month, getRates, lockedMonths = []) {
 
 /** Returns completed years on `date`, or 0 when `birthDate` is missing. */
 export function getAgeOn(birthDate, date) {
-    if (!birthDate) {
-        return 0;
-    }
-    return toYear(date) - toYear(birthDate) - (date.slice(5) < birthDate.slice(5) ? 1 : 0);
+    return birthDate ? countFullYearsBetween(birthDate, date) : 0;
 }
