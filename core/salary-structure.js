@@ -1,5 +1,6 @@
+import { memoize } from './collections.js';
 import { PAISE_PER_RUPEE, toPaise, toRupees } from './money.js';
-import { estimateMonthlyPay } from './payroll/estimate.js';
+import { createEmployerCostEstimator, estimateMonthlyPay } from './payroll/estimate.js';
 import { SALARY_FIELDS } from './schemas/employees.js';
 
 export function getGrossPaise(salary) {
@@ -32,18 +33,17 @@ export function planSalaryAmendment(current, changes, firstUnlockedDate) {
     };
 }
 
+function toComponents(salary) {
+    return {
+        basicPaise: salary.basicMonthlyPaise,
+        hraPaise: salary.hraMonthlyPaise,
+        allowancePaise: salary.allowanceMonthlyPaise,
+    };
+}
+
 /** Estimates a whole month's pay on a stored salary row. `terms` is `{ month, rates, employee }`. */
 export function estimateSalary(salary, { month, rates, employee }) {
-    return estimateMonthlyPay({
-        month,
-        rates,
-        employee,
-        salary: {
-            basicPaise: salary.basicMonthlyPaise,
-            hraPaise: salary.hraMonthlyPaise,
-            allowancePaise: salary.allowanceMonthlyPaise,
-        },
-    });
+    return estimateMonthlyPay({ month, rates, employee, salary: toComponents(salary) });
 }
 
 /**
@@ -51,13 +51,11 @@ export function estimateSalary(salary, { month, rates, employee }) {
  * Those depend on the allowance itself, so it steps down until they fit and then up by the rupee.
  */
 function fitAllowance(salary, budgetPaise, terms) {
-    function getExcessPaise(allowanceMonthlyPaise) {
-        const { pfErPaise, esiErPaise } = estimateSalary(
-            { ...salary, allowanceMonthlyPaise },
-            terms,
-        );
-        return allowanceMonthlyPaise + pfErPaise + esiErPaise - budgetPaise;
-    }
+    const estimateEmployerCostPaise = createEmployerCostEstimator(terms);
+    const getExcessPaise = memoize((allowancePaise) => {
+        const costPaise = estimateEmployerCostPaise({ ...toComponents(salary), allowancePaise });
+        return allowancePaise + costPaise - budgetPaise;
+    });
 
     let allowancePaise = budgetPaise;
     while (getExcessPaise(allowancePaise) > 0) {

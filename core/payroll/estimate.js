@@ -27,17 +27,27 @@ export function createFullMonthInputs(period, employee, monthlySalary) {
     };
 }
 
+function addDefaultOptions(employee) {
+    return Object.assign({}, DEFAULT_CONTRIBUTION_OPTIONS, employee);
+}
+
+/** Returns a function from a `salary`, as in estimateMonthlyPay, to the employer's PF and ESI on it. */
+export function createEmployerCostEstimator({ month, rates, employee }) {
+    const period = createPeriod(month, rates);
+    const employeeWithOptions = addDefaultOptions(employee);
+    return function estimateEmployerCostPaise(salary) {
+        const inputs = createFullMonthInputs(period, employeeWithOptions, salary);
+        return computePf(period, inputs).pfErPaise + computeEsi(period, inputs).esiErPaise;
+    };
+}
+
 /**
  * Estimates a whole month on `salary` (`{ basicPaise, hraPaise, allowancePaise }`), with a twelfth
  * of the new regime's tax on twelve such months. `employee` needs only `state`.
  */
 export function estimateMonthlyPay({ month, rates, employee, salary }) {
     const period = createPeriod(month, rates);
-    const inputs = createFullMonthInputs(
-        period,
-        { ...DEFAULT_CONTRIBUTION_OPTIONS, ...employee },
-        salary,
-    );
+    const inputs = createFullMonthInputs(period, addDefaultOptions(employee), salary);
     const grossPaise = sumComponents(inputs.salary);
     const { pfEmpPaise, pfErPaise } = computePf(period, inputs);
     const { esiEmpPaise, esiErPaise } = computeEsi(period, inputs);
