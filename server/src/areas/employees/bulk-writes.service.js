@@ -10,6 +10,7 @@ import { moveOpeningSalary, pickSalaryAmounts, saveSalaryRows } from './salaries
 
 const EVENT_CHUNK_SIZE = 500;
 const MIN_COUNT_TO_ANALYZE = 400;
+const GROWTH_FACTOR_TO_ANALYZE = 5;
 
 function toProfileWrite({ before, values, employee, salary }) {
     if (before) {
@@ -46,7 +47,7 @@ async function followChanges(context, changedWrites) {
  */
 export async function startBulkWrites(context) {
     const employeeIds = [];
-    let isAnalyzed = false;
+    let nextCountToAnalyze = MIN_COUNT_TO_ANALYZE;
     await lockReportingLines(context);
     await context.db.raw('set constraints employees_manager_exists deferred');
 
@@ -56,10 +57,10 @@ export async function startBulkWrites(context) {
             .map(toProfileWrite);
         await saveRecords(context, EMPLOYEE, profileWrites);
         employeeIds.push(...writes.map(({ employee }) => employee.id));
-        // On the statistics of a near-empty table, each foreign key check scans the whole company.
-        if (!isAnalyzed && employeeIds.length >= MIN_COUNT_TO_ANALYZE) {
+        // On statistics that show few of its rows, each lookup or key check scans the whole company.
+        if (employeeIds.length >= nextCountToAnalyze) {
             await context.db.raw('select analyze_employee_keys()');
-            isAnalyzed = true;
+            nextCountToAnalyze = employeeIds.length * GROWTH_FACTOR_TO_ANALYZE;
         }
         await saveSalaryRows(
             context,

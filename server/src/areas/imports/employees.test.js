@@ -38,6 +38,44 @@ describe('adding people', () => {
         expect(await hr.listAll('/departments')).toEqual([]);
     });
 
+    test('a wrong value that several rows repeat is named on each of them', async () => {
+        const preview = await previewSheet([
+            `${EMPLOYEE_HEADINGS},State`,
+            createRow('A1', ',Atlantis'),
+            createRow('A2', ',Kerala'),
+            createRow('A3', ',Atlantis'),
+        ]);
+
+        expect(listErrorCells(preview)).toEqual([
+            [2, 'State'],
+            [4, 'State'],
+        ]);
+    });
+
+    test('a department that is first named 600 rows down gets its people', async () => {
+        const others = Array.from({ length: 600 }, (_, index) => createRow(`E${index}`));
+        const lateRow = createRow('Z9').replace('Sales', 'Legal');
+
+        await commitSheet([EMPLOYEE_HEADINGS, ...others, lateRow]);
+
+        expect((await getEmployeeByCode(hr, 'Z9')).departmentName).toBe('Legal');
+    });
+
+    test('the planner statistics include a company that has imported 1,000 people', async () => {
+        const rows = Array.from({ length: 1_000 }, (_, index) => createRow(`E${index}`));
+        const getCommonCompanyIds = () =>
+            server
+                .db('pgStats')
+                .where({ tablename: 'salaries', attname: 'company_id' })
+                .first(server.db.raw('most_common_vals::text as ids'));
+
+        await commitSheet([EMPLOYEE_HEADINGS, ...rows]);
+
+        await expect
+            .poll(getCommonCompanyIds, { timeout: 20_000 })
+            .toEqual({ ids: expect.stringContaining(company.id) });
+    });
+
     test('a row becomes an active employee whose allowance fills the CTC', async () => {
         const { status } = await commitSheet([EMPLOYEE_HEADINGS, createRow('A1')]);
 

@@ -15,6 +15,7 @@ import { deleteBatches, KEY_PURPOSE, saveBatches } from './batches.queries.js';
 import { readSheet } from './reading/read-sheet.js';
 import { maskSecret } from './report.js';
 import { runImport } from './run-import.js';
+import { scheduleAnalysis } from './statistics.service.js';
 
 const IMPORT = { table: 'imports', name: 'import' };
 const PREVIEW_LIFETIME_MS = 2 * 3_600_000;
@@ -88,8 +89,8 @@ function assertPreview(record) {
     return record;
 }
 
-export async function createImport(context, { kind, file }) {
-    const fields = await loadFields(context, kind);
+/** Stores the file's rows and returns `{ record, sheet }`, so that the rows can leave memory. */
+async function storeSheet(context, { kind, file, fields }) {
     const { sheet, batches } = await readSheet({ bytes: file.bytes, kind, fields });
     sheet.fileName = file.name.slice(-MAX_FILE_NAME_LENGTH);
     const { companyId, now } = context;
@@ -106,6 +107,12 @@ export async function createImport(context, { kind, file }) {
         })
         .returning('*');
     await saveBatches(context, record.id, batches);
+    return { record, sheet };
+}
+
+export async function createImport(context, { kind, file }) {
+    const fields = await loadFields(context, kind);
+    const { record, sheet } = await storeSheet(context, { kind, file, fields });
     const preview = await runImport(context, { record, sheet, fields });
     recordImportAudit(context, record, { action: 'upload', verb: 'uploaded' });
     return saveContents(context, record, { sheet, preview });
@@ -164,6 +171,7 @@ export async function commitImport(context, reference) {
     await deleteBatches(context, record.id);
 
     const { counts } = outcome;
+    await scheduleAnalysis(context, counts.addedCount + counts.changedCount);
     const after = { rowsAdded: counts.addedCount, rowsChanged: counts.changedCount };
     recordImportAudit(context, record, { action: 'import', verb: 'imported', after });
     return saveContents(
