@@ -15,6 +15,7 @@ const WRITE_COUNTS_SQL = `
 /**
  * Serves `server`'s API from one transaction that is never committed, so that thousands of
  * requests can each start from the same records. It takes one request at a time.
+ * A route's parallel reads share the one connection here, for which pg prints a deprecation warning.
  */
 export async function startRollbackServer(server) {
     await server.stopWorkers();
