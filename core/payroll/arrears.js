@@ -1,6 +1,7 @@
 // A locked month is derived again from today's dated inputs, on the rates and options that it was
 // paid under. Arrears are the difference from all that was paid for it, so they arise only once.
 import { indexBy, sumBy } from '../collections.js';
+import { toMonth } from '../dates.js';
 import {
     computeEsi,
     computePf,
@@ -47,13 +48,24 @@ export function getOwnMonthAmount(line, field) {
               (line.details.setOff?.[field] ?? 0);
 }
 
+/** A leaver's excess is claimed as a refund, so a set-off after a rehire would recover it twice. */
+function getCarriedExcess({ history: { employments }, previous }) {
+    if (!previous?.excessContributions) {
+        return null;
+    }
+    const isRehired =
+        employments.length > 1 && toMonth(employments.at(-1).joinDate) > previous.month;
+    return isRehired ? null : previous.excessContributions;
+}
+
 /**
  * Adds the PF and ESI on arrears to the month's own `pf` and `esi`. The portals take no negative
  * amount, so what a recovery takes below 0 is kept as `excess`, and lowers the following months.
  * `setOff` is the change in that excess. Both are by field, and absent for an ordinary line.
  */
-export function addContributionArrears(pf, esi, { arrears, previous }) {
-    const excessBefore = previous?.excessContributions;
+export function addContributionArrears(pf, esi, input) {
+    const { arrears } = input;
+    const excessBefore = getCarriedExcess(input);
     if (arrears.length === 0 && !excessBefore) {
         return { pf, esi, excess: null, setOff: undefined };
     }
@@ -74,7 +86,7 @@ export function addContributionArrears(pf, esi, { arrears, previous }) {
     return { pf: totals, esi: totals, excess, setOff };
 }
 
-/** A late rate update raises arrears, but takes back no ESI that was remitted on wider wages. */
+/** A late rate update never lowers ESI: only ESIC refunds it (General Regulations, reg. 40). */
 function deriveEsi(period, inputs) {
     const esi = computeEsi(period, inputs);
     const originalEsi =

@@ -94,6 +94,26 @@ describe('a recovery larger than the month’s own PF and ESI', () => {
             null,
         ]);
     });
+
+    test('is not set off after a rehire, because the leaver’s excess was due as a refund', () => {
+        const year = createPayrollYear({ gross: 18_000 });
+        const firstEmployment = { joinDate: year.employee.joinDate, lastDay: '2026-04-20' };
+        year.lockMonth('2026-04');
+        Object.assign(year.employee, firstEmployment);
+        year.lockMonth('2026-05', ACCEPTED);
+        Object.assign(year.employee, {
+            joinDate: '2026-06-01',
+            lastDay: null,
+            pastEmployments: [firstEmployment],
+        });
+        expect(year.lockMonth('2026-06')).toMatchObject({
+            pfWages: 9_000,
+            pfEmp: 1_080,
+            pfEr: 1_080,
+            esiEmp: 135,
+            esiEr: 585,
+        });
+    });
 });
 
 describe('payment', () => {

@@ -16,7 +16,7 @@ function explainContribution({ line, field, rate, wageStep, shareRows, resultLab
     const setOffPaise = line.details.setOff?.[field] ?? 0;
     const setOffRow = createRow(
         setOffPaise > 0
-            ? 'Already remitted, so left to set off later'
+            ? 'Already remitted: set off later, or for a leaver claimed as a refund'
             : 'Remitted in excess earlier, set off now',
         setOffPaise,
     );

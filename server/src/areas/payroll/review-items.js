@@ -39,7 +39,7 @@ const DESCRIBERS = {
     backdated: (count) => ({ title: `Arrears or a recovery for ${countPeople(count)}` }),
     excessContributions: (count) => ({
         title: `PF or ESI was remitted in excess for ${countPeople(count)}`,
-        detail: 'It lowers their next months. For a leaver, claim a refund.',
+        detail: 'It lowers their next months. For a leaver, claim a refund and pass on their share.',
     }),
     owed: (count) => ({ title: `Money still owed by ${countPeople(count)}` }),
     held: (count) => ({ title: `${formatCount(count, 'line')} held` }),
