@@ -97,6 +97,20 @@ describe('rate updates', () => {
         expect((await getLine(hr, await computeMonth(hr, '2026-07'), clerk)).esiEmp).toBe(90);
     });
 
+    test('applied late with arrears, it raises ESI for someone whom it brings into cover', async () => {
+        const clerk = await company.addEmployee({
+            ...toSalary(24_000, 14_000),
+            hraMonthly: 10_000,
+            allowanceMonthly: 0,
+        });
+        await lockMonth(hr, '2026-06');
+        await decideUpdate('apply', { raisesArrears: true }, 'wage-code-2025');
+        expect(await getLine(hr, await computeMonth(hr, '2026-07'), clerk)).toMatchObject({
+            esiEmp: 2 * 105,
+            esiEr: 2 * 455,
+        });
+    });
+
     test('declining an applied update restores the earlier rates', async () => {
         await decideUpdate('apply');
         await decideUpdate('decline');
