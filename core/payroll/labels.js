@@ -45,7 +45,11 @@ export const WAY_OUT_LABELS = {
 
 export const PAY_ITEM_KIND_LABELS = { earning: 'Earning', deduction: 'Deduction' };
 
-export const COMPONENT_LABELS = { basic: 'Basic', hra: 'HRA', allowance: 'Allowance' };
+export const COMPONENT_LABELS = {
+    basic: 'Basic',
+    hra: 'House rent allowance',
+    allowance: 'Special allowance',
+};
 
 export const REGIME_LABELS = { new: 'New regime', old: 'Old regime' };
 

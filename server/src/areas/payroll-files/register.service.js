@@ -1,6 +1,7 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { hasDraftFiles } from '@mohar/core/filings/run-files.js';
 import { formatMonth } from '@mohar/core/format.js';
+import { COMPONENT_LABELS } from '@mohar/core/payroll/labels.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { fetchInBatches } from '#platform/database/batches.js';
 import { buildJoin } from '#platform/database/queries.js';
@@ -10,9 +11,9 @@ import { LINE_SORT_COLUMNS, selectRunLines } from './run-lines.service.js';
 import { getRunForFile, recordDownload } from './runs.queries.js';
 
 const AMOUNT_HEADINGS = {
-    basicPaise: 'Basic',
-    hraPaise: 'HRA',
-    allowancePaise: 'Allowance',
+    basicPaise: COMPONENT_LABELS.basic,
+    hraPaise: COMPONENT_LABELS.hra,
+    allowancePaise: COMPONENT_LABELS.allowance,
     arrearsPaise: 'Arrears',
     earningsPaise: 'Other earnings',
     leaveEncashmentPaise: 'Leave encashment',
