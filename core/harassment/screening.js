@@ -5,6 +5,8 @@ const MIN_NAME_WORD_LENGTH = 3;
 const SCREENING_ROLES = ['presiding', 'external'];
 const PRESIDING_TERMS = ['presiding', 'chairperson', 'chairwoman', 'chairs'];
 const SUPERVISOR_TERMS = ['manager', 'supervisor', 'boss', 'head', 'hod', 'lead'];
+const NON_NAME_WORDS = ['madam', 'man', 'miss', 'sir', ...SUPERVISOR_TERMS];
+const SPELLING_VARIANTS = { aa: 'a', ee: 'i', oo: 'u', h: '', w: 'v', x: 'ks' };
 
 /** 'Mr. D’Souza' → ' mr d souza '. The outer spaces make `includes` match whole words only. */
 function normalizeWords(text) {
@@ -24,6 +26,22 @@ function containsAnyTerm(texts, terms) {
 function listNameTerms({ names, codes }) {
     const nameWords = normalizeWords(names.join(' ')).split(' ');
     return [...nameWords.filter((word) => word.length >= MIN_NAME_WORD_LENGTH), ...codes];
+}
+
+/** 'Lakshmi', 'Laxmi' and 'Lakshmiji' all have the stem 'lak'. */
+function listNameStems(name) {
+    const variantPattern = new RegExp(Object.keys(SPELLING_VARIANTS).join('|'), 'g');
+    return normalizeWords(name)
+        .split(' ')
+        .filter((word) => !NON_NAME_WORDS.includes(word))
+        .map((word) => word.replace(variantPattern, (variant) => SPELLING_VARIANTS[variant]))
+        .filter((word) => word.length >= MIN_NAME_WORD_LENGTH)
+        .map((word) => word.slice(0, MIN_NAME_WORD_LENGTH));
+}
+
+function hasSimilarName(member, name) {
+    const memberStems = member.names.flatMap(listNameStems);
+    return listNameStems(name ?? '').some((stem) => memberStems.includes(stem));
 }
 
 function listPositionTerms({ designations, roleInCommittee, isComplainantSupervisor }) {
@@ -46,7 +64,9 @@ function mayBeRespondent(member, complaint) {
     const positionTerms = complaint.isFromEmployeeApp ? listPositionTerms(member) : [];
     const terms = [...listNameTerms(member), ...positionTerms];
     return (
-        !respondentEmployeeId && containsAnyTerm([respondentName, respondentRef, summary], terms)
+        !respondentEmployeeId &&
+        (containsAnyTerm([respondentName, respondentRef, summary], terms) ||
+            hasSimilarName(member, respondentName))
     );
 }
 

@@ -51,6 +51,29 @@ test.each(['Lakshmi madam', 'My boss', 'The mill superintendent', 'The chairpers
     },
 );
 
+test.each(['Laxmi madam', 'Lakshmiji', 'Lakku', 'Mrs Narayanan'])(
+    'the presiding member does not screen a complaint against “%s”, a variant of her name',
+    (respondentName) => {
+        expect(listWithheldNames({ isFromEmployeeApp: true, respondentName })).toContain(
+            'Lakshmi Narayan',
+        );
+    },
+);
+
+test.each(['Fareeda', 'Faridaben', 'Faru', 'Khaan madam'])(
+    'the external member does not screen a complaint against “%s”, a variant of her name',
+    (respondentName) => {
+        expect(listWithheldNames({ isFromEmployeeApp: true, respondentName })).toContain(
+            'Farida Khan',
+        );
+    },
+);
+
+test('a title is no variant of a name', () => {
+    const members = [createMember('Madhavi Manohar', 'presiding')];
+    expect(listWithheldNames({ respondentName: 'Stores manager madam' }, members)).toEqual([]);
+});
+
 test('the other members screen when there is no presiding or external member', () => {
     const complaint = { isFromEmployeeApp: true, respondentName: 'Suresh' };
     expect(listWithheldNames(complaint, MEMBERS.slice(1, 3))).toEqual(['K. Suresh Gowda']);

@@ -29,6 +29,7 @@ export function createEmployeeAppRouter({ db }) {
                 .where({ employeeId })
                 .orderBy('createdAt', 'desc'),
             policies: await selectView('policies').where({ companyId }).select('id', 'title'),
+            committeeMembers: await selectView('committeeMembers').where({ companyId }),
             complaintNotices: await selectView('complaintNotices').where({ companyId }),
             goals: await selectView('goals')
                 .where({ employeeId })

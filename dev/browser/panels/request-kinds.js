@@ -2,6 +2,7 @@ import { toCompanyDate } from '@mohar/core/dates.js';
 import { formatDateRange } from '@mohar/core/format.js';
 import { COMPETENCY_LABELS } from '@mohar/core/performance.js';
 
+const NO_MEMBER = 'none';
 const today = toCompanyDate(Date.now());
 
 function listOptions(records, getLabel) {
@@ -119,6 +120,18 @@ export const REQUEST_KINDS = {
     },
     complaint: {
         label: 'Write to the committee',
-        fields: { respondentName: { label: 'About whom' }, summary: { label: 'What happened' } },
+        fields: {
+            memberName: {
+                label: 'About a committee member?',
+                getOptions: (views) => [
+                    [NO_MEMBER, 'No'],
+                    ...views.committeeMembers.map(({ name }) => [name, name]),
+                ],
+            },
+            respondentName: { label: 'If not, about whom' },
+            summary: { label: 'What happened' },
+        },
+        toPayload: ({ memberName, ...values }) =>
+            memberName === NO_MEMBER ? values : { ...values, respondentName: memberName },
     },
 };

@@ -192,6 +192,21 @@ describe('a complaint from the employee app', () => {
         await expect(getCase(maleMember, harassmentCase)).rejects.toMatchObject({ status: 404 });
     });
 
+    test('bars the external member, who has no employee id, by her name on the roster', async () => {
+        const { name } = await server
+            .db('employeeApp.committeeMembers')
+            .where({ companyId: company.id, roleInCommittee: 'external' })
+            .first();
+        const { harassmentCase } = await sendComplaint({
+            summary: 'About Guddi',
+            respondentName: name,
+        });
+        const admission = applySteps(presiding, harassmentCase, [
+            ['admit', { userId: external.user.id }],
+        ]);
+        await expect(admission).rejects.toHaveProperty('fields.userId');
+    });
+
     test('is hidden from a member whom it only describes', async () => {
         const payload = { summary: 'Only described', respondentName: 'The tall man in Quality' };
         const { harassmentCase } = await sendComplaint(payload);
