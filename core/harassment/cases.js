@@ -66,6 +66,11 @@ export const CASE_STEP_CONDITIONS = {
     close: ({ status }) => status === 'reportIssued',
 };
 
+/** True while the respondent has no employee id and may not know of the complaint. */
+export function hasUnknownRespondent({ respondentEmployeeId, noticeSentOn, outcome }) {
+    return !respondentEmployeeId && !noticeSentOn && outcome !== 'conciliated';
+}
+
 export function listHeldHearings({ hearings }) {
     return hearings.filter(({ status }) => status === 'held');
 }

@@ -125,7 +125,11 @@ function AnnualReport({ report }) {
                 ) : null}
             </Card>
             <WorkshopsCard workshops={report.workshops} />
-            <PrivacyNote>Only the cases that you sit on are counted.</PrivacyNote>
+            <PrivacyNote>
+                {report.hasYearEnded
+                    ? 'Every case is counted, except any in which you could be a party. All members see this note.'
+                    : 'Until the year ends, only the cases that you sit on are counted.'}
+            </PrivacyNote>
         </>
     );
 }

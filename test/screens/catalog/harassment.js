@@ -56,6 +56,12 @@ export const views = [
         prepare: (app) => app.tapRow('Respondent:'),
     },
     { name: 'annual-report', user: 'presiding', screen: 'CommitteeReport' },
+    {
+        name: 'annual-report-ended-year',
+        user: 'presiding',
+        screen: 'CommitteeReport',
+        prepare: (app) => app.tapButton('Previous year'),
+    },
     defineCaseView('hearing-held', 'Hearing', { hearingIndex: 0 }),
     defineCaseView('hearing-scheduled', 'Hearing', { hearingIndex: 2 }),
     defineCaseView('step-recordMinutes', 'HarassmentCaseStep', {

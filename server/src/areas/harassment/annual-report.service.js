@@ -3,7 +3,7 @@ import { countAnnualCases } from '@mohar/core/harassment/cases.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { deleteRecord, insertRecord, lockRecord } from '#platform/database/records.js';
 import { FieldError } from '#platform/errors.js';
-import { listAccessibleCases } from './case-access.js';
+import { listAccessibleCases, listCountableCases } from './case-access.js';
 import { getActorSeat } from './seats.service.js';
 
 const WORKSHOP = {
@@ -12,14 +12,20 @@ const WORKSHOP = {
     describe: (workshop) => `the workshop “${workshop.title}”`,
 };
 
-/** Counts only the actor's own cases: a total would reveal the others. */
+/**
+ * An ended year's totals go to the employer under section 21 of the Act. Until the year ends, only
+ * the actor's own cases are counted: a running total would reveal each step of the others.
+ */
 export async function getAnnualReport(context, { year = toYear(context.today) }) {
-    await getActorSeat(context);
+    const seat = await getActorSeat(context);
     const workshops = await selectFrom(context, WORKSHOP.table)
         .whereBetween('heldOn', [`${year}-01-01`, `${year}-12-31`])
         .orderBy('heldOn');
-    const counts = countAnnualCases(await listAccessibleCases(context), year, context.today);
-    return { year, ...counts, workshops };
+    const hasYearEnded = year < toYear(context.today);
+    const cases = await (hasYearEnded
+        ? listCountableCases(context, seat)
+        : listAccessibleCases(context));
+    return { year, hasYearEnded, ...countAnnualCases(cases, year, context.today), workshops };
 }
 
 export async function addWorkshop(context, values) {

@@ -1,5 +1,6 @@
 // The only module that reads or writes harassment_cases. To see a case, a user must hold a seat,
 // have a row in case_members, and not be a party. Anyone else gets the 404 of an unknown id.
+import { hasUnknownRespondent } from '@mohar/core/harassment/cases.js';
 import { recordAudit } from '#platform/audit/record.js';
 import { insertRows, selectFrom } from '#platform/database/queries.js';
 import { assertFound, assertVersion, createId } from '#platform/database/records.js';
@@ -24,17 +25,18 @@ export function isEligible(seat, harassmentCase) {
     return !isParty(seat, harassmentCase) && !harassmentCase.recusedUserIds.includes(seat.userId);
 }
 
+function selectAdmittedCaseIds(context, { userId }) {
+    return selectFrom(context, 'caseMembers').where({ userId }).select('caseId');
+}
+
 /** `narrowQuery` is a Knex modifier. */
 export async function listAccessibleCases(context, narrowQuery = () => {}) {
     const seat = await findActorSeat(context);
     if (!seat) {
         return [];
     }
-    const caseIds = selectFrom(context, 'caseMembers')
-        .where({ userId: seat.userId })
-        .select('caseId');
     const rows = await selectFrom(context, 'harassmentCases')
-        .whereIn('id', caseIds)
+        .whereIn('id', selectAdmittedCaseIds(context, seat))
         .modify(narrowQuery);
     return rows
         .map((row) => decryptCase(context, row))
@@ -54,10 +56,26 @@ export async function lockAccessibleCase(context, { id, version }) {
     return harassmentCase;
 }
 
-/** Has no access check: it serves the operator only. */
+/** Has no access check, so no route may return these cases. */
 export async function listAllCases(context) {
     const rows = await selectFrom(context, 'harassmentCases').orderBy('createdAt');
     return rows.map((row) => decryptCase(context, row));
+}
+
+function canCountCase(seat, harassmentCase, wasAdmitted) {
+    if (hasUnknownRespondent(harassmentCase)) {
+        return wasAdmitted && isEligible(seat, harassmentCase);
+    }
+    // A member who stepped down is not eligible, but is no party.
+    return wasAdmitted ? !isParty(seat, harassmentCase) : isEligible(seat, harassmentCase);
+}
+
+/** For counts only: adds to the accessible cases those that cannot alert `seat` as a party. */
+export async function listCountableCases(context, seat) {
+    const admissions = await selectAdmittedCaseIds(context, seat);
+    const admittedIds = admissions.map(({ caseId }) => caseId);
+    const cases = await listAllCases(context);
+    return cases.filter((each) => canCountCase(seat, each, admittedIds.includes(each.id)));
 }
 
 /** Returns the eligible seats, each with `isAdmitted` and `isWithheld`, suspended ones included. */
