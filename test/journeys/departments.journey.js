@@ -28,3 +28,12 @@ test('leaving a half-filled form asks first', async ({ app }) => {
     await app.tapButton('Keep editing');
     await expect(app.getField('Name')).toHaveValue('Des');
 });
+
+test('deleting a record does not ask about its unsaved changes', async ({ app }) => {
+    await app.tapButton('Back');
+    await app.tapButton('Edit Weaving');
+    await app.fillField('Name', 'Looms');
+    await app.tapButton('Delete');
+    await app.tapButton('Delete department');
+    await expect(app.getText('No departments yet')).toBeVisible();
+});

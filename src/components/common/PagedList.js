@@ -1,8 +1,9 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, useTheme } from '../../theme/index.js';
-import { Button, Divider, Heading, Stack, StatusMessage } from '../ui/index.js';
+import { Divider, Heading, Stack, StatusMessage } from '../ui/index.js';
 import { QueryStatus } from './QueryView.js';
 import { usePageScrollProps } from './Screen.js';
+import { ShowMoreButton } from './ShowMoreButton.js';
 
 const NO_MATCHES = {
     icon: 'search',
@@ -77,14 +78,6 @@ export function PagedList({
 
     const emptyStatus = isFiltered ? NO_MATCHES : empty;
     const emptyMessage = emptyStatus ? <StatusMessage {...emptyStatus} /> : null;
-    const moreButton = (
-        <Button
-            label="Show more"
-            variant="text"
-            isBusy={list.isFetchingNextPage}
-            onPress={list.loadNextPage}
-        />
-    );
     return (
         <FlatList
             {...scrollProps}
@@ -95,7 +88,7 @@ export function PagedList({
             onEndReached={list.error ? undefined : list.loadNextPage}
             ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
             ListEmptyComponent={list.data ? emptyMessage : <QueryStatus query={list} />}
-            ListFooterComponent={list.hasNextPage ? moreButton : footer}
+            ListFooterComponent={list.hasNextPage ? <ShowMoreButton list={list} /> : footer}
         />
     );
 }

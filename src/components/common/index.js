@@ -6,3 +6,4 @@ export { PagedList } from './PagedList.js';
 export { QueryStatus, QueryView } from './QueryView.js';
 export { FormRecordLoader, RecordLoader } from './RecordLoader.js';
 export { Screen, ScrollBody } from './Screen.js';
+export { ShowMoreButton } from './ShowMoreButton.js';

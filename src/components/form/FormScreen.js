@@ -4,11 +4,14 @@ import { SPACE } from '../../theme/index.js';
 import { Screen, ScrollBody } from '../common/index.js';
 import { Button, Card, Notice, notifySuccess } from '../ui/index.js';
 import { DiscardDialog } from './DiscardDialog.js';
+import { DecisionDialog } from './FormDialog.js';
 import { FormContext } from './useSchemaForm.js';
 
 /**
  * A screen for `form`, from useSchemaForm, with its submit button pinned at the foot. It asks before
  * discarding changes. `onSaved(result)` defaults to going back. Other props go to Screen.
+ *
+ * `deletion` adds a Delete button to the header, and holds the props of the DecisionDialog that it opens.
  */
 export function FormScreen({
     form,
@@ -16,6 +19,7 @@ export function FormScreen({
     isSubmitDisabled,
     successMessage,
     onSaved,
+    deletion,
     footer,
     scrollRef,
     children,
@@ -24,6 +28,7 @@ export function FormScreen({
     const navigation = useNavigation();
     const isSavedRef = useRef(false);
     const [blockedAction, setBlockedAction] = useState(null);
+    const [isDeleting, setIsDeleting] = useState(false);
 
     usePreventRemove(form.hasChanges, ({ data }) => {
         if (isSavedRef.current) {
@@ -45,8 +50,15 @@ export function FormScreen({
         }
     }
 
+    function finishDeleting() {
+        isSavedRef.current = true;
+        navigation.goBack();
+    }
+
+    const deleteAction = { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) };
     return (
         <Screen
+            action={deletion ? deleteAction : undefined}
             {...screen}
             footer={
                 <>
@@ -66,6 +78,14 @@ export function FormScreen({
                     {children}
                 </ScrollBody>
             </FormContext>
+            {isDeleting && deletion ? (
+                <DecisionDialog
+                    {...deletion}
+                    tone="bad"
+                    onSaved={finishDeleting}
+                    onClose={() => setIsDeleting(false)}
+                />
+            ) : null}
             {blockedAction ? (
                 <DiscardDialog
                     onKeep={() => setBlockedAction(null)}

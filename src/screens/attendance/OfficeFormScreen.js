@@ -1,10 +1,8 @@
 import { officeSchema } from '@mohar/core/schemas/company.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormRecordLoader } from '../../components/common/index.js';
 import {
-    DecisionDialog,
     FormScreen,
     FormSection,
     NumberField,
@@ -71,7 +69,6 @@ function GeofenceSection({ form }) {
 
 function OfficeForm({ office }) {
     const navigation = useNavigation();
-    const [isDeleting, setIsDeleting] = useState(false);
     const form = useSchemaForm({
         schema: officeSchema,
         defaultValues: { name: '', state: null, lat: null, lng: null, ...DEFAULT_RULES },
@@ -79,15 +76,19 @@ function OfficeForm({ office }) {
         onSubmit: (values, changedValues) =>
             office ? editOffice(office, changedValues) : createOffice(values),
     });
+    const deletion = office && {
+        title: `Delete ${office.name}?`,
+        message:
+            'Only an office with no people and no past attendance can be deleted. Its own holidays go with it.',
+        submitLabel: 'Delete office',
+        successMessage: 'Office deleted',
+        onConfirm: () => deleteOffice(office),
+    };
     return (
         <FormScreen
             form={form}
             title={office ? 'Office' : 'New office'}
-            action={
-                office
-                    ? { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) }
-                    : undefined
-            }
+            deletion={deletion}
             submitLabel="Save office"
             successMessage="Office saved"
         >
@@ -113,18 +114,6 @@ function OfficeForm({ office }) {
                         onPress={() => navigation.navigate('WorkWeek', { officeId: office.id })}
                     />
                 </RowCard>
-            ) : null}
-            {isDeleting ? (
-                <DecisionDialog
-                    title={`Delete ${office.name}?`}
-                    message="Only an office with no people and no past attendance can be deleted. Its own holidays go with it."
-                    submitLabel="Delete office"
-                    tone="bad"
-                    successMessage="Office deleted"
-                    onConfirm={() => deleteOffice(office)}
-                    onSaved={() => navigation.goBack()}
-                    onClose={() => setIsDeleting(false)}
-                />
             ) : null}
         </FormScreen>
     );

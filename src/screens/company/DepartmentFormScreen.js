@@ -1,9 +1,6 @@
 import { departmentSchema } from '@mohar/core/schemas/company.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { FormRecordLoader } from '../../components/common/index.js';
 import {
-    DecisionDialog,
     FormScreen,
     FormSection,
     RecordField,
@@ -18,8 +15,6 @@ import {
 } from '../../services/company.service.js';
 
 function DepartmentForm({ department }) {
-    const navigation = useNavigation();
-    const [isDeleting, setIsDeleting] = useState(false);
     const form = useSchemaForm({
         schema: departmentSchema,
         defaultValues: { name: '', headUserId: null },
@@ -27,12 +22,18 @@ function DepartmentForm({ department }) {
         onSubmit: (values, changedValues) =>
             department ? editDepartment(department, changedValues) : createDepartment(values),
     });
-    const deleteAction = { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) };
+    const deletion = department && {
+        title: `Delete ${department.name}?`,
+        message: 'Only a department with no people can be deleted.',
+        submitLabel: 'Delete department',
+        successMessage: 'Department deleted',
+        onConfirm: () => deleteDepartment(department),
+    };
     return (
         <FormScreen
             form={form}
             title={department ? 'Department' : 'New department'}
-            action={department ? deleteAction : undefined}
+            deletion={deletion}
             submitLabel="Save department"
             successMessage="Department saved"
         >
@@ -46,18 +47,6 @@ function DepartmentForm({ department }) {
                     hint="A head from this department decides its leave and claims."
                 />
             </FormSection>
-            {isDeleting ? (
-                <DecisionDialog
-                    title={`Delete ${department.name}?`}
-                    message="Only a department with no people can be deleted."
-                    submitLabel="Delete department"
-                    tone="bad"
-                    successMessage="Department deleted"
-                    onConfirm={() => deleteDepartment(department)}
-                    onSaved={() => navigation.goBack()}
-                    onClose={() => setIsDeleting(false)}
-                />
-            ) : null}
         </FormScreen>
     );
 }

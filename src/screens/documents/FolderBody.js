@@ -1,7 +1,7 @@
 import { formatCount } from '@mohar/core/format.js';
 import { useState } from 'react';
-import { PagedList } from '../../components/common/index.js';
-import { Button, Heading, SearchBar } from '../../components/ui/index.js';
+import { PagedList, ShowMoreButton } from '../../components/common/index.js';
+import { Heading, SearchBar } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { queryDocuments } from '../../services/documents.service.js';
 import { useCurrentUser } from '../../state/session.js';
@@ -37,14 +37,7 @@ function RenewalSection({ list, onOpenMenu }) {
                 tone="waiting"
             />
             <DocumentGrid documents={list.items} onOpenMenu={onOpenMenu} />
-            {list.hasNextPage ? (
-                <Button
-                    label="Show more to renew"
-                    variant="text"
-                    isBusy={list.isFetchingNextPage}
-                    onPress={list.loadNextPage}
-                />
-            ) : null}
+            {list.hasNextPage ? <ShowMoreButton list={list} label="Show more to renew" /> : null}
         </>
     );
 }

@@ -1,11 +1,8 @@
 import { INTERVAL_LABELS, recurringDeadlineSchema } from '@mohar/core/schemas/filings.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { FormRecordLoader } from '../../components/common/index.js';
 import {
     ChipField,
     DateField,
-    DecisionDialog,
     FormScreen,
     FormSection,
     RecordField,
@@ -26,9 +23,7 @@ const INTERVAL_OPTIONS = Object.entries(INTERVAL_LABELS).map(([monthCount, label
 }));
 
 function RecurringDeadlineForm({ deadline }) {
-    const navigation = useNavigation();
     const user = useCurrentUser();
-    const [isDeleting, setIsDeleting] = useState(false);
     const form = useSchemaForm({
         schema: recurringDeadlineSchema,
         defaultValues: { title: '', firstDueDate: null, intervalMonths: 12, ownerId: user.id },
@@ -38,15 +33,18 @@ function RecurringDeadlineForm({ deadline }) {
                 ? editRecurringDeadline(deadline, changedValues)
                 : createRecurringDeadline(values),
     });
+    const deletion = deadline && {
+        title: `Delete ${deadline.title}?`,
+        message: 'Its open dates leave the calendar. What was already filed stays.',
+        submitLabel: 'Delete deadline',
+        successMessage: 'Deadline deleted',
+        onConfirm: () => deleteRecurringDeadline(deadline),
+    };
     return (
         <FormScreen
             form={form}
             title={deadline ? 'Deadline' : 'New deadline'}
-            action={
-                deadline
-                    ? { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) }
-                    : undefined
-            }
+            deletion={deletion}
             submitLabel="Save deadline"
             successMessage="Deadline saved"
         >
@@ -56,18 +54,6 @@ function RecurringDeadlineForm({ deadline }) {
                 <ChipField name="intervalMonths" label="Repeats" options={INTERVAL_OPTIONS} />
                 <RecordField name="ownerId" kind="user" filters={{ role: 'hr' }} label="Owner" />
             </FormSection>
-            {isDeleting ? (
-                <DecisionDialog
-                    title={`Delete ${deadline.title}?`}
-                    message="Its open dates leave the calendar. What was already filed stays."
-                    submitLabel="Delete deadline"
-                    tone="bad"
-                    successMessage="Deadline deleted"
-                    onConfirm={() => deleteRecurringDeadline(deadline)}
-                    onSaved={() => navigation.goBack()}
-                    onClose={() => setIsDeleting(false)}
-                />
-            ) : null}
         </FormScreen>
     );
 }

@@ -1,7 +1,13 @@
 import { STAFF_ROLES } from '@mohar/core/roles.js';
 import { useState } from 'react';
-import { LinkRow, QueryStatus, Screen, ScrollBody } from '../../components/common/index.js';
-import { Button, RowGroup, SearchBar, StatusMessage } from '../../components/ui/index.js';
+import {
+    LinkRow,
+    QueryStatus,
+    Screen,
+    ScrollBody,
+    ShowMoreButton,
+} from '../../components/common/index.js';
+import { RowGroup, SearchBar, StatusMessage } from '../../components/ui/index.js';
 import { usePagedList } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryEmployees } from '../../services/employees.service.js';
@@ -49,14 +55,7 @@ export function SearchScreen() {
                         {people.map((employee) => (
                             <EmployeeRow key={employee.id} employee={employee} today={today} />
                         ))}
-                        {list.hasNextPage ? (
-                            <Button
-                                label="Show more"
-                                variant="text"
-                                isBusy={list.isFetchingNextPage}
-                                onPress={list.loadNextPage}
-                            />
-                        ) : null}
+                        {list.hasNextPage ? <ShowMoreButton list={list} /> : null}
                     </RowGroup>
                 ) : null}
                 {links.length > 0 ? (

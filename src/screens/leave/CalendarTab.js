@@ -2,8 +2,8 @@ import { getMonthStart, toMonth } from '@mohar/core/dates.js';
 import { formatNumber, formatWeekdayDate } from '@mohar/core/format.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { QueryStatus, ScrollBody } from '../../components/common/index.js';
-import { Badge, Button, Identity, RowCard, SegmentBar, Stack } from '../../components/ui/index.js';
+import { QueryStatus, ScrollBody, ShowMoreButton } from '../../components/common/index.js';
+import { Badge, Identity, RowCard, SegmentBar, Stack } from '../../components/ui/index.js';
 import { usePagedList, useServerData } from '../../hooks/useServerData.js';
 import { useToday } from '../../hooks/useToday.js';
 import { queryLeaveCalendar, queryLeaveRequests } from '../../services/leave.service.js';
@@ -56,14 +56,7 @@ function DayCard({ day, departmentId }) {
             {list.items.map((request) => (
                 <RequestRow key={request.id} request={request} />
             ))}
-            {list.hasNextPage ? (
-                <Button
-                    label="Show more"
-                    variant="text"
-                    isBusy={list.isFetchingNextPage}
-                    onPress={list.loadNextPage}
-                />
-            ) : null}
+            {list.hasNextPage ? <ShowMoreButton list={list} /> : null}
         </RowCard>
     );
 }
