@@ -1,7 +1,6 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { hasDraftFiles } from '@mohar/core/filings/run-files.js';
 import { formatMonth } from '@mohar/core/format.js';
-import { COMPONENT_LABELS } from '@mohar/core/payroll/labels.js';
 import { STATE_NAMES } from '@mohar/core/states.js';
 import { fetchInBatches } from '#platform/database/batches.js';
 import { buildJoin } from '#platform/database/queries.js';
@@ -11,9 +10,9 @@ import { LINE_SORT_COLUMNS, selectRunLines } from './run-lines.service.js';
 import { getRunForFile, recordDownload } from './runs.queries.js';
 
 const AMOUNT_HEADINGS = {
-    basicPaise: COMPONENT_LABELS.basic,
-    hraPaise: COMPONENT_LABELS.hra,
-    allowancePaise: COMPONENT_LABELS.allowance,
+    basicPaise: 'Basic',
+    hraPaise: 'HRA',
+    allowancePaise: 'Allowance',
     arrearsPaise: 'Arrears',
     earningsPaise: 'Other earnings',
     leaveEncashmentPaise: 'Leave encashment',
