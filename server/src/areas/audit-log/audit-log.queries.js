@@ -4,6 +4,11 @@ import { selectFrom, whereContains, whereDefined } from '#platform/database/quer
 
 export const RESTRICTED = 'restricted';
 
+/** A document's title can be as private as its content, and an entry outlives its sharing. */
+export function canReadDocumentDetails(context) {
+    return context.actor.role === 'hr';
+}
+
 /** A manager does not manage themselves, so their own reviews and plans stay out of their view. */
 function limitToTeam(query, context) {
     const teamIds = selectFrom(context, 'employees')
@@ -38,6 +43,9 @@ export function selectEntries(context, { q, from, to, includePunches, ...columnF
     // A restricted entry shows only its time, so no other filter may select it.
     if (Object.keys(columnFilters).length > 0) {
         query.whereNot({ entity: RESTRICTED });
+    }
+    if (q && !canReadDocumentDetails(context)) {
+        query.whereNot({ entity: 'document' });
     }
     if (from) {
         query.where('at', '>=', toInstant(from, '00:00'));

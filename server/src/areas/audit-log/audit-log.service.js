@@ -6,7 +6,13 @@ import { fetchInBatches } from '#platform/database/batches.js';
 import { fetchPage } from '#platform/database/queries.js';
 import { toWords } from '#platform/field-labels.js';
 import { createCsvResponse } from '#platform/spreadsheets/csv.js';
-import { listLoggedEntities, loadNames, RESTRICTED, selectEntries } from './audit-log.queries.js';
+import {
+    canReadDocumentDetails,
+    listLoggedEntities,
+    loadNames,
+    RESTRICTED,
+    selectEntries,
+} from './audit-log.queries.js';
 import { collectIds, describeChanges } from './changes.js';
 
 const ACTOR_KIND_NAMES = {
@@ -26,6 +32,8 @@ const ENTITY_LABELS = {
     thresholdRequest: 'Approval threshold',
     user: 'Account',
 };
+
+const DOCUMENT_VERBS = { create: 'added', update: 'changed', delete: 'deleted', view: 'viewed' };
 
 function getEntityLabel(entity) {
     return ENTITY_LABELS[entity] ?? toWords(entity);
@@ -91,7 +99,19 @@ function isLimitedToTeamFields(context, { entity, employeeId }) {
     );
 }
 
-async function presentEntries(context, entries) {
+function redactDocumentDetails(entry) {
+    if (entry.entity !== 'document') {
+        return entry;
+    }
+    const subject = entry.employeeId ? 'an employee’s document' : 'a company document';
+    const summary = `${DOCUMENT_VERBS[entry.action]} ${subject}`;
+    return { ...entry, summary, before: null, after: null };
+}
+
+async function presentEntries(context, fullEntries) {
+    const entries = canReadDocumentDetails(context)
+        ? fullEntries
+        : fullEntries.map(redactDocumentDetails);
     const namesById = await loadNames(context, [...new Set(collectIds(entries))]);
     return entries.map((entry) => {
         const [before, after] = [entry.before ?? null, entry.after ?? null].map((values) =>

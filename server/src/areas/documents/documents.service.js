@@ -20,13 +20,16 @@ import { selectReadableDocuments, whereNeedsRenewal } from './documents.queries.
 
 const DOCUMENT = { table: 'documents', name: 'document' };
 
-// Ids are time-ordered UUIDs.
-const SORT_ORDERS = {
-    newest: [['documents.id'], 'desc'],
-    oldest: [['documents.id'], 'asc'],
-    title: [['documents.title', 'documents.id'], 'asc'],
-    expiry: [['documents.expiresOn', 'documents.id'], 'asc'],
-};
+function getSortOrder(context, sort) {
+    // Ids are time-ordered UUIDs.
+    const sortOrders = {
+        newest: [['documents.id'], 'desc'],
+        oldest: [['documents.id'], 'asc'],
+        title: [[context.db.raw('lower(documents.title)'), 'documents.id'], 'asc'],
+        expiry: [['documents.expiresOn', 'documents.id'], 'asc'],
+    };
+    return sortOrders[sort];
+}
 
 function describeDocument({ title, employeeName }) {
     return `${employeeName ? `${employeeName}’s` : 'the company'} document “${title}”`;
@@ -60,7 +63,10 @@ async function findFolder(context, { ownerType, ownerId }) {
 /** A list of one folder also has its `ownerName` and `totalCount`. Renewals sort by expiry. */
 export async function listDocuments(context, { q, needsRenewal, sort, limit, cursor, ...owner }) {
     const folder = await findFolder(context, owner);
-    const query = selectDocuments(context).modify(whereContains, ['documents.title'], q);
+    const query = selectDocuments(context);
+    for (const term of q?.split(/\s+/) ?? []) {
+        query.modify(whereContains, ['documents.title'], term);
+    }
     if (folder) {
         query.where('documents.employeeId', folder.employeeId);
     } else if (owner.ownerType === 'employee') {
@@ -70,7 +76,7 @@ export async function listDocuments(context, { q, needsRenewal, sort, limit, cur
         query.modify(whereNeedsRenewal, context, needsRenewal);
     }
     const totalCount = folder ? await countRows(query) : undefined;
-    const sortOrder = SORT_ORDERS[needsRenewal ? 'expiry' : sort];
+    const sortOrder = getSortOrder(context, needsRenewal ? 'expiry' : sort);
     const { items, nextCursor } = await fetchPage(query, { limit, cursor }, ...sortOrder);
     return {
         items: items.map((document) => presentDocument(context, document)),

@@ -80,6 +80,23 @@ describe('folders', () => {
         expect(await listTitles(hr, { ...filters, limit: 1 })).toEqual(expectedTitles);
     });
 
+    test('titles sort in any letter case', async () => {
+        for (const title of ['Visa', 'offer letter', 'Bond']) {
+            await addDocument({ title });
+        }
+        expect(await listTitles(hr, { sort: 'title', limit: 1 })).toEqual([
+            'Bond',
+            'offer letter',
+            'Visa',
+        ]);
+    });
+
+    test('a search matches every word, in any order', async () => {
+        await addDocument({ title: 'Salary revision letter' });
+        await addDocument({ title: 'Offer letter' });
+        expect(await listTitles(hr, { q: 'letter salary' })).toEqual(['Salary revision letter']);
+    });
+
     test('renaming keeps the sharing and the expiry', async () => {
         const details = { isSharedWithManager: true, expiresOn: '2030-01-01' };
         const renamed = await editDocument(await addDocument(details), { title: 'PAN' });
@@ -176,6 +193,43 @@ describe('access', () => {
         await hr.get(`/files/${document.fileKey}${suffix}`);
         const entries = await hr.listAll('/audit-log', { entityId: document.id });
         expect(entries.filter(({ action }) => action === 'view')).toHaveLength(expectedCount);
+    });
+});
+
+describe('the audit log', () => {
+    let leader;
+
+    beforeEach(async () => {
+        leader = await company.addUser('leader');
+        const document = await addDocument({ title: 'Biopsy' });
+        await editDocument(document, { title: 'Biopsy report' });
+        await hr.get(`/files/${document.fileKey}`);
+        await hr.delete(`/documents/${document.id}`);
+    });
+
+    test('tells a leader what was done to a document', async () => {
+        const entries = await leader.listAll('/audit-log', { entity: 'document' });
+        expect(entries.map(({ summary }) => summary)).toEqual([
+            'deleted an employee’s document',
+            'viewed an employee’s document',
+            'changed an employee’s document',
+            'added an employee’s document',
+        ]);
+    });
+
+    test('gives a leader no title', async () => {
+        expect(JSON.stringify(await leader.listAll('/audit-log'))).not.toContain('Biopsy');
+    });
+
+    test('exports no title for a leader', async () => {
+        const csv = String(await leader.get('/audit-log/export'));
+        expect(csv).toContain('added an employee’s document');
+        expect(csv).not.toContain('Biopsy');
+    });
+
+    test('is searchable by title for HR only', async () => {
+        expect(await hr.listAll('/audit-log', { q: 'Biopsy' })).toHaveLength(4);
+        expect(await leader.listAll('/audit-log', { q: 'Biopsy' })).toEqual([]);
     });
 });
 
