@@ -33,7 +33,7 @@ export function listDepartments(context, { q, ...page }) {
     const query = selectDepartments(context)
         .modify(limitToDepartment, context, 'departments.id')
         .modify(whereContains, ['departments.name'], q);
-    return fetchPage(query, page, ['departments.name', 'departments.id']);
+    return fetchPage(query, page, [context.db.raw('lower(departments.name)'), 'departments.id']);
 }
 
 export async function getDepartment(context, id) {
@@ -53,6 +53,38 @@ export async function editDepartment(context, { id, version, ...changes }) {
     const department = await lockRecordAtVersion(context, DEPARTMENT, { id, version });
     await updateRecord(context, DEPARTMENT, department, changes);
     return getDepartment(context, id);
+}
+
+async function clearHeads(context, departmentsQuery) {
+    const departments = await departmentsQuery
+        .forNoKeyUpdate('departments')
+        .select('departments.*');
+    for (const department of departments) {
+        const summary = `removed the head of ${DEPARTMENT.describe(department)}`;
+        await updateRecord(context, DEPARTMENT, department, { headUserId: null }, { summary });
+    }
+}
+
+/** `user` is the account as it was before it moved to another department. */
+export function clearMovedHead(context, user) {
+    const previousDepartment = selectFrom(context, 'departments').where({
+        id: user.departmentId,
+        headUserId: user.id,
+    });
+    return clearHeads(context, previousDepartment);
+}
+
+/** Clears each head whose account was erased or whose last day has passed. */
+export function clearDepartedHeads(context) {
+    const departments = selectFrom(context, 'departments')
+        .join(...buildJoin('users', 'departments.headUserId'))
+        .leftJoin(...buildJoin('employees', 'users.employeeId'))
+        .where((departed) =>
+            departed
+                .whereNotNull('users.erasedAt')
+                .orWhere('employees.lastDay', '<', context.today),
+        );
+    return clearHeads(context, departments);
 }
 
 export async function deleteDepartment(context, id) {

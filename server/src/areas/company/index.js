@@ -2,6 +2,7 @@ import { newCompanySchema } from '@mohar/core/schemas/company.js';
 import { parseInput } from '#platform/validation.js';
 import { companyRoutes } from './company.routes.js';
 import { createCompany } from './company.service.js';
+import { clearDepartedHeads } from './departments.service.js';
 import { thresholdRequestRoutes } from './threshold-requests.routes.js';
 import { getThresholdSummary } from './threshold-requests.service.js';
 
@@ -27,6 +28,8 @@ const createCompanyCommand = {
 export const companyArea = {
     routes: [...companyRoutes, ...thresholdRequestRoutes],
     getHomeSummary: getThresholdSummary,
+    listeners: { employeesChanged: clearDepartedHeads, userErased: clearDepartedHeads },
+    scheduledTasks: { clearDepartedHeads },
     adminCommands: [createCompanyCommand],
     constraintErrors: {
         departments_name_unique: { name: 'A department with this name already exists' },

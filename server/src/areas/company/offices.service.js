@@ -18,7 +18,7 @@ const OFFICE = {
 
 export function listOffices(context, { q, ...page }) {
     const query = selectFrom(context, 'offices').select('*').modify(whereContains, ['name'], q);
-    return fetchPage(query, page, ['name', 'id']);
+    return fetchPage(query, page, [context.db.raw('lower(name)'), 'id']);
 }
 
 export function getOffice(context, id) {

@@ -1,4 +1,5 @@
 // Keeps each account in step with the employee record of the same person.
+import { clearMovedHead } from '#areas/company/departments.service.js';
 import { buildJoin, selectFrom } from '#platform/database/queries.js';
 import { updateRecord } from '#platform/database/records.js';
 import { isLastHrUser, revokeAccess, USER } from './users.service.js';
@@ -36,6 +37,7 @@ export async function moveLinkedUser(context, employee, previousDepartmentId) {
             { departmentId: employee.departmentId },
             { summary: `moved ${USER.describe(user)} to their new department` },
         );
+        await clearMovedHead(context, user);
     }
 }
 

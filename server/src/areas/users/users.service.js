@@ -1,4 +1,5 @@
 import { ALL_ROLES, ROLE_LABELS } from '@mohar/core/roles.js';
+import { clearMovedHead } from '#areas/company/departments.service.js';
 import { isManager } from '#platform/access.js';
 import {
     acquireLock,
@@ -50,7 +51,7 @@ export function listUsers(context, { q, role, roles = ALL_ROLES, status, departm
             'users.departmentId': departmentId,
         })
         .modify(whereContains, ['users.name', 'users.email'], q);
-    return fetchPage(query, page, ['users.name', 'users.id']);
+    return fetchPage(query, page, [context.db.raw('lower(users.name)'), 'users.id']);
 }
 
 export async function getUser(context, id) {
@@ -139,6 +140,9 @@ export async function editUser(context, { id, version, ...changes }) {
     assertEditable(context, user, changes);
     if (changes.employeeId !== undefined && changes.employeeId !== user.employeeId) {
         await findEmployeeToLink(context, { email: user.email, employeeId: changes.employeeId });
+    }
+    if (changes.departmentId && changes.departmentId !== user.departmentId) {
+        await clearMovedHead(context, user);
     }
     if (!changes.role || changes.role === user.role) {
         await updateRecord(context, USER, user, changes);
