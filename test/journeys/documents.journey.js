@@ -51,6 +51,15 @@ test('an upload retried after a lost connection arrives whole', async ({ app, co
     expect(await saveExport(app)).toEqual({ name: 'Factory licence.pdf', bytes: pdf });
 });
 
+test('a cancelled upload leaves no copy on the phone', async ({ app, company }) => {
+    await openCompanyFolder(app, company);
+    await app.page.route('**/files', (route) => route.abort());
+    await chooseFile(app, pickedPdf);
+    await pollLocalFileCount(app).toBe(1);
+    await app.tapButton('Cancel upload');
+    await pollLocalFileCount(app).toBe(0);
+});
+
 test('a form is not submitted while its file is uploading', async ({ app, company }) => {
     await app.launchApp(company.hr);
     await app.openScreen('ReimbursementForm');

@@ -1,6 +1,5 @@
 import { formatFileSize, MAX_FILE_BYTES } from '@mohar/core/files.js';
 import { useContext, useEffect, useState } from 'react';
-import { useDevice } from '../../hooks/useDevice.js';
 import { FieldFrame, FormContext, useFormField } from '../form/index.js';
 import { Identity, Inline, RoundButton } from '../ui/index.js';
 import { FileSourceButtons } from './FileSourceButtons.js';
@@ -12,7 +11,6 @@ const LIMIT_HINT = `A PDF or an image, up to ${formatFileSize(MAX_FILE_BYTES)}`;
 
 /** Uploads a photo or a PDF. The form's value is its fileKey. */
 export function FileField({ name, uploadPath, ...frame }) {
-    const { files } = useDevice();
     const { busyFields, clearErrors } = useContext(FormContext);
     const { value: fileKey, onChange, error } = useFormField(name);
     const [fileName, setFileName] = useState('Attached file');
@@ -21,7 +19,6 @@ export function FileField({ name, uploadPath, ...frame }) {
         onUploaded(reply, file) {
             setFileName(file.name);
             onChange(reply.fileKey);
-            files.deleteFile(file);
         },
     });
 

@@ -1,18 +1,28 @@
 import { formatFileSize, MAX_FILE_BYTES } from '@mohar/core/files.js';
 import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useState } from 'react';
+import { useDevice } from '../../hooks/useDevice.js';
 import { sendUpload } from '../../services/files.service.js';
 
 /**
  * Uploads one local file at a time to `path`, with `fields` as further multipart parts, and then
  * calls `onUploaded(reply, file)`. `file` is set while an upload is running or has failed.
+ * The local file is deleted once it is uploaded, cancelled or replaced, and on unmount.
  */
 export function useUpload({ path = '/files', fields, maxBytes = MAX_FILE_BYTES, onUploaded }) {
+    const { files } = useDevice();
     const [attempt, setAttempt] = useState(null);
     const [progress, setProgress] = useState(0);
     const [error, setError] = useState(null);
+    const currentFile = attempt?.file;
 
     useEffect(() => () => attempt?.controller.abort(), [attempt]);
+    useEffect(() => {
+        if (!currentFile) {
+            return undefined;
+        }
+        return () => files.deleteFile(currentFile);
+    }, [files, currentFile]);
 
     async function runAttempt({ file, idempotencyKey }) {
         const controller = new AbortController();
@@ -41,7 +51,7 @@ export function useUpload({ path = '/files', fields, maxBytes = MAX_FILE_BYTES, 
     }
 
     return {
-        file: attempt?.file,
+        file: currentFile,
         progress,
         error,
         isUploading: Boolean(attempt) && !error,

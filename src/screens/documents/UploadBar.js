@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { FooterBar } from '../../components/common/index.js';
 import { FileSourceButtons, UploadStatus, useUpload } from '../../components/files/index.js';
 import { Text } from '../../components/ui/index.js';
-import { useDevice } from '../../hooks/useDevice.js';
 import { NewDocumentDialog } from './DocumentDialogs.js';
 
 /** 'offer_letter.pdf' gives 'offer letter'. */
@@ -13,12 +12,10 @@ function suggestTitle(fileName) {
 
 /** Pinned under a folder. It uploads a file and then asks for the document's details. */
 export function UploadBar({ owner }) {
-    const { files } = useDevice();
     const [draft, setDraft] = useState(null);
     const upload = useUpload({
         onUploaded({ fileKey }, file) {
             setDraft({ ...owner, fileKey, title: suggestTitle(file.name) });
-            files.deleteFile(file);
         },
     });
     return (
