@@ -1,3 +1,5 @@
+import { createPasskeyError } from '../../../src/device/passkey-errors.js';
+
 async function runCeremony(pendingCredential) {
     try {
         return (await pendingCredential).toJSON();
@@ -5,7 +7,9 @@ async function runCeremony(pendingCredential) {
         if (error.name === 'NotAllowedError') {
             return null;
         }
-        throw error;
+        throw error.name === 'InvalidStateError'
+            ? createPasskeyError('CredentialAlreadyExists')
+            : error;
     }
 }
 
