@@ -64,11 +64,11 @@ const RECORD_SOURCES = {
     user: {
         queryList: (filters) => queryUsers({ status: 'active', ...filters }),
         queryRecord: queryUser,
-        toOption: ({ id, name, role }) => ({
+        toOption: ({ id, name, role, departmentName }) => ({
             value: id,
             label: name,
             personName: name,
-            description: ROLE_LABELS[role],
+            description: [ROLE_LABELS[role], departmentName].filter(Boolean).join(' · '),
         }),
         empty: {
             icon: 'user',
@@ -78,17 +78,19 @@ const RECORD_SOURCES = {
     },
 };
 
-function RecordSheet({ source, filters, ...sheet }) {
+function RecordSheet({ source, filters, empty = source.empty, ...sheet }) {
     const [searchText, setSearchText] = useState('');
     const list = usePagedList(source.queryList({ ...filters, q: searchText }));
-    const empty = searchText ? { icon: 'search', title: 'No matches' } : source.empty;
+    const emptyStatus = searchText ? { icon: 'search', title: 'No matches' } : empty;
     return (
         <OptionSheet
             {...sheet}
             options={list.items.map((record) => ({ ...source.toOption(record), record }))}
             onSearch={setSearchText}
             onEndReached={list.loadNextPage}
-            emptyContent={list.data ? <StatusMessage {...empty} /> : <QueryStatus query={list} />}
+            emptyContent={
+                list.data ? <StatusMessage {...emptyStatus} /> : <QueryStatus query={list} />
+            }
         />
     );
 }

@@ -28,6 +28,12 @@ const STATUS_BADGES = {
     done: { label: 'Done', icon: 'check', tone: 'good' },
 };
 
+const NO_FORMER_EMPLOYEES = {
+    icon: 'sign-out-alt',
+    title: 'No former employees',
+    message: 'People appear here after their last day.',
+};
+
 function RequestActions({ request }) {
     const [isErasing, setIsErasing] = useState(false);
     const withdrawal = useServerAction(() => withdrawDeletion(request), {
@@ -131,6 +137,7 @@ export function DeletionRequestsScreen() {
                     kind="employee"
                     title="Former employee"
                     filters={{ status: 'left' }}
+                    empty={NO_FORMER_EMPLOYEES}
                     onSelect={creation.run}
                     onClose={() => setIsPicking(false)}
                 />

@@ -19,7 +19,7 @@ const ACCOUNT_LINKS = [
         icon: 'mobile-alt',
         tone: 'info',
         title: 'Signed-in devices',
-        subtitle: 'Sign out a phone that you no longer have',
+        subtitle: 'Sign out a lost or old phone',
         screen: 'Devices',
     },
     {
@@ -35,7 +35,7 @@ const ACCOUNT_LINKS = [
         icon: 'user-lock',
         tone: 'teal',
         title: 'Privacy and your data',
-        subtitle: 'What is kept, and how to have it deleted',
+        subtitle: 'What is kept, and how to delete it',
         screen: 'Privacy',
     },
 ];

@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from '@mohar/core/roles.js';
 import { departmentSchema } from '@mohar/core/schemas/company.js';
 import { FormRecordLoader } from '../../components/common/index.js';
 import {
@@ -42,6 +43,7 @@ function DepartmentForm({ department }) {
                 <RecordField
                     name="headUserId"
                     kind="user"
+                    filters={{ roles: STAFF_ROLES.join() }}
                     label="Head"
                     isOptional
                     hint="A head from this department decides its leave and claims."

@@ -17,7 +17,7 @@ const SHARING_FIELDS = {
         {
             name: 'isSharedWithManager',
             label: 'Share with managers',
-            hint: 'Their department’s managers, and leaders',
+            hint: 'Their department’s, and leaders',
         },
     ],
     company: [

@@ -6,6 +6,7 @@ import {
     Inline,
     RoundButton,
     Row,
+    RowCard,
     Stack,
     Text,
     Touchable,
@@ -74,8 +75,16 @@ function DocumentCard({ document, onOpenMenu }) {
     );
 }
 
+/** Two cards to a line. A single document is a row, because its card would leave half a line empty. */
 export function DocumentGrid({ documents, onOpenMenu }) {
     const width = useIsLargeText() ? '100%' : '48.5%';
+    if (documents.length === 1) {
+        return (
+            <RowCard>
+                <DocumentRow document={documents[0]} onOpenMenu={onOpenMenu} />
+            </RowCard>
+        );
+    }
     return (
         <Inline wrap gap={0} align="stretch" justify="space-between" rowGap={SPACE.gap}>
             {documents.map((document) => (

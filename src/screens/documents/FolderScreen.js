@@ -6,9 +6,13 @@ import { FolderBody, useFolder } from './FolderBody.js';
 
 const SORT_OPTIONS = toOptions({ newest: 'Newest first', oldest: 'Oldest first', title: 'Title' });
 
-function describeFolder({ renewals, others }) {
+function describeFolder({ renewals, others, searchText }) {
     if (!renewals.data || !others.data) {
         return undefined;
+    }
+    // During a search, the counts are of the matches only.
+    if (searchText) {
+        return others.data.ownerName;
     }
     const fileCount = renewals.data.totalCount + others.data.totalCount;
     return `${others.data.ownerName} · ${formatCount(fileCount, 'file')}`;

@@ -26,7 +26,7 @@ export function SettingsScreen() {
                     <Identity
                         personName={user.name}
                         title={user.name}
-                        subtitle={`${ROLE_LABELS[user.role]} · ${user.email}`}
+                        subtitle={`${ROLE_LABELS[user.role]}\n${user.email}`}
                     />
                 </Card>
                 <CompanySwitcher />

@@ -14,5 +14,11 @@ export const views = [
     { name: 'deletion-requests', screen: 'DeletionRequests' },
     { name: 'erase', screen: 'DeletionRequests', prepare: (app) => app.tapButton('Erase data') },
     { name: 'deletion-requests-empty', user: 'emptyHr', screen: 'DeletionRequests' },
+    {
+        name: 'former-employees-empty',
+        user: 'emptyHr',
+        screen: 'DeletionRequests',
+        prepare: (app) => app.tapButton('Record a request'),
+    },
     { name: 'settings-manager', user: 'manager', screen: 'Settings' },
 ];
