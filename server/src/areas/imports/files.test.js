@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { utils, write as writeWorkbook } from '@e965/xlsx';
 import ExcelJS from 'exceljs';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -63,6 +64,7 @@ describe('files as people save them', () => {
             'headings on two rows',
             () => ['Code,Name,Dept,DOJ,Salary,,Bank', ',,,,CTC,Basic,A/c No', CELLS.join()],
         ],
+        ['a title that begins like a GIF', () => ['GIFT City staff', formatText()]],
         ['Excel 97-2003', () => writeSheetAs('biff8')],
         [
             'a workbook with real dates and zero-padded numbers',
@@ -118,6 +120,8 @@ describe('refusals', () => {
             415,
         ],
         ['an OpenDocument sheet', () => writeSheetAs('ods'), 415],
+        ['a web page', () => writeSheetAs('html'), 415],
+        ['a compressed CSV', () => gzipSync(formatText()), 415],
         ['an empty file', () => Buffer.alloc(0), 422],
         ['an unclosed quotation mark', () => ['Code,Name', 'A1,"Meera', 'A2,Asha'], 422],
         ['more than 150,000 rows', () => Buffer.from(`Code${'\nA'.repeat(150_001)}`), 413],
@@ -132,6 +136,14 @@ describe('refusals', () => {
         bytes.writeUInt32LE(2 ** 30, uncompressedSizeOffset);
 
         await expect(previewSheet(bytes)).rejects.toMatchObject({ status: 413 });
+    });
+
+    test('a workbook with one corrupt digit is refused', async () => {
+        // SheetJS stores the parts uncompressed.
+        const bytes = writeSheetAs('xlsx');
+        bytes.write('9', bytes.indexOf('480000'));
+
+        await expect(previewSheet(bytes)).rejects.toMatchObject({ status: 415 });
     });
 
     test('another company cannot read a preview', async () => {

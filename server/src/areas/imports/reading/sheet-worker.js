@@ -1,7 +1,7 @@
 // Runs in a worker thread. A table is one way to read the file, and has `readFirstRows(rowCount)`,
 // `forEachRow(onRow)`, and `sheetName` or `isDelimited`.
 import { sumBy } from '@mohar/core/collections.js';
-import { EXTENSIONS_BY_MIME, formatFileSize } from '@mohar/core/files.js';
+import { formatFileSize } from '@mohar/core/files.js';
 import { formatCount } from '@mohar/core/format.js';
 import { cleanCellText, isTotalRow } from '@mohar/core/imports/cell-text.js';
 import { createHeadingMatcher } from '@mohar/core/imports/headings.js';
@@ -10,28 +10,22 @@ import {
     MAX_IMPORT_COLUMN_COUNT,
     MAX_IMPORT_ROW_COUNT,
 } from '@mohar/core/imports/kinds.js';
-import { fileTypeFromBuffer } from 'file-type';
 import { listCsvTables } from './csv-tables.js';
-import { createTooLargeError, createUnreadableError, SheetError } from './file-errors.js';
+import { createTooLargeError, SheetError } from './file-errors.js';
 
 const HEADING_SEARCH_ROW_COUNT = 50;
 const ROWS_PER_BATCH = 250;
 const MAX_TEXT_BYTES = 80 * 1024 * 1024;
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-const LEGACY_EXCEL_EXTENSION = 'cfb';
+const LEGACY_EXCEL_SIGNATURE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 
 async function listTables(bytes) {
-    // file-type would scan a whole ZIP. The workbook reader refuses one that is not an .xlsx.
-    const isZip = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-    const type = isZip ? undefined : await fileTypeFromBuffer(bytes);
-    if (isZip || type?.ext === LEGACY_EXCEL_EXTENSION) {
+    const hasSignature = (signature) => signature.equals(bytes.subarray(0, signature.length));
+    const isZip = hasSignature(ZIP_SIGNATURE);
+    if (isZip || hasSignature(LEGACY_EXCEL_SIGNATURE)) {
         // Loaded on demand, because it takes longer than reading most CSV files.
         const { listWorkbookTables } = await import('./workbook-tables.js');
         return listWorkbookTables(bytes, { isZip });
-    }
-    // Text can begin like some binary format, so only a document or a photo is refused by its type.
-    if (EXTENSIONS_BY_MIME[type?.mime] || type?.ext === 'xml') {
-        throw createUnreadableError();
     }
     return listCsvTables(bytes);
 }

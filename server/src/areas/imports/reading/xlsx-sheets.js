@@ -1,11 +1,13 @@
 // Streams the XML parts of an .xlsx, because SheetJS holds each part and an object for each cell in
 // memory, and the streaming reader of ExcelJS spools the unencrypted sheet to disk.
 import { posix } from 'node:path';
+import { StringDecoder } from 'node:string_decoder';
+import { crc32 } from 'node:zlib';
 import { SSF, utils } from '@e965/xlsx';
 import { formatFileSize } from '@mohar/core/files.js';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
-import { createTooLargeError } from './file-errors.js';
+import { createTooLargeError, createUnreadableError } from './file-errors.js';
 import { formatCell } from './format-cell.js';
 
 const MAX_UNPACKED_BYTES = 250 * 1024 * 1024;
@@ -54,10 +56,17 @@ async function openPackage(bytes) {
                 text = '';
             }
         });
-        for await (const chunk of (await zip.openReadStreamPromise(entry)).setEncoding('utf8')) {
-            parser.write(chunk);
+        const decoder = new StringDecoder();
+        let checksum = 0;
+        for await (const chunk of await zip.openReadStreamPromise(entry)) {
+            checksum = crc32(chunk, checksum);
+            parser.write(decoder.write(chunk));
         }
         parser.close();
+        // yauzl does not verify the checksum, and a corrupt entry can still inflate to valid XML.
+        if (checksum !== entry.crc32) {
+            throw createUnreadableError();
+        }
     };
 }
 
