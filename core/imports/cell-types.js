@@ -98,7 +98,10 @@ export const PERCENTAGE = createNumberType({
 export const YEAR = { parse: NUMBER.parse, format: String };
 
 export const DATE = {
-    parse: createParser(parseTypedDate, 'a real date. Put the day first, like 25/04/2021.'),
+    parse: createParser(
+        parseTypedDate,
+        'a real date. Give the day, month and year, like 25/04/2021.',
+    ),
     format: formatFullDate,
 };
 

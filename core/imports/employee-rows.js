@@ -24,6 +24,13 @@ export function joinNameParts({ name, firstName, middleName, lastName = '' }) {
     return givenName && [givenName, middleName, lastName].filter(Boolean).join(' ');
 }
 
+/** Returns whether `fullName` contains, as whole words, each name part that the row gives. */
+export function hasAllNameParts(fullName, { firstName, middleName, lastName }) {
+    return [firstName, middleName, lastName].every(
+        (part) => !part || ` ${fullName} `.includes(` ${part} `),
+    );
+}
+
 /** Someone who is serving notice is active in most sheets, and exited with a later last day in Mohar. */
 export function resolveStatus({ status, lastDay }, today) {
     const isLeaving =

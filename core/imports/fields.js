@@ -1,7 +1,9 @@
 // The fields of each kind of import, by name. A field has:
 //   label         its heading in the template
 //   headings      other headings that mean the same; of two columns, the earlier listed is used
-//   partHeadings  headings of columns that are added to it
+//   isSum         its columns are added up, if their headings name different things
+//   addedTo       the field in whose amount it is stored
+//   isKey         it only says which record a row is about
 //   type          see cell-types.js
 //   schema        the rule that the same value obeys in a form
 //   isRequired    every row must give it
@@ -63,17 +65,21 @@ const TAX_OPENING_FIELDS = {
     salary: {
         label: 'Salary paid so far',
         headings: [
-            'Taxable salary',
-            'Salary paid',
             'YTD salary',
             'YTD gross',
             'YTD gross salary',
             'Salary to date',
             'Opening salary',
             'Earlier pay',
+            'Total gross',
+            'Total gross salary',
             'Gross salary',
             'Gross paid',
             'Gross',
+            // Beside a gross, these are what is left after deductions, which payroll takes itself.
+            'Taxable salary',
+            'Salary paid',
+            'Salary',
         ],
         type: MONEY,
         schema: rupeesField,
@@ -82,12 +88,14 @@ const TAX_OPENING_FIELDS = {
     tds: {
         label: 'TDS deducted so far',
         headings: [
-            'TDS deducted',
-            'TDS paid',
             'YTD TDS',
             'YTD tax',
             'TDS to date',
             'Opening TDS',
+            'Total TDS',
+            'TDS deducted',
+            'TDS paid',
+            'TDS',
             'Tax deducted',
             'Income tax',
             'Tax',
@@ -200,6 +208,7 @@ const HOLIDAY_FIELDS = {
         headings: [...OFFICE_FIELD.headings, 'Branch'],
         example: 'Bengaluru, or blank for every office',
     },
+    category: { label: 'Holiday type', headings: ['Type', 'Remarks'], type: TEXT },
 };
 
 const PAY_ITEM_FIELDS = {
@@ -240,6 +249,24 @@ const PAY_ITEM_FIELDS = {
     },
 };
 
+const BALANCE_HEADINGS = [
+    'Closing balance',
+    'Closing',
+    'Current balance',
+    'Available balance',
+    'Balance',
+    'Available',
+    'Remaining',
+];
+
+/** A bare name ranks last, because beside 'CL balance' a column 'CL' is the quota or the days taken. */
+function listTypeHeadings(names) {
+    return [
+        ...BALANCE_HEADINGS.flatMap((heading) => names.map((name) => `${name} ${heading}`)),
+        ...names,
+    ];
+}
+
 /** 'Casual leave' is also 'CL' and 'Casual', unless another of `leaveTypes` is too. */
 function listShortNames(leaveType, leaveTypes) {
     function abbreviateName({ name }) {
@@ -263,11 +290,13 @@ function createLeaveBalanceFields(leaveTypes) {
             headings: ['Leave year'],
             type: YEAR,
             schema: yearField,
+            isKey: true,
             example: '2027, or blank for this year',
         },
         leaveType: {
             label: 'Leave type',
             headings: ['Leave name', 'Type', 'Leave'],
+            isKey: true,
             type: createChoiceType(
                 mapTypes(({ name }) => name),
                 {
@@ -280,10 +309,9 @@ function createLeaveBalanceFields(leaveTypes) {
             ...balanceField,
             label: 'Balance',
             headings: [
+                ...BALANCE_HEADINGS,
                 'Leave balance',
                 'Balance days',
-                'Closing balance',
-                'Available',
                 'Opening balance',
                 'Days',
             ],
@@ -291,7 +319,7 @@ function createLeaveBalanceFields(leaveTypes) {
         ...mapTypes(({ id, name }) => ({
             ...balanceField,
             label: name,
-            headings: [name, ...shortNames[id]].flatMap((text) => [`${text} balance`, text]),
+            headings: listTypeHeadings([name, ...shortNames[id]]),
             example: '7.5 (the days left)',
         })),
     };

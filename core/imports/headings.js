@@ -3,6 +3,8 @@
 import { quoteCell } from './cell-text.js';
 
 const MAX_HEADING_LENGTH = 100;
+// Two headings that differ only in these words name the same part of a sum.
+const PART_QUALIFIERS = /\b(annual|monthly|revised|allowances?)\b| /g;
 const CANONICAL_WORDS = [
     [/\b(p a|pa|per annum|per year|a year|yearly|annually)\b/g, 'annual'],
     [/\b(p m|pm|per month|a month)\b/g, 'monthly'],
@@ -16,6 +18,8 @@ const CANONICAL_WORDS = [
     [/\bconv\b/g, 'conveyance'],
     [/\bamt\b/g, 'amount'],
     [/\bdt\b/g, 'date'],
+    [/\bbal\b/g, 'balance'],
+    [/\bnew\b/g, 'revised'],
     [/\b(of|the|in|rs|inr|rupees|optional|required|dd mmm? yy(yy)?|yyyy mm dd)\b/g, ''],
 ];
 
@@ -49,28 +53,67 @@ export function toColumnLetter(index) {
     return index < 26 ? letter : toColumnLetter(Math.floor(index / 26) - 1) + letter;
 }
 
-/** Returns `matchHeadings(headings)`, which gives a mapping. */
-export function createHeadingMatcher(fields) {
+/** Prefixes each repeated heading with the one that spans it: 'Balance' under 'CL' is 'CL Balance'. */
+export function qualifyRepeatedHeadings(headings, upperHeadings) {
+    const prefixes = headings.map((_, index) =>
+        upperHeadings.slice(0, index + 1).findLast(Boolean),
+    );
+    return headings.map((heading, index) => {
+        const prefix = prefixes[index];
+        const isRepeated = heading && headings.indexOf(heading) !== headings.lastIndexOf(heading);
+        return isRepeated && prefix && prefix !== heading ? `${prefix} ${heading}` : heading;
+    });
+}
+
+/** The label and `fieldName` come first, unless `headings` gives them a position. */
+function listRankedHeadings(fieldName, { label, headings = [] }) {
+    const listedHeadings = headings.map((heading) => heading.toLowerCase());
+    return [
+        ...[label, fieldName].filter((text) => !listedHeadings.includes(text.toLowerCase())),
+        ...headings,
+    ];
+}
+
+/** Returns a match by heading key. Of the columns in one `group`, the lowest `rank` is read. */
+function indexMatches(fields) {
     const matchesByKey = new Map();
-    for (const [fieldName, { label, headings = [], partHeadings = [] }] of Object.entries(fields)) {
-        for (const heading of [label, fieldName, ...headings, ...partHeadings]) {
+    for (const [fieldName, field] of Object.entries(fields)) {
+        const valueName = getValueName(fields, fieldName);
+        for (const heading of listRankedHeadings(fieldName, field)) {
+            const keys = listHeadingKeys(heading);
             const match = {
                 fieldName,
                 rank: matchesByKey.size,
-                group: partHeadings.includes(heading) ? heading : getValueName(fields, fieldName),
+                group: fields[valueName].isSum ? keys[0].replace(PART_QUALIFIERS, '') : valueName,
+                isSalary: field.hasPeriod,
+                isRevised: /\brevised\b/.test(keys[0]),
             };
-            listHeadingKeys(heading)
-                .filter((key) => !matchesByKey.has(key))
-                .forEach((key) => matchesByKey.set(key, match));
+            keys.filter((key) => !matchesByKey.has(key)).forEach((key) =>
+                matchesByKey.set(key, match),
+            );
         }
     }
+    return matchesByKey;
+}
+
+/** Of a sheet that has the old salary beside the revised one, only the revised is read. */
+function dropOldSalary(matches) {
+    const revisedGroups = matches.filter((match) => match?.isRevised).map(({ group }) => group);
+    const isOld = (match) => match?.isSalary && !match.isRevised;
+    const hasBoth = matches.some((match) => isOld(match) && revisedGroups.includes(match.group));
+    return matches.map((match) => (hasBoth && isOld(match) ? undefined : match));
+}
+
+/** Returns `matchHeadings(headings)`, which gives a mapping. */
+export function createHeadingMatcher(fields) {
+    const matchesByKey = indexMatches(fields);
+    const findMatch = (heading) =>
+        listHeadingKeys(heading)
+            .map((key) => matchesByKey.get(key))
+            .find(Boolean);
 
     return function matchHeadings(headings) {
-        const matches = headings.map((heading) =>
-            listHeadingKeys(heading)
-                .map((key) => matchesByKey.get(key))
-                .find(Boolean),
-        );
+        const matches = dropOldSalary(headings.map(findMatch));
         const isOutranked = (match) =>
             matches.some((other) => other?.group === match.group && other.rank < match.rank);
         return matches.map((match) => (match && !isOutranked(match) ? match.fieldName : null));
@@ -85,13 +128,18 @@ export function findMappingProblems(fields, columns) {
                 field.isRequired && !columns.some(({ valueName }) => valueName === name),
         )
         .map(([, { label }]) => ({ message: describeMissingColumn(label) }));
+    if (problems.length === 0 && columns.every(({ valueName }) => fields[valueName].isKey)) {
+        problems.push({
+            message: 'No matched column has anything to import. Match one, or add it to the sheet.',
+        });
+    }
     for (const column of columns) {
-        const { label, partHeadings } = fields[column.valueName];
+        const { label, isSum } = fields[column.valueName];
         const duplicate = columns.find(
             (other) =>
                 other.index < column.index &&
                 other.valueName === column.valueName &&
-                (!partHeadings || other.heading.toLowerCase() === column.heading.toLowerCase()),
+                (!isSum || other.heading.toLowerCase() === column.heading.toLowerCase()),
         );
         if (duplicate) {
             const letters = [duplicate, column].map(({ index }) => toColumnLetter(index));

@@ -76,6 +76,19 @@ describe('headings', () => {
         expect(matchHeadings(['Personal Email', 'Work Email'])).toEqual([null, 'email']);
     });
 
+    test('the state for professional tax is preferred to a bare state', () => {
+        expect(matchHeadings(['State', 'PT State'])).toEqual([null, 'state']);
+    });
+
+    test('no part of an old salary is read beside the revised one', () => {
+        expect(matchHeadings(['Annual CTC', 'Gross', 'Revised CTC', 'New Basic'])).toEqual([
+            null,
+            null,
+            'ctcAnnual',
+            'basicMonthly',
+        ]);
+    });
+
     test('two columns with one heading are a problem', () => {
         const [problem] = findMappingProblems(
             EMPLOYEE_FIELDS,
@@ -94,7 +107,11 @@ describe('cells', () => {
     test.each([
         [{ CTC: '₹1,20,000.00' }, { ctcAnnual: 120_000 }],
         [{ 'Annual Basic': '2,40,000' }, { basicMonthly: 20_000 }],
-        [{ Basic: '15000', DA: '2,500' }, { basicMonthly: 17_500 }],
+        [{ Conveyance: '1,600', 'Annual LTA': '12000' }, { otherAllowanceMonthly: 2_600 }],
+        [
+            { Conveyance: '1,600', 'Conveyance allowance p.a.': '19200' },
+            { otherAllowanceMonthly: 1_600 },
+        ],
         [{ HRA: ' - ' }, { hraMonthly: 0 }],
         [{ State: 'TAMILNADU' }, { state: 'TN' }],
         [{ Gender: 'f' }, { gender: 'female' }],

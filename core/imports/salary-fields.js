@@ -3,12 +3,18 @@ import { formatPaise, formatRupees } from '../format.js';
 import { toPaise, toRupees } from '../money.js';
 import { getGrossPaise, toSalaryAmounts } from '../salary-structure.js';
 import { SALARY_FIELDS, salaryAmountsSchema } from '../schemas/employees.js';
-import { positiveRupeesField } from '../schemas/fields.js';
+import { positiveRupeesField, rupeesField } from '../schemas/fields.js';
 import { MONEY } from './cell-types.js';
 
-const MAX_GROSS_TO_CTC_RATIO = 2;
+// Leaves room for a CTC that was rounded down.
+const MAX_GROSS_TO_CTC_RATIO = 1.02;
 const ROUNDING_TOLERANCE_RUPEES = 2;
-const SCHEMAS = { ...salaryAmountsSchema.shape, grossMonthly: positiveRupeesField };
+const SCHEMAS = {
+    ...salaryAmountsSchema.shape,
+    daMonthly: rupeesField,
+    otherAllowanceMonthly: rupeesField,
+    grossMonthly: positiveRupeesField,
+};
 const PERIODS = {
     Monthly: {
         text: 'a month',
@@ -19,24 +25,23 @@ const PERIODS = {
 };
 
 /** Returns the field for an amount in its stored `period`, and one that converts the other period. */
-function createAmountFields(stem, period, { names, partNames, example }) {
+function createAmountFields(stem, period, { names, ...properties }) {
     const { other } = PERIODS[period];
     const valueName = stem + period;
-    const addPeriod = (headings, word) => headings?.map((heading) => `${word} ${heading}`);
+    const headings = [...names, ...names.map((name) => `Revised ${name}`)];
+    const addPeriod = (word) => headings.map((heading) => `${word} ${heading}`);
     return {
         [valueName]: {
             label: `${names[0]} ${PERIODS[period].text}`,
-            headings: [...addPeriod(names, period), ...names],
-            partHeadings: partNames && [...addPeriod(partNames, period), ...partNames],
+            headings: [...addPeriod(period), ...headings],
             type: MONEY,
             schema: SCHEMAS[valueName],
             hasPeriod: true,
-            example,
+            ...properties,
         },
         [stem + other]: {
             label: `${names[0]} ${PERIODS[other].text}`,
-            headings: addPeriod(names, other),
-            partHeadings: addPeriod(partNames, other),
+            headings: addPeriod(other),
             type: MONEY,
             valueName,
             convert: PERIODS[other].convert,
@@ -47,21 +52,28 @@ function createAmountFields(stem, period, { names, partNames, example }) {
 
 export const SALARY_AMOUNT_FIELDS = {
     ...createAmountFields('ctc', 'Annual', {
-        names: ['CTC', 'Cost to company', 'New CTC', 'Revised CTC', 'Fixed CTC', 'Total CTC'],
+        names: ['CTC', 'Cost to company', 'Fixed CTC', 'Total CTC'],
         example: '4,80,000',
     }),
     ...createAmountFields('basic', 'Monthly', {
-        names: ['Basic', 'Basic salary', 'Basic pay', 'New basic', 'Revised basic', 'Basic + DA'],
-        partNames: ['DA', 'Dearness allowance'],
+        names: ['Basic', 'Basic salary', 'Basic pay', 'Basic + DA'],
         example: '20,000',
     }),
+    ...createAmountFields('da', 'Monthly', {
+        names: ['DA', 'Dearness allowance', 'VDA'],
+        isSum: true,
+        addedTo: 'basicMonthly',
+    }),
     ...createAmountFields('hra', 'Monthly', {
-        names: ['HRA', 'House rent allowance', 'New HRA', 'Revised HRA'],
+        names: ['HRA', 'House rent allowance'],
         example: '8,000',
     }),
     ...createAmountFields('allowance', 'Monthly', {
         names: ['Special allowance', 'Allowance', 'Allowances', 'Spl allowance', 'Fixed allowance'],
-        partNames: [
+        example: '12,000, or blank for the rest of CTC',
+    }),
+    ...createAmountFields('otherAllowance', 'Monthly', {
+        names: [
             'Other allowance',
             'Other allowances',
             'Conveyance',
@@ -70,11 +82,41 @@ export const SALARY_AMOUNT_FIELDS = {
             'Medical allowance',
             'LTA',
             'Leave travel allowance',
+            'CCA',
+            'City compensatory allowance',
+            'Education allowance',
+            'Telephone allowance',
+            'Food allowance',
+            'Washing allowance',
         ],
-        example: '12,000, or blank for the rest of CTC',
+        isSum: true,
+        addedTo: 'allowanceMonthly',
     }),
     ...createAmountFields('gross', 'Monthly', { names: ['Gross', 'Gross salary', 'Gross pay'] }),
 };
+
+function addRupees(first, second) {
+    return toRupees(toPaise(first) + toPaise(second));
+}
+
+/**
+ * Returns a message by field if a row's `values` give a part of a stored amount and leave the rest
+ * blank, so that the part would replace the whole amount of the `current` salary.
+ */
+export function findIncompleteAmount(values, current) {
+    const { basicMonthly, daMonthly, allowanceMonthly, otherAllowanceMonthly, grossMonthly } =
+        values;
+    if (daMonthly > 0 && basicMonthly === undefined) {
+        return { daMonthly: 'This is added to basic, so give the basic too' };
+    }
+    const isRestBlank = allowanceMonthly === undefined && grossMonthly === undefined;
+    if (current && isRestBlank && otherAllowanceMonthly < toRupees(current.allowanceMonthlyPaise)) {
+        return {
+            otherAllowanceMonthly: `Their allowances now come to ${formatPaise(current.allowanceMonthlyPaise)} a month. Give all of them, with the special allowance, even if it is 0.`,
+        };
+    }
+    return null;
+}
 
 /**
  * Returns the salary fields that a row's `values` give. A gross without an allowance gives the
@@ -82,6 +124,15 @@ export const SALARY_AMOUNT_FIELDS = {
  */
 export function readSalaryChanges(values, current) {
     const changes = pickFields(values, SALARY_FIELDS);
+    if (values.daMonthly > 0) {
+        changes.basicMonthly = addRupees(values.basicMonthly, values.daMonthly);
+    }
+    if (values.otherAllowanceMonthly !== undefined) {
+        changes.allowanceMonthly = addRupees(
+            values.allowanceMonthly ?? 0,
+            values.otherAllowanceMonthly,
+        );
+    }
     if (values.grossMonthly === undefined) {
         return changes;
     }
@@ -101,7 +152,7 @@ export function findSalaryMismatch(salary, grossMonthly) {
         Math.abs(toRupees(grossPaise) - grossMonthly) > ROUNDING_TOLERANCE_RUPEES
     ) {
         return {
-            grossMonthly: `Basic, HRA and allowance come to ${formatPaise(grossPaise)} a month, not ${formatRupees(grossMonthly)}. Match each other part of pay to the special allowance.`,
+            grossMonthly: `Basic, HRA and allowance come to ${formatPaise(grossPaise)} a month, not ${formatRupees(grossMonthly)}. Match each other part of pay to “Other allowance”.`,
         };
     }
     if (grossPaise * 12 > salary.ctcAnnualPaise * MAX_GROSS_TO_CTC_RATIO) {

@@ -11,21 +11,22 @@ import {
 } from '../../components/ui/index.js';
 
 export function PreviewSummary({ preview, columnsCard }) {
-    const { fileName, rowCount, addedCount, changedCount, unchangedCount, errorCount, notes } =
-        preview;
+    const { fileName, rowCount, errorCount, notes } = preview;
+    const { addedCount, changedCount, unchangedCount, skippedCount } = preview;
     const segments = [
         { label: 'to add', value: addedCount, tone: 'good' },
         { label: 'to change', value: changedCount, tone: 'waiting' },
         { label: 'up to date', value: unchangedCount, tone: 'neutral' },
+        { label: 'left out', value: skippedCount, tone: 'info' },
         {
             label: 'to fix',
-            value: rowCount - addedCount - changedCount - unchangedCount,
+            value: rowCount - addedCount - changedCount - unchangedCount - skippedCount,
             tone: 'bad',
         },
     ].filter(({ value }) => value > 0);
     return (
         <ScrollBody isRefreshable={false}>
-            {errorCount === 0 && unchangedCount === rowCount ? (
+            {unchangedCount > 0 && errorCount + addedCount + changedCount === 0 ? (
                 <Notice tone="good" message="Mohar already has everything in this file." />
             ) : null}
             <Card>

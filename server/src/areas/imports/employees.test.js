@@ -123,6 +123,35 @@ describe('adding people', () => {
         });
     });
 
+    test('a new office takes the state of its city, not that of a remote worker', async () => {
+        await commitSheet([`${EMPLOYEE_HEADINGS},Location,State`, createRow('A1', ',Pune,Kerala')]);
+
+        expect(await hr.listAll('/offices')).toMatchObject([{ name: 'Pune', state: 'MH' }]);
+    });
+
+    test('DA is added to basic, and conveyance to the special allowance', async () => {
+        await commitSheet([
+            `${EMPLOYEE_HEADINGS},DA,Special Allowance,Conveyance`,
+            createRow('A1', ',2500,10000,1600'),
+        ]);
+
+        expect(await getEmployeeByCode(hr, 'A1')).toMatchObject({
+            basicMonthly: 22_500,
+            allowanceMonthly: 11_600,
+        });
+    });
+
+    test('a row with only a serial number is skipped and named', async () => {
+        const preview = await previewSheet([
+            `S.No,${EMPLOYEE_HEADINGS}`,
+            `1,${createRow('A1')}`,
+            '2',
+        ]);
+
+        expect(preview).toMatchObject({ addedCount: 1, skippedCount: 1, errorCount: 0 });
+        expect(preview.notes).toContain('Left out, with nothing in a matched column: row 3.');
+    });
+
     test('placeholders for a missing number or date are blanks', async () => {
         await commitSheet([
             `${EMPLOYEE_HEADINGS},A/c No,PAN,E.S.I. No,LWD`,
@@ -251,6 +280,16 @@ describe('problems', () => {
         ['an account number in scientific notation', 'Code,A/c No', '007,1.23457E+15', 'A/c No'],
         ['an account number that lost its zeros', 'Code,A/c No', '007,123456789', 'A/c No'],
         ['a code that lost its zeros', EMPLOYEE_HEADINGS, createRow('7'), 'Emp Code'],
+        ['a code that gained a zero', EMPLOYEE_HEADINGS, createRow('0007'), 'Emp Code'],
+        ['a DA beside a blank basic', 'Code,Basic,DA', '007,,2000', 'DA'],
+        ['one allowance in place of all', 'Code,Special allowance,LTA', '007,,1600', 'LTA'],
+        [
+            'a yearly LTA taken as monthly',
+            'Code,CTC,Allowance,LTA',
+            '007,480000,18000,24000',
+            'CTC',
+        ],
+        ['half of a changed name', 'Code,First name,Last name', '007,Mira,', 'Last name'],
         [
             'an exit of someone stored',
             'Code,Last working day',
@@ -290,6 +329,14 @@ describe('changing people', () => {
         await commitSheet([`${EMPLOYEE_HEADINGS},PAN,Email`, 'A1,,,,,,,N/A']);
 
         expect(await getEmployeeByCode(hr, 'A1')).toEqual(before);
+    });
+
+    test('a blank last name erases nothing', async () => {
+        await company.addEmployee({ code: 'A1', name: 'Meera Nair' });
+
+        await commitSheet(['Code,First name,Last name', 'A1,Meera,']);
+
+        expect((await getEmployeeByCode(hr, 'A1')).name).toBe('Meera Nair');
     });
 
     test('the same file twice changes nothing', async () => {

@@ -38,12 +38,31 @@ test('a backdated revision raises arrears', async () => {
 test.each([
     ['a column', SHEETS.leaveBalances],
     ['a row', ['Code,Leave type,Balance', 'A1,casual leave,7.5']],
+    ['a closing figure', ['Code,Leave type,Opening balance,Closing', 'A1,CL,12,7.5']],
+    ['a balance beside the quota', ['Code,Casual leave,CL Bal.', 'A1,12,7.5']],
+    ['a group of columns', ['Code,CL,,SL,', ',Opening,Balance,Opening,Balance', 'A1,12,7.5,6,4']],
 ])('leave balances are read from %s for each type', async (_, lines) => {
     await commitImport(hr, 'leaveBalances', lines);
 
     expect(await hr.listAll(`/employees/${employee.id}/leave-balances`)).toMatchObject([
         { year: 2027, balance: 7.5 },
     ]);
+});
+
+test('a sheet with no matched balance is a problem, not up to date', async () => {
+    const preview = await previewImport(hr, 'leaveBalances', ['Code,PL', 'A1,7.5']);
+
+    expect(preview).toMatchObject({ errorCount: 1, unchangedCount: 0 });
+});
+
+test('earlier pay is the year to date, not the month beside it', async () => {
+    await commitImport(hr, 'taxOpenings', [
+        'Code,Salary,TDS,YTD Gross,YTD TDS',
+        'A1,40000,150,360000,1200',
+    ]);
+
+    const { opening } = await hr.get(`/employees/${employee.id}/tax-years/2026-27`);
+    expect(opening).toMatchObject({ salary: 360_000, tds: 1_200 });
 });
 
 test('earlier pay keeps the chosen regime', async () => {
@@ -99,6 +118,16 @@ test('a holiday shortens the leave that covers it', async () => {
     await commitSheet('holidays');
 
     expect((await hr.get(`/leave-requests/${id}`)).days).toBe(2);
+});
+
+test('a restricted holiday stays a working day', async () => {
+    await commitImport(hr, 'holidays', [
+        'Date,Holiday,Type',
+        '26/01/2027,Republic Day,National',
+        '14/01/2027,Pongal,Restricted',
+    ]);
+
+    expect(await hr.listAll('/holidays')).toMatchObject([{ name: 'Republic Day' }]);
 });
 
 test.each(Object.keys(SHEETS))('the same file of %s twice changes nothing', async (kind) => {

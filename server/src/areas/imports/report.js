@@ -11,7 +11,13 @@ export function maskSecret(fieldName, text) {
 
 /** Collects what an import would do. `layout` is `{ sheet, fields, columns }`. */
 export function createReport({ sheet, fields, columns }) {
-    const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, errorCount: 0 };
+    const counts = {
+        addedCount: 0,
+        changedCount: 0,
+        unchangedCount: 0,
+        skippedCount: 0,
+        errorCount: 0,
+    };
     const lists = { errors: [], added: [], changed: [] };
     const missingValueNames = new Set();
     const hash = createHash('sha256');
@@ -91,6 +97,7 @@ export function createReport({ sheet, fields, columns }) {
         addFieldErrors,
         addMissingValue,
         addPlan,
+        countSkippedRow: () => (counts.skippedCount += 1),
         hasErrors: () => counts.errorCount > 0,
         getResult,
     };

@@ -52,7 +52,11 @@ function listCodes(rows, layout) {
     return rows.flatMap(({ cells }) => parseRow(cells).values.code ?? []);
 }
 
-async function processRows(context, importer, { layout, report, readRows, isCommit }) {
+async function processRows(
+    context,
+    importer,
+    { layout, report, blankRowNumbers, readRows, isCommit },
+) {
     const checkDuplicate = createDuplicateCheck(importer, report);
 
     /** Returns null for a row that has a problem, which it reports. */
@@ -73,10 +77,21 @@ async function processRows(context, importer, { layout, report, readRows, isComm
         const parseRow = createRowParser(layout);
         const plans = [];
         await forEachYielding(rows, (row) => {
+            // Such as a serial number alone, a section's title or a signature.
+            if (layout.columns.every(({ index }) => !row.cells[index])) {
+                blankRowNumbers.push(row.rowNumber);
+                report.countSkippedRow();
+                return;
+            }
+            const values = readValidValues(row, parseRow);
+            if (!values) {
+                return;
+            }
             try {
-                const values = readValidValues(row, parseRow);
-                const plan = values && planRow(values, row.rowNumber);
-                if (plan && report.addPlan(row.rowNumber, plan)) {
+                const plan = planRow(values, row.rowNumber);
+                if (!plan) {
+                    report.countSkippedRow();
+                } else if (report.addPlan(row.rowNumber, plan)) {
                     plans.push(plan);
                 }
             } catch (error) {
@@ -109,6 +124,7 @@ export async function runImport(context, { record, sheet, fields, isCommit = fal
     const layout = { sheet, fields, columns, today: context.today };
     const report = createReport(layout);
     const notes = new Set();
+    const blankRowNumbers = [];
     for (const { column, message } of findMappingProblems(fields, columns)) {
         report.addError(sheet.headingRowNumber, { index: column?.index, message });
     }
@@ -117,10 +133,11 @@ export async function runImport(context, { record, sheet, fields, isCommit = fal
             layout,
             report,
             notes,
+            blankRowNumbers,
             isCommit,
             readRows: () => readBatches(context, record),
         };
         await processRows(context, await IMPORTER_FACTORIES[record.kind](context, run), run);
     }
-    return { ...report.getResult(), notes: [...notes, ...listSheetNotes(layout)] };
+    return { ...report.getResult(), notes: [...notes, ...listSheetNotes(layout, blankRowNumbers)] };
 }

@@ -17,7 +17,7 @@ export function formatNames(names) {
 }
 
 /** Returns a sentence for each choice that was made in reading the sheet. */
-export function listSheetNotes({ sheet, fields, columns, today }) {
+export function listSheetNotes({ sheet, fields, columns, today }, blankRowNumbers) {
     const nameColumn = (index) =>
         sheet.headings[index]
             ? quoteCell(sheet.headings[index])
@@ -28,12 +28,12 @@ export function listSheetNotes({ sheet, fields, columns, today }) {
             ({ fieldName, index }) =>
                 `${nameColumn(index)} as ${fieldName.endsWith('Annual') ? 'yearly' : 'monthly'}`,
         );
-    const sums = [...groupBy(columns, ({ valueName }) => valueName)]
-        .filter(([valueName, parts]) => fields[valueName].partHeadings && parts.length > 1)
-        .map(
-            ([valueName, parts]) =>
-                `${formatNames(parts.map(({ index }) => nameColumn(index)))} are added up as ${quoteCell(fields[valueName].label)}.`,
-        );
+    const partColumns = columns.filter(({ valueName }) => fields[valueName].addedTo);
+    const sums = Array.from(
+        groupBy(partColumns, ({ valueName }) => fields[valueName].addedTo),
+        ([fieldName, parts]) =>
+            `Mohar adds ${formatNames(parts.map(({ index }) => nameColumn(index)))} to ${quoteCell(fields[fieldName].label)}.`,
+    );
     const dateText = columns
         .filter(({ fieldName }) => fields[fieldName].type === DATE)
         .map(({ index }) => sheet.samples[index])
@@ -53,5 +53,7 @@ export function listSheetNotes({ sheet, fields, columns, today }) {
         unmatchedNames.length > 0 && `Left out: ${formatNames(unmatchedNames)}.`,
         sheet.totalRowCount > 0 &&
             `Left out: ${formatCount(sheet.totalRowCount, 'row')} of totals.`,
+        blankRowNumbers.length > 0 &&
+            `Left out, with nothing in a matched column: ${blankRowNumbers.length === 1 ? 'row' : 'rows'} ${formatNames(blankRowNumbers.map(String))}.`,
     ].filter(Boolean);
 }

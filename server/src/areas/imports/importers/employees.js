@@ -5,12 +5,12 @@ import { NEW_EMPLOYEE_FIELDS } from '@mohar/core/imports/employee-fields.js';
 import {
     buildNewEmployee,
     findRowConflicts,
+    hasAllNameParts,
     joinNameParts,
     pickChanges,
     resolveStatus,
     stripLeadingZeros,
 } from '@mohar/core/imports/employee-rows.js';
-import { readSalaryChanges } from '@mohar/core/imports/salary-fields.js';
 import { getGrossPaise, planSalaryAmendment } from '@mohar/core/salary-structure.js';
 import { startBulkWrites } from '#areas/employees/bulk-writes.service.js';
 import { getFirstUnlockedDate } from '#areas/employees/salaries.service.js';
@@ -20,19 +20,35 @@ import { assertValuesGiven } from '../row-errors.js';
 import { loadOrganisation } from './organisation.js';
 import { matchEmployeesByCode } from './people.queries.js';
 import { loadReportingLines } from './reporting-lines.js';
-import { loadSalaries, loadSalaryPlanner } from './salary-planner.js';
+import { loadSalaries, loadSalaryPlanner, parseSalaryChanges } from './salary-planner.js';
 
-/** Returns a check that refuses the code 7 when 007 is stored, which would add that person twice. */
+/** Returns a check that refuses 7 when 007 is stored, or the reverse, which would add that person twice. */
 async function loadCodeCheck(context) {
-    const employees = await selectFrom(context, 'employees').whereLike('code', '0%').select('code');
-    const employeesByNumber = indexBy(employees, ({ code }) => stripLeadingZeros(code));
+    const codes = await selectFrom(context, 'employees')
+        .where('code', '~', '^[0-9]+$')
+        .pluck('code');
+    const codesByNumber = indexBy(codes, stripLeadingZeros);
     return function assertCodeIsNew(code) {
-        if (employeesByNumber.has(code)) {
+        const storedCode = codesByNumber.get(stripLeadingZeros(code));
+        if (storedCode) {
             throw new FieldError({
-                code: `${employeesByNumber.get(code).code} is already in Mohar. If Excel dropped its zeros, format the column as Text and type it again.`,
+                code: `${storedCode} is already in Mohar, and differs only in its leading zeros. Format the column as Text and give the same code.`,
             });
         }
     };
+}
+
+/** Returns the row's name, or undefined if it leaves the stored record `before` as it is. */
+function readName(cells, before) {
+    if (before && !cells.name) {
+        if (hasAllNameParts(before.name, cells)) {
+            return undefined;
+        }
+        if (before.name.includes(' ')) {
+            assertValuesGiven(cells, ['firstName', 'lastName'], 'To change a name, give all of it');
+        }
+    }
+    return joinNameParts(cells);
 }
 
 function assertCanBeAdded(values) {
@@ -56,14 +72,14 @@ async function loadManagerCodes(context, employees) {
 
 export async function createEmployeeImporter(context, run) {
     const writer = run.isCommit ? await startBulkWrites(context) : null;
-    const { departments, offices, resolvePlacement } = await loadOrganisation(context);
+    const { departments, offices, resolvePlacement } = await loadOrganisation(context, run);
     const lines = await loadReportingLines(context, run);
     const assertCodeIsNew = await loadCodeCheck(context);
     const planSalary = await loadSalaryPlanner(context);
     const firstUnlockedDate = await getFirstUnlockedDate(context);
 
     function planProfile(cells, before, rowNumber) {
-        cells.name = joinNameParts(cells);
+        cells.name = readName(cells, before);
         cells.status = resolveStatus(cells, context.today);
         if (!before) {
             assertCodeIsNew(cells.code);
@@ -85,13 +101,13 @@ export async function createEmployeeImporter(context, run) {
     function planPay(cells, { employee, before, findSalaryOn }) {
         const { grossMonthly } = cells;
         if (!before) {
-            const salary = { ...readSalaryChanges(cells), effectiveFrom: employee.joinDate };
+            const salary = { ...parseSalaryChanges(cells), effectiveFrom: employee.joinDate };
             return planSalary({ employee, salary, grossMonthly });
         }
         const current = findSalaryOn(before, clampToEmployment(before, context.today));
         const salary = planSalaryAmendment(
             current,
-            readSalaryChanges(cells, current),
+            parseSalaryChanges(cells, current),
             firstUnlockedDate,
         );
         if (!salary) {

@@ -5,14 +5,19 @@ import { selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import { loadNamedRecords, toNameKey } from './organisation.js';
 
-const EVERY_OFFICE = /^(all|every)( (offices?|locations?|branches))?$/i;
+const EVERY_OFFICE = /^(all|every)( (offices?|locations?|branches))?$|^(all|pan)[ -]india$/i;
+const OPTIONAL_CATEGORY = /^(optional|restricted|float(er|ing)|rh)\b/i;
 
-export async function createHolidayImporter(context) {
+export async function createHolidayImporter(context, run) {
     const officesByName = await loadNamedRecords(context, 'offices');
     const holidays = await selectFrom(context, 'holidays');
     const toOfficeKey = (name = '') => (EVERY_OFFICE.test(name) ? '' : toNameKey(name));
 
-    function planRow({ date, name, office: officeName }) {
+    function planRow({ date, name, office: officeName, category }) {
+        if (OPTIONAL_CATEGORY.test(category)) {
+            run.notes.add('Left out: optional and restricted holidays, which stay working days.');
+            return null;
+        }
         const office = officesByName.get(toOfficeKey(officeName));
         if (toOfficeKey(officeName) && !office) {
             throw new FieldError({
@@ -33,7 +38,10 @@ export async function createHolidayImporter(context) {
     }
 
     return {
-        getKey: ({ date, office }) => [date, toOfficeKey(office)],
+        getKey: ({ date, office, category }) => [
+            OPTIONAL_CATEGORY.test(category) ? undefined : date,
+            toOfficeKey(office),
+        ],
         keyField: 'date',
         keyLabel: 'date and office',
         loadPlanner: () => planRow,

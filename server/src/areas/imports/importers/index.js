@@ -8,12 +8,12 @@ import { createTaxOpeningImporter } from './tax-openings.js';
 
 /**
  * Each takes `(context, run)`; see runImport. It returns:
- *   getKey       (values) => the parts that identify a row; two rows must not share them
+ *   getKey       (values) => the parts that identify a row; two rows must not share them, unless one is undefined
  *   keyField     the field on which such a pair is reported
  *   keyLabel     the parts in users' words
  *   loadPlanner  async (codes) => planRow(values, rowNumber), for the employee codes of one batch.
- *                planRow returns a plan, or throws a FieldError or a MissingValuesError. It must
- *                not depend on whether earlier batches are saved.
+ *                planRow returns a plan, or null to skip the row, or throws a FieldError or a
+ *                MissingValuesError. It must not depend on whether earlier batches are saved.
  *   savePlans    async (plans) => saves those that add or change something
  *   finishRun    optional
  *

@@ -1,4 +1,4 @@
-import { formatMonth, formatPaise, formatRupees } from '@mohar/core/format.js';
+import { formatMonth, formatNumber, formatPaise, formatRupees } from '@mohar/core/format.js';
 import { computeEmi, computeNextInstallment } from '@mohar/core/loans.js';
 import { toPaise } from '@mohar/core/money.js';
 import { addRunningLoans } from '#areas/loans/loans.service.js';
@@ -88,7 +88,7 @@ export async function createLoanImporter(context, run) {
             return {
                 title: employee.name,
                 getDescription: () =>
-                    `${formatRupees(outstanding)} outstanding · ${formatPaise(loan.emiPaise)} a month from ${formatMonth(firstEmiMonth)}`,
+                    `${formatRupees(outstanding)} outstanding at ${formatNumber(ratePct)}% · ${formatPaise(loan.emiPaise)} a month from ${formatMonth(firstEmiMonth)}`,
                 after: loan,
             };
         };

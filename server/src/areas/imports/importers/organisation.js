@@ -61,7 +61,7 @@ async function loadRegistry(context, { table, noun, createRecord, describeRecord
     };
 }
 
-export async function loadOrganisation(context) {
+export async function loadOrganisation(context, { notes }) {
     const departments = await loadRegistry(context, {
         table: 'departments',
         noun: 'department',
@@ -80,8 +80,13 @@ export async function loadOrganisation(context) {
         const office =
             officeName &&
             offices.findOrAdd(officeName, () => ({
-                state: state ?? findStateOfOffice(officeName) ?? context.company.state,
+                state: findStateOfOffice(officeName) ?? state ?? context.company.state,
             }));
+        if (office && state && state !== office.state) {
+            notes.add(
+                'Some people’s state isn’t their office’s. It decides their professional tax, so leave that column out if it is their home state.',
+            );
+        }
         const movesOffice = office && office.id !== before?.officeId;
         return {
             departmentId: department && departments.findOrAdd(department).id,

@@ -1,12 +1,11 @@
 import { splitIntoChunks } from '@mohar/core/collections.js';
 import { formatFullDate } from '@mohar/core/format.js';
-import { readSalaryChanges } from '@mohar/core/imports/salary-fields.js';
 import { toRupees } from '@mohar/core/money.js';
 import { planSalaryAmendment } from '@mohar/core/salary-structure.js';
 import { getFirstUnlockedDate, saveSalaryRows } from '#areas/employees/salaries.service.js';
 import { packAuditEntries } from '#platform/audit/pending-entries.js';
 import { matchEmployeesByCode } from './people.queries.js';
-import { loadSalaries, loadSalaryPlanner } from './salary-planner.js';
+import { loadSalaries, loadSalaryPlanner, parseSalaryChanges } from './salary-planner.js';
 
 const WRITE_CHUNK_SIZE = 500;
 
@@ -15,6 +14,15 @@ export async function createSalaryImporter(context, run) {
     const firstUnlockedDate = await getFirstUnlockedDate(context);
     // Saved last, so that a person's second revision is planned on the same rows as in the preview.
     const writes = [];
+    const lastPlannedByEmployeeId = new Map();
+
+    /** Returns the employee's previous revision in the sheet, if it supersedes `stored` before `date`. */
+    function findPlannedSalaryOn(employee, date, stored) {
+        const planned = lastPlannedByEmployeeId.get(employee.id);
+        const isInForce =
+            planned?.effectiveFrom < date && planned.effectiveFrom >= stored?.effectiveFrom;
+        return isInForce ? planned : undefined;
+    }
 
     async function loadPlanner(codes) {
         const { employeeIds, getEmployee } = await matchEmployeesByCode(context, codes, run);
@@ -22,8 +30,9 @@ export async function createSalaryImporter(context, run) {
         return (values) => {
             const { code, effectiveFrom, grossMonthly } = values;
             const employee = getEmployee(code);
-            const inForce = findSalaryOn(employee, effectiveFrom);
-            const changes = readSalaryChanges(values, inForce);
+            const stored = findSalaryOn(employee, effectiveFrom);
+            const inForce = findPlannedSalaryOn(employee, effectiveFrom, stored) ?? stored;
+            const changes = parseSalaryChanges(values, inForce);
             if (
                 inForce?.effectiveFrom === effectiveFrom &&
                 !planSalaryAmendment(inForce, changes, null)
@@ -40,11 +49,9 @@ export async function createSalaryImporter(context, run) {
                 ...changes,
                 effectiveFrom,
             };
-            return {
-                title: employee.name,
-                getDescription: () => employee.code,
-                ...planSalary({ employee, salary, inForce, grossMonthly }),
-            };
+            const plan = planSalary({ employee, salary, inForce, grossMonthly });
+            lastPlannedByEmployeeId.set(employee.id, plan.write?.values);
+            return { title: employee.name, getDescription: () => employee.code, ...plan };
         };
     }
 

@@ -1,9 +1,22 @@
-import { findSalaryMismatch } from '@mohar/core/imports/salary-fields.js';
+import {
+    findIncompleteAmount,
+    findSalaryMismatch,
+    readSalaryChanges,
+} from '@mohar/core/imports/salary-fields.js';
 import { toSalaryAmounts } from '@mohar/core/salary-structure.js';
 import { loadSalaryBuilder } from '#areas/employees/salaries.service.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import { loadRowsByEmployee } from './people.queries.js';
+
+/** As readSalaryChanges, but throws a FieldError for an incomplete amount. */
+export function parseSalaryChanges(values, current) {
+    const fieldErrors = findIncompleteAmount(values, current);
+    if (fieldErrors) {
+        throw new FieldError(fieldErrors);
+    }
+    return readSalaryChanges(values, current);
+}
 
 /** Returns `findSalaryOn(employee, date)` for `employeeIds`. */
 export async function loadSalaries(context, employeeIds) {

@@ -18,7 +18,7 @@ const readerPool = new Piscina({
 
 /** Returns what createHeadingMatcher needs of `fields`, without the functions that a thread cannot receive. */
 function pickFieldHeadings(fields) {
-    const properties = ['label', 'headings', 'partHeadings', 'valueName'];
+    const properties = ['label', 'headings', 'valueName', 'isSum', 'hasPeriod'];
     return Object.fromEntries(
         Object.entries(fields).map(([name, field]) => [name, pickFields(field, properties)]),
     );

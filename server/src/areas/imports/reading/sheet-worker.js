@@ -4,7 +4,7 @@ import { sumBy } from '@mohar/core/collections.js';
 import { formatFileSize } from '@mohar/core/files.js';
 import { formatCount } from '@mohar/core/format.js';
 import { cleanCellText, isTotalRow } from '@mohar/core/imports/cell-text.js';
-import { createHeadingMatcher } from '@mohar/core/imports/headings.js';
+import { createHeadingMatcher, qualifyRepeatedHeadings } from '@mohar/core/imports/headings.js';
 import {
     IMPORT_KINDS,
     MAX_IMPORT_COLUMN_COUNT,
@@ -38,20 +38,27 @@ function cleanRow(cells) {
 /** Returns the row with the most known headings or, among equals, the first of the fullest. */
 function findHeadingRow(table, matchHeadings) {
     const rows = table.readFirstRows(HEADING_SEARCH_ROW_COUNT);
-    const candidates = rows.map((cells, index) => {
+    const candidates = rows.flatMap((cells, index) => {
+        function createCandidate(headings) {
+            const mapping = matchHeadings(headings);
+            return {
+                table,
+                headings,
+                mapping,
+                rowNumber: index + 1,
+                cellCount: cells.length,
+                matchCount: new Set(mapping.filter(Boolean)).size,
+                textCount: headings.filter(Boolean).length,
+            };
+        }
+        const upperCells = rows[index - 1] ?? [];
         // In a CSV, a heading that is merged over two rows is only in the upper one.
-        const fillFromAbove = (text, columnIndex) => text || (rows[index - 1]?.[columnIndex] ?? '');
+        const fillFromAbove = (text, columnIndex) => text || (upperCells[columnIndex] ?? '');
         const headings = cleanRow(cells.slice(0, MAX_IMPORT_COLUMN_COUNT).map(fillFromAbove));
-        const mapping = matchHeadings(headings);
-        return {
-            table,
-            headings,
-            mapping,
-            rowNumber: index + 1,
-            cellCount: cells.length,
-            matchCount: new Set(mapping.filter(Boolean)).size,
-            textCount: headings.filter(Boolean).length,
-        };
+        const candidate = createCandidate(headings);
+        return candidate.matchCount > 0
+            ? [createCandidate(qualifyRepeatedHeadings(headings, cleanRow(upperCells))), candidate]
+            : candidate;
     });
     return candidates.sort(compareHeadingRows)[0];
 }
