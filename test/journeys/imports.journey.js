@@ -24,17 +24,32 @@ test('a new company moves in from its sheet, after fixing a date', async ({ app,
     expect((await getEmployeeByCode(company.hr, '007')).joinDate).toBe('2021-02-28');
 });
 
-test('HR matches a column that Mohar does not know', async ({ app, company }) => {
+test('HR’s own column match is kept for the corrected file', async ({ app, company }) => {
     await company.addEmployee({ code: '007' });
     await app.launchApp(company.hr);
     await app.openScreen('Import', { kind: 'taxOpenings' });
-    await chooseSheet(app, ['Token,Salary,TDS', '007,360000,0']);
+    await chooseSheet(app, ['Token,Salary,TDS', '007,3.6 lakh,0']);
 
     await app.tapRow('Match columns');
     await app.chooseOption('Token', 'Employee code');
     await app.tapButton('Check again');
+    await expect(app.getText('Row 2 · Salary (B)')).toBeVisible();
+    await chooseSheet(app, ['Token,Salary,TDS', '007,360000,0']);
 
     await expect(app.getButton('Import 1 person’s earlier pay')).toBeVisible();
+});
+
+test('an expired preview leads back to choosing a file', async ({ app, company, server }) => {
+    await app.launchApp(company.hr);
+    await app.openScreen('Import', { kind: 'holidays' });
+    await chooseSheet(app, ['Date,Holiday', '26/01/2027,Republic Day']);
+    await app.getButton('Import 1 holiday').waitFor();
+    await server.db('imports').where({ companyId: company.id }).delete();
+
+    await app.tapButton('Import 1 holiday');
+
+    await expect(app.getText('This preview has expired')).toBeVisible();
+    await expect(app.getButton('Choose a file')).toBeVisible();
 });
 
 test('HR exports the employee list from its screen', async ({ app, company }) => {

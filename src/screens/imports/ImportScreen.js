@@ -1,11 +1,11 @@
 import { formatCount, formatNumber } from '@mohar/core/format.js';
 import { IMPORT_KINDS, MAX_IMPORT_BYTES } from '@mohar/core/imports/kinds.js';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Screen, ScrollBody } from '../../components/common/index.js';
 import { useUpload } from '../../components/files/index.js';
 import { Button, Row, RowGroup, StatusMessage } from '../../components/ui/index.js';
-import { discardImport, IMPORTS_PATH } from '../../services/imports.service.js';
+import { discardImport, IMPORTS_PATH, recheckImport } from '../../services/imports.service.js';
 import { FileStep } from './FileStep.js';
 import { HrOnly } from './HrOnly.js';
 import { KIND_GUIDES } from './kind-guides.js';
@@ -74,14 +74,27 @@ function discardPreview(record) {
     }
 }
 
+/** Returns `preview` with the mapping of `previousColumns`, if both have the same headings. */
+async function restoreMapping(preview, previousColumns) {
+    const hasSameValues = (key) =>
+        preview.columns.length === previousColumns.length &&
+        preview.columns.every((column, index) => column[key] === previousColumns[index][key]);
+    if (!hasSameValues('heading') || hasSameValues('field')) {
+        return preview;
+    }
+    const mapping = previousColumns.map(({ field }) => field);
+    return recheckImport(preview, mapping);
+}
+
 function ImportSteps({ kind }) {
     const navigation = useNavigation();
     const [record, setRecord] = useState(null);
+    const previousColumns = useRef([]);
     const upload = useUpload({
         path: IMPORTS_PATH,
         fields: { kind },
         maxBytes: MAX_IMPORT_BYTES,
-        onUploaded: (preview) => setRecord(preview),
+        onUploaded: (preview) => restoreMapping(preview, previousColumns.current).then(setRecord),
     });
 
     useEffect(
@@ -90,6 +103,7 @@ function ImportSteps({ kind }) {
     );
 
     function replaceFile(file) {
+        previousColumns.current = record.columns;
         discardPreview(record);
         setRecord(null);
         upload.startUpload(file);

@@ -35,27 +35,32 @@ function ColumnsCard({ columns, onPress }) {
     );
 }
 
-/** `onChange` receives the import after each recheck, and after its commit. */
+/** `onChange` receives the import after each recheck, and after its commit, or null if it has expired. */
 export function PreviewStep({ preview, onChange, onReplaceFile }) {
     const { kind, errorCount, addedCount, changedCount } = preview;
     const [tab, setTab] = useState(errorCount > 0 ? 'errors' : 'summary');
     const [isMatching, setIsMatching] = useState(false);
-    const recheck = useServerAction((mapping) => recheckImport(preview, mapping), {
+    const recheck = useServerAction(
+        (mapping) => recheckImport(preview, mapping).catch(handleFailure),
+        {
+            onSuccess: onChange,
+        },
+    );
+    const commit = useServerAction(() => commitImport(preview).catch(handleFailure), {
         onSuccess: onChange,
     });
 
-    async function commitOrRecheck() {
-        try {
-            return await commitImport(preview);
-        } catch (error) {
-            if (error.code === 'preview_outdated') {
-                recheck.run();
-            }
-            throw error;
+    function handleFailure(error) {
+        if (error.status === 404) {
+            onChange(null);
+            throw new Error('This preview has expired. Choose the file again.', { cause: error });
         }
+        if (error.code === 'preview_outdated') {
+            recheck.run();
+        }
+        throw error;
     }
 
-    const commit = useServerAction(commitOrRecheck, { onSuccess: onChange });
     const { title, noun } = IMPORT_KINDS[kind];
     const tabs = listTabs(preview);
     const columnsCard = (

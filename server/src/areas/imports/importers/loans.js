@@ -88,7 +88,7 @@ export async function createLoanImporter(context, run) {
             return {
                 title: employee.name,
                 getDescription: () =>
-                    `${formatRupees(outstanding)} outstanding at ${formatNumber(ratePct)}% · ${formatPaise(loan.emiPaise)} a month from ${formatMonth(firstEmiMonth)}`,
+                    `${employee.code} · ${formatRupees(outstanding)} outstanding at ${formatNumber(ratePct)}%\n${formatPaise(loan.emiPaise)} a month from ${formatMonth(firstEmiMonth)}`,
                 after: loan,
             };
         };

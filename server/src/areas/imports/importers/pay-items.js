@@ -42,7 +42,7 @@ export async function createPayItemImporter(context, run) {
             return {
                 title: employee.name,
                 getDescription: () =>
-                    `${reason} · ${formatSignedRupees(signedAmount)} in ${formatMonth(month)}`,
+                    `${employee.code} · ${reason}\n${formatSignedRupees(signedAmount)} in ${formatMonth(month)}`,
                 before,
                 after: { month, kind, amount },
                 item: {
