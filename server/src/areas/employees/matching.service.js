@@ -1,12 +1,13 @@
-import { listEmployees } from './employees.queries.js';
+import { selectFrom } from '#platform/database/queries.js';
+import { whereMatchesEveryTerm } from './directory.service.js';
 
-const MAX_MATCH_COUNT = 500;
+const DEFAULT_MAX_COUNT = 500;
 
-/** Returns the ids of the employees that match `searchText`, or null when too many do. */
-export async function findMatchingEmployeeIds(context, searchText) {
-    const { items, nextCursor } = await listEmployees(context, {
-        q: searchText,
-        limit: MAX_MATCH_COUNT,
-    });
-    return nextCursor ? null : items.map(({ id }) => id);
+/** Returns the ids of the employees that match `searchText`, or null when over `maxCount` do. */
+export async function findMatchingEmployeeIds(context, searchText, maxCount = DEFAULT_MAX_COUNT) {
+    const ids = await selectFrom(context, 'employees')
+        .modify(whereMatchesEveryTerm, searchText)
+        .limit(maxCount + 1)
+        .pluck('id');
+    return ids.length > maxCount ? null : ids;
 }

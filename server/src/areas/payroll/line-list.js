@@ -7,6 +7,8 @@ import { presentLine } from './payslips.service.js';
 import { selectPendingLeave, selectUnsettledLeavers } from './review-items.js';
 
 const SORT_COLUMNS = ['sortRank', 'employeeName', 'employeeId'];
+// Up to this many lookups cost less than reading a large run in order as far as a late name.
+const MAX_LOOKUP_COUNT = 5_000;
 
 /** A subquery, because with a join the planner sorts the whole run instead of reading its index. */
 export function selectWithDepartmentName(query, context) {
@@ -50,6 +52,12 @@ function selectLines(context, run, { cause, employeeIds }) {
                   .where(employeeIds ? { month: run.month } : { runId: run.id })
                   .modify((lines) => cause && whereTagged(lines, cause));
     return employeeIds ? query.whereRaw('employee_id = any(?)', [employeeIds]) : query;
+}
+
+function whereContainsEveryTerm(query, searchText = '') {
+    for (const term of searchText.split(/\s+/)) {
+        whereContains(query, ['employeeName', 'employeeCode'], term);
+    }
 }
 
 function whereFlagged(query, flag) {
@@ -96,11 +104,11 @@ export async function fetchLinePage(
     run,
     { q, flag, cause, review, bank, departmentId, employeeId, ...page },
 ) {
-    const employeeIds = q ? await findMatchingEmployeeIds(context, q) : null;
+    const employeeIds = q ? await findMatchingEmployeeIds(context, q, MAX_LOOKUP_COUNT) : null;
     const query = selectLines(context, run, { cause, employeeIds })
         .modify(selectWithDepartmentName, context)
         .modify(whereDefined, { departmentId, employeeId })
-        .modify(whereContains, ['employeeName', 'employeeCode'], employeeIds ? '' : q)
+        .modify(whereContainsEveryTerm, employeeIds ? '' : q)
         .modify(whereFlagged, flag)
         .modify(whereInReview, context, run, review)
         .modify(wherePaidThrough, bank);

@@ -1,6 +1,7 @@
 import { buildTeamDeciderCondition } from '#areas/approvals/approvals.service.js';
 import { countPendingTeamRequests } from '#areas/approvals/pending-counts.service.js';
-import { selectWithEmployee } from '#areas/employees/directory.service.js';
+import { selectWithEmployee, whereMatchesEveryTerm } from '#areas/employees/directory.service.js';
+import { findMatchingEmployeeIds } from '#areas/employees/matching.service.js';
 import { fetchPage, buildJoin, whereContains, whereDefined } from '#platform/database/queries.js';
 import { getRecord } from '#platform/database/records.js';
 import { ForbiddenError } from '#platform/errors.js';
@@ -24,14 +25,28 @@ function selectClaims(context) {
         );
 }
 
-export function listClaims(context, { q, status, employeeId, runId, ...page }) {
-    const query = selectClaims(context)
-        .modify(whereDefined, {
-            'reimbursements.status': status,
-            'reimbursements.employeeId': employeeId,
-            'reimbursements.runId': runId,
-        })
-        .modify(whereContains, ['employees.name', 'employees.code', 'category'], q);
+// An OR across two tables can use no index, so the employees are given by id unless too many match.
+function whereMatchesSearch(query, searchText, employeeIds) {
+    query.where((match) =>
+        match
+            .modify(whereContains, ['category'], searchText)
+            .orWhere((employee) =>
+                employeeIds
+                    ? employee.whereRaw('reimbursements.employee_id = any(?)', [employeeIds])
+                    : employee.modify(whereMatchesEveryTerm, searchText),
+            ),
+    );
+}
+
+export async function listClaims(context, { q, status, employeeId, runId, ...page }) {
+    const query = selectClaims(context).modify(whereDefined, {
+        'reimbursements.status': status,
+        'reimbursements.employeeId': employeeId,
+        'reimbursements.runId': runId,
+    });
+    if (q) {
+        whereMatchesSearch(query, q, await findMatchingEmployeeIds(context, q));
+    }
     return fetchPage(query, page, ['reimbursements.id'], status === 'pending' ? 'asc' : 'desc');
 }
 

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { drawPhoto } from '../../../../dev/sample/drawings.js';
+import { addDraftNamesakes } from '../../../../test/support/namesakes.js';
 import {
     approveMonth,
     computeMonth,
@@ -71,6 +72,29 @@ test('of two decisions at once, one is told that the claim changed', async () =>
         ),
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test.each(['khan yusuf', 'YK-77', 'meal'])('a search for “%s” finds only its claim', async (q) => {
+    const claimant = await company.addEmployee({ name: 'Yusuf Khan', code: 'YK-77' });
+    const { id } = await addClaim({ employeeId: claimant.id, category: 'Meals' });
+    await addClaim();
+    expect(await company.hr.listAll('/reimbursements', { q })).toMatchObject([{ id }]);
+});
+
+test('a search finds a claim by a name that over 500 people have', async () => {
+    const claimant = await company.addEmployee({ name: 'Yusuf Khan' });
+    const { id } = await addClaim({ employeeId: claimant.id });
+    await addClaim();
+    await addDraftNamesakes(company, claimant, 500);
+    expect(await company.hr.listAll('/reimbursements', { q: 'khan yusuf' })).toMatchObject([
+        { id },
+    ]);
+});
+
+test('a manager’s search finds no claim of another department', async () => {
+    await addClaim();
+    const manager = await addManagerOfOtherDepartment();
+    expect(await manager.listAll('/reimbursements', { q: employee.code })).toEqual([]);
 });
 
 test('only claims that share a receipt are flagged', async () => {
