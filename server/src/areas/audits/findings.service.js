@@ -22,14 +22,17 @@ export async function listFindings(context, { q, auditId, ruleId, assigneeId, fi
         .modify(whereContains, ['subject'], q)
         .select('auditFindings.*', 'users.name as assigneeName');
     if (auditId) {
-        const { kind, runNumber } = assertFound(
+        const { rules, runNumber } = assertFound(
             await selectFrom(context, 'audits').where({ id: auditId }).first(),
         );
+        // The planner cannot estimate a range operator here, and would sort every finding.
         query
-            .where({ kind })
-            .whereRaw('int4range(first_run_number, fixed_run_number) @> cast(? as integer)', [
-                runNumber,
-            ]);
+            .whereIn(
+                'ruleId',
+                rules.map((rule) => rule.ruleId),
+            )
+            .where('firstRunNumber', '<=', runNumber)
+            .whereRaw('(fixed_run_number is null or fixed_run_number > ?)', [runNumber]);
     }
     const { items, nextCursor } = await fetchPage(query, page, [
         'ruleId',

@@ -31,6 +31,17 @@ test('a finding closes on the run after its fix', async () => {
     expect(findPanFinding(await hr.get(`/audits/${firstAudit.id}`)).fixed).toBe(true);
 });
 
+test('an audit lists no finding of a later run', async () => {
+    await company.addEmployee({ pan: null });
+    await runAudit();
+    const query = { auditId: firstAudit.id, ruleId: 'panInvalid' };
+    expect(await hr.listAll('/audit-findings', query)).toMatchObject([{ employeeId: employee.id }]);
+});
+
+test('an audit lists no finding of the other kind', async () => {
+    expect(findPanFinding(await hr.post('/audits', { kind: 'compliance' }))).toBeUndefined();
+});
+
 test('an open finding keeps its assignee and follows a change of name', async () => {
     await assignPanFinding(hr);
     await editEmployee({ name: 'Meera Nair' });
