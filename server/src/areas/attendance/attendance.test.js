@@ -96,6 +96,15 @@ describe('punches', () => {
 });
 
 describe('absence', () => {
+    test('a department’s month follows each person’s office, or the company without one', async () => {
+        await company.addEmployee({ officeId: null });
+        await hr.post('/holidays', { date: FRIDAY, name: 'Sankranti', officeId: office.id });
+        await sendPunch(THURSDAY, '09:00', OFFICE_POINT);
+        const { items } = await hr.get('/attendance/trend', { month: '2027-01' });
+        // Meera is absent today, and her colleague on Thursday, Friday and today.
+        expect(items).toMatchObject([{ name: 'Sales', presentCount: 1, absentCount: 4 }]);
+    });
+
     test('nobody is absent on their office’s holiday', async () => {
         await company.addEmployee();
         await hr.post('/holidays', { date: FRIDAY, name: 'Sankranti', officeId: office.id });

@@ -5,6 +5,11 @@ import { fetchPage, selectFrom, whereDefined } from '#platform/database/queries.
 import { getOfficeOnDateSql, loadFirstPunchDate } from './schedule.queries.js';
 import { loadSchedule, loadMonthSchedule } from './schedule.service.js';
 
+const COUNT_SUMS_SQL = `
+    sum(employed_count) as employed_count, sum(present_count) as present_count,
+    sum(on_time_count) as on_time_count, sum(late_count) as late_count,
+    sum(outside_count) as outside_count, sum(on_leave_count) as on_leave_count`;
+
 /** Returns the department that a request covers, or undefined for the whole company. */
 export function resolveDepartmentId(context, requestedId) {
     if (requestedId) {
@@ -14,23 +19,20 @@ export function resolveDepartmentId(context, requestedId) {
 }
 
 /**
- * Returns a row of counts for each date and office. With `departmentIds` there is one for each of
+ * Selects a row of counts for each date and office. With `departmentIds` there is one for each of
  * those departments too. It reads the counter tables, and only those employees who have since
  * joined, left or moved office.
  */
-async function loadCountRows(context, { dates }, departmentIds = null) {
+function selectCountRows(context, { dates }, departmentIds = null) {
     const groupColumns = departmentIds ? 'office_id, department_id' : 'office_id';
     const isInScope = `company_id = :companyId ${departmentIds ? 'and department_id = any(:departmentIds)' : ''}`;
-    const { rows } = await context.db.raw(
-        `select date, ${groupColumns}, sum(employed_count) as employed_count,
-             sum(present_count) as present_count, sum(on_time_count) as on_time_count,
-             sum(late_count) as late_count, sum(outside_count) as outside_count,
-             sum(on_leave_count) as on_leave_count
+    return context.db.raw(
+        `select date, ${groupColumns}, ${COUNT_SUMS_SQL}
          from (
              select date, ${groupColumns}, 0 as employed_count,
                  present_count, on_time_count, late_count, outside_count, on_leave_count
              from ${departmentIds ? 'attendance_counts' : 'office_attendance_counts'}
-             where ${isInScope} and date = any(:dates)
+             where ${isInScope} and date between :firstDate and :lastDate
              union all
              select unnest(cast(:dates as date[])), ${groupColumns},
                  cast(sum(active_count) as integer), 0, 0, 0, 0, 0
@@ -55,16 +57,19 @@ async function loadCountRows(context, { dates }, departmentIds = null) {
              ) office_moves
          ) parts
          group by date, ${groupColumns}`,
-        { companyId: context.companyId, departmentIds, dates, firstDate: dates[0] },
+        {
+            companyId: context.companyId,
+            departmentIds,
+            dates,
+            firstDate: dates[0],
+            lastDate: dates.at(-1),
+        },
     );
-    return rows;
 }
 
-export function sumCountRows(schedule, rows = []) {
+function sumCounts(rows, getUnpunchedStatus) {
     const sumField = (field) => sumBy(rows, (row) => row[field]);
-    const rowsByStatus = groupBy(rows, (row) =>
-        schedule.getUnpunchedStatus(row.date, row.officeId),
-    );
+    const rowsByStatus = groupBy(rows, getUnpunchedStatus);
     const countUnpunched = (status) =>
         sumBy(
             rowsByStatus.get(status) ?? [],
@@ -89,18 +94,44 @@ export function sumCountRows(schedule, rows = []) {
     };
 }
 
+export function sumCountRows(schedule, rows = []) {
+    return sumCounts(rows, (row) => schedule.getUnpunchedStatus(row.date, row.officeId));
+}
+
 /** `departmentId` comes from resolveDepartmentId. */
-export function loadScopeRows(context, schedule, departmentId) {
-    return loadCountRows(context, schedule, departmentId && [departmentId]);
+export async function loadScopeRows(context, schedule, departmentId) {
+    const { rows } = await selectCountRows(context, schedule, departmentId && [departmentId]);
+    return rows;
 }
 
 /** Returns a Map from each of `departmentIds` to its counts over the schedule's dates. */
 export async function loadDepartmentCounts(context, schedule, departmentIds) {
-    const rows = groupBy(
-        await loadCountRows(context, schedule, departmentIds),
-        (row) => row.departmentId,
+    const officeDays = schedule.dates.flatMap((date) =>
+        schedule.officeIds.map((officeId) => ({
+            date,
+            office_id: officeId,
+            unpunched_status: schedule.getUnpunchedStatus(date, officeId),
+        })),
     );
-    return new Map(departmentIds.map((id) => [id, sumCountRows(schedule, rows.get(id))]));
+    // Array equality matches a null office_id and can be hashed, unlike IS NOT DISTINCT FROM.
+    const { rows } = await context.db.raw(
+        `select department_id, unpunched_status, ${COUNT_SUMS_SQL}
+         from (:countRows) counts
+         join json_to_recordset(:officeDays) as days (date date, office_id uuid, unpunched_status text)
+             on days.date = counts.date and array[days.office_id] = array[counts.office_id]
+         group by department_id, unpunched_status`,
+        {
+            countRows: selectCountRows(context, schedule, departmentIds),
+            officeDays: JSON.stringify(officeDays),
+        },
+    );
+    const rowsByDepartment = groupBy(rows, (row) => row.departmentId);
+    return new Map(
+        departmentIds.map((id) => [
+            id,
+            sumCounts(rowsByDepartment.get(id) ?? [], (row) => row.unpunchedStatus),
+        ]),
+    );
 }
 
 export async function getAttendanceSummary(context) {
