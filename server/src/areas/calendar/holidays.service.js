@@ -62,7 +62,9 @@ export async function addHolidays(context, holidays) {
 export async function editHoliday(context, { id, version, ...changes }) {
     const holiday = await lockRecordAtVersion(context, HOLIDAY, { id, version });
     const edited = await updateRecord(context, HOLIDAY, holiday, changes);
-    await emitHolidaysChanged(context, [holiday, edited]);
+    if (edited.date !== holiday.date || edited.officeId !== holiday.officeId) {
+        await emitHolidaysChanged(context, [holiday, edited]);
+    }
     return getHoliday(context, id);
 }
 

@@ -5,7 +5,7 @@ import { toMonth } from '@mohar/core/dates.js';
 import { appendEntries, settleAccount } from '@mohar/core/leave/account.js';
 import { formatMonth } from '@mohar/core/format.js';
 import { recordAudit } from '#platform/audit/record.js';
-import { acquireLock, insertRows, selectFrom } from '#platform/database/queries.js';
+import { acquireLock, insertRows, selectFrom, whereDefined } from '#platform/database/queries.js';
 
 export const EMPLOYEE_CHUNK_SIZE = 1_000;
 
@@ -30,12 +30,18 @@ function selectLeaveEmployees(context, employeeIds) {
         );
 }
 
-/** Loads the accounts of `employeeIds` in three queries. Each is settled when it is read. */
-export async function loadAccounts(context, employeeIds) {
-    const leaveTypes = await selectFrom(context, 'leaveTypes').orderBy('name');
+/**
+ * Loads the accounts of `employeeIds` in three queries: of every leave type, or of `onlyLeaveTypeId`.
+ * Each is settled when it is read.
+ */
+export async function loadAccounts(context, employeeIds, onlyLeaveTypeId) {
+    const leaveTypes = await selectFrom(context, 'leaveTypes')
+        .modify(whereDefined, { id: onlyLeaveTypeId })
+        .orderBy('name');
     const employees = await selectLeaveEmployees(context, employeeIds);
     const totals = await selectFrom(context, 'leaveLedger')
         .whereRaw('employee_id = any(?)', [employeeIds])
+        .modify(whereDefined, { leaveTypeId: onlyLeaveTypeId })
         .select('employeeId', 'leaveTypeId', 'year', 'kind', context.db.raw('true as is_posted'))
         .sum('days as days')
         .groupBy('employeeId', 'leaveTypeId', 'year', 'kind');
@@ -86,23 +92,27 @@ async function saveAccounts(context, accounts) {
     return rows.length;
 }
 
+async function postEntriesOfType(context, leaveTypeId, entries) {
+    const entriesByEmployee = groupBy(entries, (entry) => entry.employeeId);
+    for (const employeeIds of splitIntoChunks([...entriesByEmployee.keys()], EMPLOYEE_CHUNK_SIZE)) {
+        const { getAccount } = await loadAccounts(context, employeeIds, leaveTypeId);
+        const accounts = employeeIds.map((employeeId) => {
+            const newEntries = entriesByEmployee.get(employeeId);
+            const years = newEntries.map((entry) => entry.year);
+            const account = getAccount(employeeId, leaveTypeId, years);
+            return settleAccount(appendEntries(account, newEntries));
+        });
+        await saveAccounts(context, accounts);
+    }
+}
+
 /**
  * Posts `entries`, each `{ employeeId, leaveTypeId, year, kind, days, requestId?, note? }`, with
  * the grants and year-end corrections that they cause. The caller holds the leave lock.
  */
 export async function postEntries(context, entries) {
-    const entryGroups = [...groupBy(entries, getAccountKey).values()];
-    for (const groups of splitIntoChunks(entryGroups, EMPLOYEE_CHUNK_SIZE)) {
-        const { getAccount } = await loadAccounts(
-            context,
-            groups.map(([entry]) => entry.employeeId),
-        );
-        const accounts = groups.map((group) => {
-            const years = group.map((entry) => entry.year);
-            const account = getAccount(group[0].employeeId, group[0].leaveTypeId, years);
-            return settleAccount(appendEntries(account, group));
-        });
-        await saveAccounts(context, accounts);
+    for (const [leaveTypeId, typeEntries] of groupBy(entries, (entry) => entry.leaveTypeId)) {
+        await postEntriesOfType(context, leaveTypeId, typeEntries);
     }
 }
 

@@ -11,10 +11,22 @@ import {
     listLeaveDays,
 } from '@mohar/core/leave/requests.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
+import { toRecordset } from '#platform/database/queries.js';
 import { recordChange } from '#platform/database/records.js';
 import { replaceLeaveDays } from './leave-days.service.js';
 import { lockLeave, postDueEntries } from './ledger.service.js';
 import { ACTIVE_STATUSES, LEAVE_REQUEST, selectRequests } from './requests.queries.js';
+
+const RECOUNT_FIELDS = [
+    'id',
+    'workingDates',
+    'droppedDates',
+    'days',
+    'unpaidDays',
+    'status',
+    'reason',
+    'cancelledAt',
+];
 
 function selectActiveRequests(context) {
     return selectRequests(context)
@@ -58,17 +70,17 @@ function recountRequest(context, request, { workingDates, droppedDates }) {
 async function saveRecounts(context, recounts, note) {
     await context.db.raw(
         `update leave_requests
-         set working_dates = recount."workingDates", dropped_dates = recount."droppedDates",
-             days = recount.days, unpaid_days = recount."unpaidDays", status = recount.status,
-             reason = recount.reason, cancelled_at = recount."cancelledAt",
-             version = version + 1, updated_at = :now
-         from json_to_recordset(:rows) as recount(
-             id uuid, "workingDates" jsonb, "droppedDates" jsonb, days numeric,
-             "unpaidDays" numeric, status text, reason text, "cancelledAt" timestamptz
-         )
-         where company_id = :companyId and leave_requests.id = recount.id`,
+         set working_dates = recount.working_dates, dropped_dates = recount.dropped_dates,
+             days = recount.days, unpaid_days = recount.unpaid_days, status = recount.status,
+             reason = recount.reason, cancelled_at = recount.cancelled_at,
+             version = leave_requests.version + 1, updated_at = :now
+         from json_populate_recordset(cast(null as leave_requests), :rows) as recount
+         where leave_requests.company_id = :companyId and leave_requests.id = recount.id`,
         {
-            rows: JSON.stringify(recounts.map(({ recounted }) => recounted)),
+            rows: toRecordset(
+                recounts.map(({ recounted }) => recounted),
+                RECOUNT_FIELDS,
+            ),
             companyId: context.companyId,
             now: context.now,
         },
@@ -107,11 +119,12 @@ async function recountRequests(context, query, { isAffected, note }) {
 }
 
 export function recountForHolidays(context, { dates }) {
-    const query = selectActiveRequests(context)
-        .whereRaw('"to" >= any(cast(? as date[]))', [dates])
-        .whereRaw('"from" <= any(cast(? as date[]))', [dates]);
+    const changedDates = new Set(dates);
+    const query = selectActiveRequests(context).where((anyDate) =>
+        changedDates.forEach((date) => anyDate.orWhereRaw('? between "from" and "to"', [date])),
+    );
     return recountRequests(context, query, {
-        isAffected: (date) => dates.includes(date),
+        isAffected: (date) => changedDates.has(date),
         note: 'Holidays changed',
     });
 }

@@ -106,6 +106,49 @@ describe('recounting', () => {
         expect(await getBalance()).toBe(11);
     });
 
+    test('moving a holiday recounts the leave on its old and its new date', async () => {
+        const { hr, takeLeave, reloadRequest } = await createFixture();
+        const { id, version } = await hr.post('/holidays', {
+            date: '2027-01-21',
+            name: 'Election day',
+        });
+        const januaryRequest = await takeLeave('2027-01-20', '2027-01-22');
+        const marchRequest = await takeLeave('2027-03-01', '2027-03-03');
+        await hr.patch(`/holidays/${id}`, { version, date: '2027-03-03' });
+        expect((await reloadRequest(januaryRequest)).days).toBe(3);
+        expect((await reloadRequest(marchRequest)).days).toBe(2);
+    });
+
+    test('limiting a holiday to another office takes the day again', async () => {
+        const { hr, takeLeave, getBalance } = await createFixture();
+        const office = await hr.post('/offices', { name: 'Pune', state: 'MH' });
+        const { id, version } = await hr.post('/holidays', {
+            date: '2027-01-21',
+            name: 'Election day',
+        });
+        await takeLeave('2027-01-20', '2027-01-22');
+        await hr.patch(`/holidays/${id}`, { version, officeId: office.id });
+        expect(await getBalance()).toBe(9);
+    });
+
+    test('a holiday gives each person’s day back to its own leave type', async () => {
+        const { company, hr, takeLeave, getBalance } = await createFixture();
+        const sickLeave = await hr.post('/leave-types', {
+            name: 'Sick leave',
+            annualQuota: 6,
+            carryForwardMax: 0,
+        });
+        const { id: employeeId } = await company.addEmployee();
+        await takeLeave('2027-01-20', '2027-01-22');
+        await takeLeave('2027-01-21', '2027-01-22', { employeeId, leaveTypeId: sickLeave.id });
+        await hr.post('/holidays', { date: '2027-01-21', name: 'Election day' });
+        expect(await getBalance()).toBe(10);
+        expect(await hr.listAll(`/employees/${employeeId}/leave-balances`)).toMatchObject([
+            { balance: 12 },
+            { leaveTypeId: sickLeave.id, balance: 5 },
+        ]);
+    });
+
     test('a holiday gives back an unpaid day before a paid one', async () => {
         const { hr, requestLeave, approveLeave, reloadRequest } = await createFixture({
             annualQuota: 2,
