@@ -11,6 +11,20 @@ export function getOfficeOnDateSql(dateSql) {
         employees.office_id)`;
 }
 
+/** Returns `{ employeeId, date, officeId }` on `dates` for those of `employeeIds` who have since moved. */
+export function loadPastOfficeDays(context, employeeIds, dates) {
+    const moverIds = selectFrom(context, 'pastOffices')
+        .whereRaw('employee_id = any(?)', [employeeIds])
+        .whereRaw('last_date >= any(?)', [dates])
+        .select('employeeId');
+    return selectFrom(context, 'employees')
+        .joinRaw('cross join unnest(cast(? as date[])) date', [dates])
+        .whereIn('id', moverIds)
+        .select('id as employeeId', 'date', {
+            officeId: context.db.raw(getOfficeOnDateSql('date')),
+        });
+}
+
 /** Returns the replaced work weeks that were still in force on `from` or later, oldest first. */
 export function loadPastWorkWeeks(context, from) {
     return selectFrom(context, 'pastWorkWeeks').where('lastDate', '>=', from).orderBy('lastDate');

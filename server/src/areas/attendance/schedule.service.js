@@ -3,7 +3,7 @@ import { getMonthEnd, getMonthStart, listDates, toCompanyTime } from '@mohar/cor
 import { isWeeklyOff } from '@mohar/core/work-calendar.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { selectFrom } from '#platform/database/queries.js';
-import { loadFirstPunchDate, loadPastWorkWeeks } from './schedule.queries.js';
+import { loadFirstPunchDate, loadPastOfficeDays, loadPastWorkWeeks } from './schedule.queries.js';
 
 const NO_OFFICE_RULES = {
     officeName: null,
@@ -24,6 +24,13 @@ export async function loadOfficeRules(context) {
         'lateAfter',
     );
     return new Map([[null, NO_OFFICE_RULES], ...offices.map(({ id, ...rules }) => [id, rules])]);
+}
+
+/** Returns a function from `{ employeeId, officeId }` and one of `dates` to the office on that date. */
+export async function loadOfficeLookup(context, employeeIds, dates) {
+    const rows = await loadPastOfficeDays(context, employeeIds, dates);
+    const officeIds = new Map(rows.map((row) => [`${row.employeeId}:${row.date}`, row.officeId]));
+    return ({ employeeId, officeId }, date) => officeIds.get(`${employeeId}:${date}`) ?? officeId;
 }
 
 /** Returns a function that gives the work week that was in force on a date, from `from` on. */

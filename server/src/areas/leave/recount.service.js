@@ -10,6 +10,7 @@ import {
     describeLeave,
     listLeaveDays,
 } from '@mohar/core/leave/requests.js';
+import { loadOfficeLookup } from '#areas/attendance/schedule.service.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { toRecordset } from '#platform/database/queries.js';
 import { recordChange } from '#platform/database/records.js';
@@ -35,10 +36,10 @@ function selectActiveRequests(context) {
 }
 
 /** Splits the dates that the office works into those within the employment and those outside it. */
-function recountDates(request, { calendar, isAffected }) {
+function recountDates(request, { calendar, getOfficeId, isAffected }) {
     const isWorkingDay = (date) =>
         isAffected(date)
-            ? calendar.isWorkingDay(date, request.officeId)
+            ? calendar.isWorkingDay(date, getOfficeId(request, date))
             : request.workingDates.includes(date) || request.droppedDates.includes(date);
     const dates = listDates(request.from, request.to).filter(isWorkingDay);
     return {
@@ -110,8 +111,13 @@ async function recountRequests(context, query, { isAffected, note }) {
     }
     const bounds = requests.flatMap(({ from, to }) => [from, to]).sort();
     const calendar = await loadWorkCalendar(context, { from: bounds[0], to: bounds.at(-1) });
+    const getOfficeId = await loadOfficeLookup(
+        context,
+        requests.map(({ employeeId }) => employeeId),
+        listDates(bounds[0], bounds.at(-1)).filter(isAffected),
+    );
     const recounts = requests.flatMap((request) => {
-        const dates = recountDates(request, { calendar, isAffected });
+        const dates = recountDates(request, { calendar, getOfficeId, isAffected });
         const isUnchanged = isDeepStrictEqual(dates, pickFields(request, Object.keys(dates)));
         return isUnchanged ? [] : [recountRequest(context, request, dates)];
     });

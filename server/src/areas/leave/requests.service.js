@@ -1,7 +1,8 @@
-import { countDaysBetween, toYear } from '@mohar/core/dates.js';
+import { countDaysBetween, listDates, toYear } from '@mohar/core/dates.js';
 import { formatDateRange, formatFullDate } from '@mohar/core/format.js';
 import { isEmployedOn } from '@mohar/core/leave/entitlement.js';
 import { countLeaveDays, describeLeave } from '@mohar/core/leave/requests.js';
+import { loadOfficeLookup } from '#areas/attendance/schedule.service.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { getReferencedEmployee } from '#areas/employees/directory.service.js';
 import { selectFrom } from '#platform/database/queries.js';
@@ -12,6 +13,16 @@ import { lockLeave } from './ledger.service.js';
 import { ACTIVE_STATUSES, LEAVE_REQUEST } from './requests.queries.js';
 
 const MAX_CALENDAR_DAYS = 366;
+
+async function loadWorkingDates(context, employee, { from, to }) {
+    const { id: employeeId, officeId } = employee;
+    const dates = listDates(from, to).filter((date) => isEmployedOn(employee, date));
+    const calendar = await loadWorkCalendar(context, { from, to });
+    const getOfficeId = await loadOfficeLookup(context, [employeeId], dates);
+    return dates.filter((date) =>
+        calendar.isWorkingDay(date, getOfficeId({ employeeId, officeId }, date)),
+    );
+}
 
 function assertValidPeriod(context, employee, { from, to, halfDay }) {
     if (employee.status === 'draft') {
@@ -65,10 +76,7 @@ async function validateRequest(context, request) {
         throw new FieldError({ leaveTypeId: 'Choose a leave type from the list' });
     }
     assertValidPeriod(context, employee, request);
-    const calendar = await loadWorkCalendar(context, request);
-    const workingDates = calendar
-        .listWorkingDates(request.from, request.to, employee.officeId)
-        .filter((date) => isEmployedOn(employee, date));
+    const workingDates = await loadWorkingDates(context, employee, request);
     if (workingDates.length === 0) {
         throw new RuleError(
             'no_working_day',

@@ -262,3 +262,39 @@ describe('the employee app', () => {
         expect((await sendCancel(fixture, request, colleague.id)).status).toBe('refused');
     });
 });
+
+describe('after a move to another office', () => {
+    const HOLIDAY = { date: '2027-01-14', name: 'Sankranti' };
+
+    /** The history of offices starts with the company's first punch. */
+    async function createMoveFixture() {
+        const fixture = await createFixture();
+        const { company, hr } = fixture;
+        const oldOffice = await hr.post('/offices', { name: 'Bengaluru', state: 'KA' });
+        const newOffice = await hr.post('/offices', { name: 'Mysuru', state: 'KA' });
+        const { id: employeeId, version } = await company.addEmployee({ officeId: oldOffice.id });
+        await hr.post('/holidays', { ...HOLIDAY, officeId: oldOffice.id });
+        const payload = { at: '2027-01-11T03:30:00Z', direction: 'in' };
+        await company.sendEmployeeRequest({ employeeId, kind: 'punch', payload });
+        server.clock.setTime('2027-01-19T03:30:00Z');
+        const moveEmployee = () =>
+            hr.patch(`/employees/${employeeId}`, { version, officeId: newOffice.id });
+        return { ...fixture, employeeId, moveEmployee };
+    }
+
+    test('backdated leave skips the old office’s holiday', async () => {
+        const { employeeId, moveEmployee, requestLeave } = await createMoveFixture();
+        await moveEmployee();
+        expect((await requestLeave('2027-01-13', '2027-01-15', { employeeId })).days).toBe(2);
+    });
+
+    test('a third office’s holiday on the same date takes no day', async () => {
+        const { hr, employeeId, moveEmployee, takeLeave, reloadRequest } =
+            await createMoveFixture();
+        const request = await takeLeave('2027-01-13', '2027-01-15', { employeeId });
+        await moveEmployee();
+        const thirdOffice = await hr.post('/offices', { name: 'Pune', state: 'MH' });
+        await hr.post('/holidays', { ...HOLIDAY, officeId: thirdOffice.id });
+        expect((await reloadRequest(request)).days).toBe(2);
+    });
+});
