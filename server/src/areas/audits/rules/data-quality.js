@@ -132,6 +132,7 @@ const staleDraft = {
     },
 };
 
+// Leaders read findings, so this one leaves out the title, which can be HR-only.
 const expiredDocument = {
     id: 'expiredDocument',
     title: 'Expired document',
@@ -140,12 +141,12 @@ const expiredDocument = {
             .leftJoin(...buildJoin('employees', 'documents.employeeId'))
             .where('expiresOn', '<', context.today)
             .whereRaw("employees.status is distinct from 'exited'")
-            .select('documents.id', 'employeeId', 'title', 'expiresOn', 'employees.name');
-        return documents.map(({ id, employeeId, title, expiresOn, name }) => ({
+            .select('documents.id', 'employeeId', 'expiresOn', 'employees.name');
+        return documents.map(({ id, employeeId, expiresOn, name }) => ({
             recordRef: id,
             employeeId,
-            subject: `${title} · ${name ?? 'Company'}`,
-            message: `Expired on ${formatFullDate(expiresOn)}`,
+            subject: name ?? 'Company',
+            message: `A document expired on ${formatFullDate(expiresOn)}`,
             link: { screen: 'DocumentFolder', params: { employeeId } },
         }));
     },

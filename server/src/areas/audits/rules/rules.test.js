@@ -135,6 +135,25 @@ describe('data quality', () => {
         await addDocument('2027-01-18');
         expect(await listFlaggedRefs('expiredDocument')).toEqual([expired.id]);
     });
+
+    test('a leader learns whose document has expired, but not an HR-only title', async () => {
+        const leader = await company.addUser('leader');
+        const employee = await company.addEmployee({ name: 'Meera Nair' });
+        const { fileKey } = await hr.uploadFile(await drawPhoto({ title: 'Certificate' }));
+        await hr.post('/documents', {
+            ownerType: 'employee',
+            ownerId: employee.id,
+            title: 'Medical certificate',
+            fileKey,
+            expiresOn: '2027-01-17',
+        });
+        await hr.post('/audits', { kind: 'dataQuality' });
+
+        const findings = await leader.listAll('/audit-findings', { ruleId: 'expiredDocument' });
+
+        expect(JSON.stringify(findings)).not.toContain('Medical');
+        expect(findings).toMatchObject([{ subject: 'Meera Nair' }]);
+    });
 });
 
 describe('compliance', () => {
