@@ -5,6 +5,8 @@ import { quoteCell } from './cell-text.js';
 const MAX_HEADING_LENGTH = 100;
 // Two headings that differ only in these words name the same part of a sum.
 const PART_QUALIFIERS = /\b(annual|monthly|revised|allowances?)\b| /g;
+const BRACKETED_SUFFIX = /\(([^()]+)\)$/;
+const HOME_ADDRESS_PART = /^(?!.*(work|office|mail)).*(address|city|district|\bpin|zip|postal)/i;
 const CANONICAL_WORDS = [
     [/\b(p a|pa|per annum|per year|a year|yearly|annually)\b/g, 'annual'],
     [/\b(p m|pm|per month|a month)\b/g, 'monthly'],
@@ -83,10 +85,12 @@ function indexMatches(fields) {
             const keys = listHeadingKeys(heading);
             const match = {
                 fieldName,
+                valueName,
                 rank: matchesByKey.size,
                 group: fields[valueName].isSum ? keys[0].replace(PART_QUALIFIERS, '') : valueName,
                 isSalary: field.hasPeriod,
                 isRevised: /\brevised\b/.test(keys[0]),
+                isBasicWithDa: /\bbasic da\b/.test(keys[0]),
             };
             keys.filter((key) => !matchesByKey.has(key)).forEach((key) =>
                 matchesByKey.set(key, match),
@@ -104,6 +108,30 @@ function dropOldSalary(matches) {
     return matches.map((match) => (hasBoth && isOld(match) ? undefined : match));
 }
 
+function dropOutranked(matches) {
+    const isOutranked = (match) =>
+        matches.some((other) => other?.group === match.group && other.rank < match.rank);
+    return matches.map((match) => (match && isOutranked(match) ? undefined : match));
+}
+
+/** A column 'Basic + DA' already includes the DA beside it. */
+function dropIncludedDa(matches) {
+    const isIncluded = matches.some((match) => match?.isBasicWithDa);
+    return matches.map((match) =>
+        isIncluded && match?.valueName === 'daMonthly' ? undefined : match,
+    );
+}
+
+/** A bare 'State' next to 'City' or 'PIN code' is where someone lives, not where they work. */
+function dropHomeState(matches, headings) {
+    const isHomeState = (index) =>
+        /^state/i.test(headings[index]) &&
+        [index - 1, index + 1].some((other) => HOME_ADDRESS_PART.test(headings[other] ?? ''));
+    return matches.map((match, index) =>
+        match?.fieldName === 'state' && isHomeState(index) ? undefined : match,
+    );
+}
+
 /** Returns `matchHeadings(headings)`, which gives a mapping. */
 export function createHeadingMatcher(fields) {
     const matchesByKey = indexMatches(fields);
@@ -112,11 +140,16 @@ export function createHeadingMatcher(fields) {
             .map((key) => matchesByKey.get(key))
             .find(Boolean);
 
+    /** Matches a name that is followed by its synonym: 'House rent allowance (HRA)'. */
+    function findGlossedMatch(heading) {
+        const [name, gloss] = heading.split(BRACKETED_SUFFIX).map(findMatch);
+        return name?.fieldName === gloss?.fieldName ? name : undefined;
+    }
+
     return function matchHeadings(headings) {
-        const matches = dropOldSalary(headings.map(findMatch));
-        const isOutranked = (match) =>
-            matches.some((other) => other?.group === match.group && other.rank < match.rank);
-        return matches.map((match) => (match && !isOutranked(match) ? match.fieldName : null));
+        const matches = headings.map((heading) => findMatch(heading) ?? findGlossedMatch(heading));
+        const candidates = dropOldSalary(dropHomeState(matches, headings));
+        return dropIncludedDa(dropOutranked(candidates)).map((match) => match?.fieldName ?? null);
     };
 }
 

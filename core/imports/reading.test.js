@@ -89,6 +89,37 @@ describe('headings', () => {
         ]);
     });
 
+    test('a name may be followed by its abbreviation', () => {
+        expect(matchHeadings(['House Rent Allowance (HRA)', 'Date of Joining (DOJ)'])).toEqual([
+            'hraMonthly',
+            'joinDate',
+        ]);
+    });
+
+    test('a word in brackets that changes the meaning prevents a match', () => {
+        expect(matchHeadings(['Name (Father)', 'Basic (Arrears)'])).toEqual([null, null]);
+    });
+
+    test('DA is left out beside a basic that includes it', () => {
+        expect(matchHeadings(['DA', 'Basic + DA'])).toEqual([null, 'basicMonthly']);
+    });
+
+    test('a subtotal of basic and DA is left out beside both of its parts', () => {
+        expect(matchHeadings(['Basic', 'DA', 'Basic + DA'])).toEqual([
+            'basicMonthly',
+            'daMonthly',
+            null,
+        ]);
+    });
+
+    test('the state of a home address is not the work state', () => {
+        expect(matchHeadings(['City', 'State', 'PIN Code'])).toEqual([null, null, null]);
+    });
+
+    test('a state beside the work city or an e-mail address is the work state', () => {
+        expect(matchHeadings(['Work City', 'State', 'Email Address'])[1]).toBe('state');
+    });
+
     test('two columns with one heading are a problem', () => {
         const [problem] = findMappingProblems(
             EMPLOYEE_FIELDS,

@@ -56,3 +56,17 @@ test('a blank HRA keeps that of the same person’s revision in an earlier batch
     const [latestSalary] = await hr.listAll(`/employees/${id}/salaries`);
     expect(latestSalary).toMatchObject({ effectiveFrom: '2026-04-01', hraMonthly: 12_000 });
 });
+
+test('an older revision may not change the HRA that a blank cell above it has taken', async () => {
+    await commitImport(hr, 'employees', createEmployeeSheet(CODES));
+
+    const preview = await previewImport(hr, 'salaries', [
+        'Code,WEF,CTC,Basic,HRA',
+        ...CODES.map((code) => `${code},01/04/2026,720000,30000,`),
+        'E0,01/04/2025,600000,25000,12000',
+    ]);
+
+    expect(preview.errors).toMatchObject([
+        { row: 503, column: 'HRA', message: expect.stringContaining('Row 2 is a later revision') },
+    ]);
+});
