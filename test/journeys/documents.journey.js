@@ -60,6 +60,17 @@ test('a cancelled upload leaves no copy on the phone', async ({ app, company }) 
     await pollLocalFileCount(app).toBe(0);
 });
 
+test('leaving a folder during an upload asks first', async ({ app, company }) => {
+    await openCompanyFolder(app, company);
+    await app.page.route('**/files', (route) => route.abort());
+    await chooseFile(app, pickedPdf);
+    await app.getButton('Retry upload').waitFor();
+    await app.tapButton('Back');
+    await expect(app.getText('Discard this upload?')).toBeVisible();
+    await app.tapButton('Discard');
+    await expect(app.getRow('Company folder')).toBeVisible();
+});
+
 test('a form is not submitted while its file is uploading', async ({ app, company }) => {
     await app.launchApp(company.hr);
     await app.openScreen('ReimbursementForm');

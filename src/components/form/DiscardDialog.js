@@ -1,19 +1,20 @@
 import { Button, ButtonRow, Dialog } from '../ui/index.js';
 
-export function DiscardDialog({ onKeep, onDiscard }) {
+export function DiscardDialog({
+    title = 'Discard your changes?',
+    message = 'What you entered here hasn’t been saved.',
+    keepLabel = 'Keep editing',
+    onKeep,
+    onDiscard,
+}) {
     return (
         <Dialog
-            title="Discard your changes?"
-            message="What you entered here hasn’t been saved."
+            title={title}
+            message={message}
             onClose={onKeep}
             footer={
                 <ButtonRow>
-                    <Button
-                        label="Keep editing"
-                        variant="outlined"
-                        tone="neutral"
-                        onPress={onKeep}
-                    />
+                    <Button label={keepLabel} variant="outlined" tone="neutral" onPress={onKeep} />
                     <Button label="Discard" tone="bad" onPress={onDiscard} />
                 </ButtonRow>
             }

@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { SPACE } from '../../theme/index.js';
 import { Screen, ScrollBody } from '../common/index.js';
 import { Button, Card, Notice, notifySuccess } from '../ui/index.js';
-import { DiscardDialog } from './DiscardDialog.js';
+import { DiscardGuard } from './DiscardGuard.js';
 import { DecisionDialog } from './FormDialog.js';
 import { FormContext } from './useSchemaForm.js';
 
@@ -20,6 +20,7 @@ export function FormScreen({
     successMessage,
     onSaved,
     deletion,
+    isDeleteDisabled,
     footer,
     scrollRef,
     children,
@@ -27,16 +28,7 @@ export function FormScreen({
 }) {
     const navigation = useNavigation();
     const isSavedRef = useRef(false);
-    const [blockedAction, setBlockedAction] = useState(null);
     const [isDeleting, setIsDeleting] = useState(false);
-
-    usePreventRemove(form.hasChanges, ({ data }) => {
-        if (isSavedRef.current) {
-            navigation.dispatch(data.action);
-        } else {
-            setBlockedAction(data.action);
-        }
-    });
 
     function finishSaving(result) {
         isSavedRef.current = true;
@@ -55,7 +47,12 @@ export function FormScreen({
         navigation.goBack();
     }
 
-    const deleteAction = { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) };
+    const deleteAction = {
+        icon: 'trash-alt',
+        label: 'Delete',
+        disabled: isDeleteDisabled,
+        onPress: () => setIsDeleting(true),
+    };
     return (
         <Screen
             action={deletion ? deleteAction : undefined}
@@ -86,12 +83,7 @@ export function FormScreen({
                     onClose={() => setIsDeleting(false)}
                 />
             ) : null}
-            {blockedAction ? (
-                <DiscardDialog
-                    onKeep={() => setBlockedAction(null)}
-                    onDiscard={() => navigation.dispatch(blockedAction)}
-                />
-            ) : null}
+            <DiscardGuard hasUnsavedWork={form.hasChanges} isSavedRef={isSavedRef} />
         </Screen>
     );
 }

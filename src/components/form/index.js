@@ -1,5 +1,6 @@
 export { ChipField, RadioField } from './ChoiceFields.js';
 export { DateField, DateSelect, MonthField, TimeField } from './DateFields.js';
+export { DiscardGuard } from './DiscardGuard.js';
 export { FieldFrame } from './FieldFrame.js';
 export { DecisionDialog, FormDialog } from './FormDialog.js';
 export { FormScreen, FormSection } from './FormScreen.js';

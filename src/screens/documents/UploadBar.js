@@ -2,6 +2,7 @@ import { formatFileSize, MAX_FILE_BYTES } from '@mohar/core/files.js';
 import { useState } from 'react';
 import { FooterBar } from '../../components/common/index.js';
 import { FileSourceButtons, UploadStatus, useUpload } from '../../components/files/index.js';
+import { DiscardGuard } from '../../components/form/index.js';
 import { Text } from '../../components/ui/index.js';
 import { NewDocumentDialog } from './DocumentDialogs.js';
 
@@ -21,7 +22,15 @@ export function UploadBar({ owner }) {
     return (
         <FooterBar>
             {upload.file ? (
-                <UploadStatus upload={upload} />
+                <>
+                    <UploadStatus upload={upload} />
+                    <DiscardGuard
+                        hasUnsavedWork
+                        title="Discard this upload?"
+                        message="The file isn’t in the folder yet."
+                        keepLabel="Stay here"
+                    />
+                </>
             ) : (
                 <Text variant="caption" color="muted" align="center">
                     Add a PDF or image, up to {formatFileSize(MAX_FILE_BYTES)}

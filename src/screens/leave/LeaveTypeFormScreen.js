@@ -1,10 +1,7 @@
 import { leaveTypeSchema } from '@mohar/core/schemas/leave.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { z } from 'zod';
 import { FormRecordLoader } from '../../components/common/index.js';
 import {
-    DecisionDialog,
     FormScreen,
     FormSection,
     NumberField,
@@ -59,8 +56,6 @@ function BalanceFields({ isNew }) {
 }
 
 function LeaveTypeForm({ leaveType }) {
-    const navigation = useNavigation();
-    const [isDeleting, setIsDeleting] = useState(false);
     const form = useSchemaForm({
         schema: formSchema,
         defaultValues: {
@@ -75,12 +70,18 @@ function LeaveTypeForm({ leaveType }) {
         onSubmit: (values, changedValues) =>
             leaveType ? editLeaveType(leaveType, changedValues) : createLeaveType(values),
     });
-    const deleteAction = { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) };
+    const deletion = leaveType && {
+        title: `Delete ${leaveType.name}?`,
+        message: 'Only a type with no requests or adjustments can be deleted.',
+        submitLabel: 'Delete leave type',
+        successMessage: 'Leave type deleted',
+        onConfirm: () => deleteLeaveType(leaveType),
+    };
     return (
         <FormScreen
             form={form}
             title={leaveType ? 'Leave type' : 'New leave type'}
-            action={leaveType ? deleteAction : undefined}
+            deletion={deletion}
             submitLabel="Save leave type"
             successMessage="Leave type saved"
         >
@@ -93,18 +94,6 @@ function LeaveTypeForm({ leaveType }) {
                 />
             </FormSection>
             {form.watch('paid') ? <BalanceFields isNew={!leaveType} /> : null}
-            {isDeleting ? (
-                <DecisionDialog
-                    title={`Delete ${leaveType.name}?`}
-                    message="Only a type with no requests or adjustments can be deleted."
-                    submitLabel="Delete leave type"
-                    tone="bad"
-                    successMessage="Leave type deleted"
-                    onConfirm={() => deleteLeaveType(leaveType)}
-                    onSaved={() => navigation.goBack()}
-                    onClose={() => setIsDeleting(false)}
-                />
-            ) : null}
         </FormScreen>
     );
 }

@@ -1,12 +1,9 @@
 import { sumBy } from '@mohar/core/collections.js';
 import { TOTAL_WEIGHT } from '@mohar/core/performance.js';
 import { goalSchema, MAX_KEY_RESULT_COUNT } from '@mohar/core/schemas/performance.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { RecordLoader } from '../../components/common/index.js';
 import {
-    DecisionDialog,
     FormScreen,
     FormSection,
     NumberField,
@@ -59,8 +56,6 @@ function KeyResultFields({ form }) {
 }
 
 function GoalForm({ review: { employee, cycle, goals }, goalId }) {
-    const navigation = useNavigation();
-    const [isDeleting, setIsDeleting] = useState(false);
     const goal = goals.find(({ id }) => id === goalId);
     const freeWeight = TOTAL_WEIGHT - sumBy(goals, (other) => (other === goal ? 0 : other.weight));
     const form = useSchemaForm({
@@ -70,16 +65,19 @@ function GoalForm({ review: { employee, cycle, goals }, goalId }) {
         onSubmit: (values) =>
             saveGoal(goal, { ...values, cycleId: cycle.id, employeeId: employee.id }),
     });
+    const deletion = goal && {
+        title: 'Delete this goal?',
+        message: 'Its key results and their progress go with it.',
+        submitLabel: 'Delete goal',
+        successMessage: 'Goal deleted',
+        onConfirm: () => deleteGoal(goal),
+    };
     return (
         <FormScreen
             form={form}
             title={goal ? 'Goal' : 'New goal'}
             subtitle={`${employee.name} · ${cycle.name}`}
-            action={
-                goal
-                    ? { icon: 'trash-alt', label: 'Delete', onPress: () => setIsDeleting(true) }
-                    : undefined
-            }
+            deletion={deletion}
             submitLabel="Save goal"
             successMessage="Goal saved"
         >
@@ -92,18 +90,6 @@ function GoalForm({ review: { employee, cycle, goals }, goalId }) {
                 />
             </FormSection>
             <KeyResultFields form={form} />
-            {isDeleting ? (
-                <DecisionDialog
-                    title="Delete this goal?"
-                    message="Its key results and their progress go with it."
-                    submitLabel="Delete goal"
-                    tone="bad"
-                    successMessage="Goal deleted"
-                    onConfirm={() => deleteGoal(goal)}
-                    onSaved={() => navigation.goBack()}
-                    onClose={() => setIsDeleting(false)}
-                />
-            ) : null}
         </FormScreen>
     );
 }

@@ -7,13 +7,10 @@ import {
 } from '@mohar/core/dates.js';
 import { formatFullDate } from '@mohar/core/format.js';
 import { createRateTableSchema } from '@mohar/core/schemas/rates.js';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { RecordLoader } from '../../components/common/index.js';
 import {
     ChipField,
     DateField,
-    DecisionDialog,
     FormScreen,
     FormSection,
     MoneyField,
@@ -85,10 +82,8 @@ function createDraftTable({ kind, state, effectiveFrom, tables }, today) {
 
 /** Corrects `table`, or adds one to `tables`. */
 function RateTableForm({ kind, state = null, effectiveFrom, table, tables }) {
-    const navigation = useNavigation();
     const isOffline = useIsOffline();
     const today = useToday();
-    const [isDeleting, setIsDeleting] = useState(false);
     const form = useSchemaForm({
         schema: createRateTableSchema(kind),
         record: table,
@@ -101,17 +96,19 @@ function RateTableForm({ kind, state = null, effectiveFrom, table, tables }) {
             return table ? editRateTable(table, values) : createRateTable(values);
         },
     });
-    const deleteAction = {
-        icon: 'trash-alt',
-        label: 'Delete',
-        disabled: isOffline,
-        onPress: () => setIsDeleting(true),
+    const deletion = table && {
+        title: 'Delete these rates?',
+        message: `The table from ${formatFullDate(table.effectiveFrom)} goes, and any earlier one applies again.`,
+        submitLabel: 'Delete rates',
+        successMessage: 'Rates deleted',
+        onConfirm: () => deleteRateTable(table),
     };
     return (
         <FormScreen
             form={form}
             {...getTableHeading({ kind, state })}
-            action={table ? deleteAction : undefined}
+            deletion={deletion}
+            isDeleteDisabled={isOffline}
             submitLabel="Save rates"
             isSubmitDisabled={isOffline}
             successMessage="Rates saved"
@@ -131,18 +128,6 @@ function RateTableForm({ kind, state = null, effectiveFrom, table, tables }) {
                     ))}
                 </FormSection>
             ))}
-            {isDeleting ? (
-                <DecisionDialog
-                    title="Delete these rates?"
-                    message={`The table from ${formatFullDate(table.effectiveFrom)} goes, and any earlier one applies again.`}
-                    submitLabel="Delete rates"
-                    tone="bad"
-                    successMessage="Rates deleted"
-                    onConfirm={() => deleteRateTable(table)}
-                    onSaved={() => navigation.goBack()}
-                    onClose={() => setIsDeleting(false)}
-                />
-            ) : null}
         </FormScreen>
     );
 }
