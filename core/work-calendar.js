@@ -3,7 +3,7 @@ import { getWeekday, listDates } from './dates.js';
 
 export const SATURDAY = 6;
 
-export function isWeeklyOff({ offWeekdays, offSaturdays }, date) {
+function isWeeklyOff({ offWeekdays, offSaturdays }, date) {
     const weekday = getWeekday(date);
     const occurrenceInMonth = Math.ceil(Number(date.slice(8)) / 7);
     return (
@@ -15,10 +15,23 @@ export function isWeeklyOff({ offWeekdays, offSaturdays }, date) {
 /**
  * Answers which dates are worked at which office. An `officeId` of null stands for an employee
  * without an office, who follows the company's `workWeek` and its company-wide holidays.
+ * `pastWorkWeeks` are `{ officeId, lastDate, workWeek }`, oldest first.
  */
-export function createWorkCalendar({ workWeek, offices, holidays }) {
-    const officeWorkWeeks = new Map(offices.map((office) => [office.id, office.workWeek]));
+export function createWorkCalendar({ workWeek, offices, pastWorkWeeks, holidays }) {
+    const workWeeksByOfficeId = groupBy(
+        [
+            ...pastWorkWeeks,
+            ...offices.map((office) => ({ officeId: office.id, workWeek: office.workWeek })),
+            { officeId: null, workWeek },
+        ],
+        ({ officeId }) => officeId,
+    );
     const holidaysByDate = groupBy(holidays, (holiday) => holiday.date);
+
+    function findOwnWorkWeek(date, officeId) {
+        const isInForce = ({ lastDate }) => !lastDate || date <= lastDate;
+        return workWeeksByOfficeId.get(officeId)?.find(isInForce)?.workWeek;
+    }
 
     function getHolidayName(date, officeId) {
         const appliesToOffice = (holiday) => !holiday.officeId || holiday.officeId === officeId;
@@ -28,7 +41,7 @@ export function createWorkCalendar({ workWeek, offices, holidays }) {
     function isWorkingDay(date, officeId) {
         return (
             !getHolidayName(date, officeId) &&
-            !isWeeklyOff(officeWorkWeeks.get(officeId) ?? workWeek, date)
+            !isWeeklyOff(findOwnWorkWeek(date, officeId) ?? findOwnWorkWeek(date, null), date)
         );
     }
 

@@ -25,11 +25,6 @@ export function loadPastOfficeDays(context, employeeIds, dates) {
         });
 }
 
-/** Returns the replaced work weeks that were still in force on `from` or later, oldest first. */
-export function loadPastWorkWeeks(context, from) {
-    return selectFrom(context, 'pastWorkWeeks').where('lastDate', '>=', from).orderBy('lastDate');
-}
-
 /** Returns null for a company in which nobody has punched. */
 export async function loadFirstPunchDate(context) {
     const { rows } = await context.db.raw('select get_first_punch_date(?) as date', [

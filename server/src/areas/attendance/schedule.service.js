@@ -1,9 +1,8 @@
 import { DEFAULT_LATE_AFTER } from '@mohar/core/attendance.js';
 import { getMonthEnd, getMonthStart, listDates, toCompanyTime } from '@mohar/core/dates.js';
-import { isWeeklyOff } from '@mohar/core/work-calendar.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
 import { selectFrom } from '#platform/database/queries.js';
-import { loadFirstPunchDate, loadPastOfficeDays, loadPastWorkWeeks } from './schedule.queries.js';
+import { loadFirstPunchDate, loadPastOfficeDays } from './schedule.queries.js';
 
 const NO_OFFICE_RULES = {
     officeName: null,
@@ -33,33 +32,18 @@ export async function loadOfficeLookup(context, employeeIds, dates) {
     return ({ employeeId, officeId }, date) => officeIds.get(`${employeeId}:${date}`) ?? officeId;
 }
 
-/** Returns a function that gives the work week that was in force on a date, from `from` on. */
-async function loadWorkWeekLookup(context, from) {
-    const workWeeks = [
-        ...(await loadPastWorkWeeks(context, from)),
-        ...(await selectFrom(context, 'offices').select('id as officeId', 'workWeek')),
-        { officeId: null, workWeek: context.company.workWeek },
-    ];
-    const findOwnWorkWeek = (date, officeId) =>
-        workWeeks.find(
-            (row) => row.officeId === officeId && (!row.lastDate || date <= row.lastDate),
-        )?.workWeek;
-    return (date, officeId) => findOwnWorkWeek(date, officeId) ?? findOwnWorkWeek(date, null);
-}
-
 /**
  * Returns what each office expects of its people on each date from `from` to `to`. Nobody is absent
  * on a date for which `isRecorded` returns false.
  */
 export async function loadSchedule(context, { from, to, isRecorded = () => true }) {
-    const { getHolidayName } = await loadWorkCalendar(context, { from, to });
-    const getWorkWeek = await loadWorkWeekLookup(context, from);
+    const { getHolidayName, isWorkingDay } = await loadWorkCalendar(context, { from, to });
     const rulesByOfficeId = await loadOfficeRules(context);
     const currentTime = toCompanyTime(context.now);
     const dates = listDates(from, to);
 
     function computeUnpunchedStatus(date, officeId) {
-        if (getHolidayName(date, officeId) || isWeeklyOff(getWorkWeek(date, officeId), date)) {
+        if (!isWorkingDay(date, officeId)) {
             return 'dayOff';
         }
         const { lateAfter } = rulesByOfficeId.get(officeId);

@@ -18,6 +18,16 @@ describe('a new request', () => {
         expect(request.days).toBe(6);
     });
 
+    test('for past dates follows the work week of that time', async () => {
+        const { company, hr, employee, requestLeave } = await createFixture();
+        const payload = { at: '2027-01-11T03:30:00Z', direction: 'in' };
+        await company.sendEmployeeRequest({ employeeId: employee.id, kind: 'punch', payload });
+        server.clock.setTime('2027-01-19T03:30:00Z');
+        const { version } = await hr.get('/company');
+        await hr.patch('/company', { version, workWeek: { offWeekdays: [7] } });
+        expect((await requestLeave('2027-01-15', '2027-01-18')).days).toBe(2);
+    });
+
     test('ignores another office’s holiday', async () => {
         const { hr, requestLeave } = await createFixture();
         const office = await hr.post('/offices', { name: 'Pune', state: 'MH' });
