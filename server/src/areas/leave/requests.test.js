@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { addLeaveFixture } from '../../../../test/support/leave-fixture.js';
+import { lockMonth } from '../../../../test/support/payroll.js';
 import { setUpTestServer } from '../../../../test/support/test-server.js';
 
 const server = setUpTestServer();
@@ -22,6 +23,15 @@ describe('a new request', () => {
         const { company, hr, employee, requestLeave } = await createFixture();
         const payload = { at: '2027-01-11T03:30:00Z', direction: 'in' };
         await company.sendEmployeeRequest({ employeeId: employee.id, kind: 'punch', payload });
+        server.clock.setTime('2027-01-19T03:30:00Z');
+        const { version } = await hr.get('/company');
+        await hr.patch('/company', { version, workWeek: { offWeekdays: [7] } });
+        expect((await requestLeave('2027-01-15', '2027-01-18')).days).toBe(2);
+    });
+
+    test('follows a past work week in a company that has payroll but no punches', async () => {
+        const { company, hr, requestLeave } = await createFixture();
+        await lockMonth(hr, '2026-12');
         server.clock.setTime('2027-01-19T03:30:00Z');
         const { version } = await hr.get('/company');
         await hr.patch('/company', { version, workWeek: { offWeekdays: [7] } });
@@ -276,7 +286,7 @@ describe('the employee app', () => {
 describe('after a move to another office', () => {
     const HOLIDAY = { date: '2027-01-14', name: 'Sankranti' };
 
-    /** The history of offices starts with the company's first punch. */
+    /** The history of offices starts with the company's first punch or locked run. */
     async function createMoveFixture() {
         const fixture = await createFixture();
         const { company, hr } = fixture;
