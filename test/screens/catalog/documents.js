@@ -25,6 +25,12 @@ async function chooseMenuItem(app, title) {
 
 const fullFolder = showFolder('Revathi Prabhu');
 
+async function uploadRefusedFile(app) {
+    const buffer = Buffer.from('Notes');
+    await chooseFile(app, { name: 'Notes.pdf', mimeType: 'application/pdf', buffer });
+    await app.getText('Not uploaded').waitFor();
+}
+
 export const views = [
     { name: 'folders', screen: 'Documents' },
     { name: 'folder', ...fullFolder },
@@ -47,16 +53,13 @@ export const views = [
             await app.getField('Title').waitFor();
         },
     },
+    { name: 'upload-refused', ...fullFolder, prepare: uploadRefusedFile },
     {
-        name: 'upload-refused',
+        name: 'upload-discard',
         ...fullFolder,
         async prepare(app) {
-            await chooseFile(app, {
-                name: 'Notes.pdf',
-                mimeType: 'application/pdf',
-                buffer: Buffer.from('Notes'),
-            });
-            await app.getText('Not uploaded').waitFor();
+            await uploadRefusedFile(app);
+            await app.tapButton('Back');
         },
     },
     {
