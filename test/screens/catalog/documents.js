@@ -59,7 +59,8 @@ export const views = [
         ...fullFolder,
         async prepare(app) {
             await uploadRefusedFile(app);
-            await app.tapButton('Back');
+            await app.openScreen('Home');
+            await app.getText('Discard this upload?').waitFor();
         },
     },
     {
