@@ -9,7 +9,6 @@ import {
     joinNameParts,
     pickChanges,
     resolveStatus,
-    stripLeadingZeros,
 } from '@mohar/core/imports/employee-rows.js';
 import { getGrossPaise, planSalaryAmendment } from '@mohar/core/salary-structure.js';
 import { startBulkWrites } from '#areas/employees/bulk-writes.service.js';
@@ -17,26 +16,11 @@ import { getFirstUnlockedDate } from '#areas/employees/salaries.service.js';
 import { selectFrom } from '#platform/database/queries.js';
 import { FieldError } from '#platform/errors.js';
 import { assertValuesGiven } from '../row-errors.js';
+import { createCodeCheck } from './numeric-codes.js';
 import { loadOrganisation } from './organisation.js';
 import { matchEmployeesByCode } from './people.queries.js';
 import { loadReportingLines } from './reporting-lines.js';
 import { loadSalaries, loadSalaryPlanner, parseSalaryChanges } from './salary-planner.js';
-
-/** Returns a check that refuses 7 when 007 is stored, or the reverse, which would add that person twice. */
-async function loadCodeCheck(context) {
-    const codes = await selectFrom(context, 'employees')
-        .where('code', '~', '^[0-9]+$')
-        .pluck('code');
-    const codesByNumber = indexBy(codes, stripLeadingZeros);
-    return function assertCodeIsNew(code) {
-        const storedCode = codesByNumber.get(stripLeadingZeros(code));
-        if (storedCode) {
-            throw new FieldError({
-                code: `${storedCode} is already in Mohar, and differs only in its leading zeros. Format the column as Text and give the same code.`,
-            });
-        }
-    };
-}
 
 /** Returns the row's name, or undefined if it leaves the stored record `before` as it is. */
 function readName(cells, before) {
@@ -74,7 +58,7 @@ export async function createEmployeeImporter(context, run) {
     const writer = run.isCommit ? await startBulkWrites(context) : null;
     const { departments, offices, resolvePlacement } = await loadOrganisation(context, run);
     const lines = await loadReportingLines(context, run);
-    const assertCodeIsNew = await loadCodeCheck(context);
+    const { loadStoredCodes, assertCodeIsNew } = createCodeCheck(context);
     const planSalary = await loadSalaryPlanner(context);
     const firstUnlockedDate = await getFirstUnlockedDate(context);
 
@@ -145,6 +129,7 @@ export async function createEmployeeImporter(context, run) {
 
     async function loadPlanner(codes) {
         const { employeeIds, findEmployee } = await matchEmployeesByCode(context, codes, run);
+        await loadStoredCodes(codes.filter((code) => !findEmployee(code)));
         const findSalaryOn = await loadSalaries(context, employeeIds);
         const getManagerCode = await loadManagerCodes(context, codes.map(findEmployee));
         return (cells, rowNumber) => {
