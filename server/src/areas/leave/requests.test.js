@@ -30,7 +30,7 @@ describe('a new request', () => {
     });
 
     test('follows a past work week in a company that has payroll but no punches', async () => {
-        const { company, hr, requestLeave } = await createFixture();
+        const { hr, requestLeave } = await createFixture();
         await lockMonth(hr, '2026-12');
         server.clock.setTime('2027-01-19T03:30:00Z');
         const { version } = await hr.get('/company');
