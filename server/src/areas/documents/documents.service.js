@@ -5,7 +5,12 @@ import {
     getReferencedEmployee,
 } from '#areas/employees/directory.service.js';
 import { attachFile, deleteFile, loadFileBytes } from '#areas/files/files.service.js';
-import { countRows, fetchPage, selectFrom, whereContains } from '#platform/database/queries.js';
+import {
+    countRows,
+    fetchPage,
+    selectFrom,
+    whereContainsEveryTerm,
+} from '#platform/database/queries.js';
 import {
     createId,
     deleteRecord,
@@ -63,10 +68,7 @@ async function findFolder(context, { ownerType, ownerId }) {
 /** A list of one folder also has its `ownerName` and `totalCount`. Renewals sort by expiry. */
 export async function listDocuments(context, { q, needsRenewal, sort, limit, cursor, ...owner }) {
     const folder = await findFolder(context, owner);
-    const query = selectDocuments(context);
-    for (const term of q?.split(/\s+/) ?? []) {
-        query.modify(whereContains, ['documents.title'], term);
-    }
+    const query = selectDocuments(context).modify(whereContainsEveryTerm, ['documents.title'], q);
     if (folder) {
         query.where('documents.employeeId', folder.employeeId);
     } else if (owner.ownerType === 'employee') {

@@ -2,7 +2,12 @@ import { getMonthEnd } from '@mohar/core/dates.js';
 import { LINE_STATUSES } from '@mohar/core/payroll/labels.js';
 import { NO_BANK_CODE } from '@mohar/core/payroll/summary.js';
 import { findMatchingEmployeeIds } from '#areas/employees/matching.service.js';
-import { fetchPage, selectFrom, whereContains, whereDefined } from '#platform/database/queries.js';
+import {
+    fetchPage,
+    selectFrom,
+    whereContainsEveryTerm,
+    whereDefined,
+} from '#platform/database/queries.js';
 import { presentLine } from './payslips.service.js';
 import { selectPendingLeave, selectUnsettledLeavers } from './review-items.js';
 
@@ -54,12 +59,6 @@ function selectLines(context, run, { cause, employeeIds }) {
     return employeeIds ? query.whereRaw('employee_id = any(?)', [employeeIds]) : query;
 }
 
-function whereContainsEveryTerm(query, searchText = '') {
-    for (const term of searchText.split(/\s+/)) {
-        whereContains(query, ['employeeName', 'employeeCode'], term);
-    }
-}
-
 function whereFlagged(query, flag) {
     if (flag === 'changed') {
         whereTagged(query, flag);
@@ -108,7 +107,7 @@ export async function fetchLinePage(
     const query = selectLines(context, run, { cause, employeeIds })
         .modify(selectWithDepartmentName, context)
         .modify(whereDefined, { departmentId, employeeId })
-        .modify(whereContainsEveryTerm, employeeIds ? '' : q)
+        .modify(whereContainsEveryTerm, ['employeeName', 'employeeCode'], employeeIds ? '' : q)
         .modify(whereFlagged, flag)
         .modify(whereInReview, context, run, review)
         .modify(wherePaidThrough, bank);

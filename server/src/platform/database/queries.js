@@ -42,6 +42,13 @@ export function whereContains(query, columns, searchText) {
     );
 }
 
+/** As whereContains, for each word of `searchText`, in any order. */
+export function whereContainsEveryTerm(query, columns, searchText = '') {
+    for (const term of searchText.split(/\s+/)) {
+        whereContains(query, columns, term);
+    }
+}
+
 export async function countRows(query) {
     const [{ count }] = await query.clone().clearSelect().clearOrder().count();
     return count;
