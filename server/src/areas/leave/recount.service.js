@@ -12,14 +12,13 @@ import {
 } from '@mohar/core/leave/requests.js';
 import { loadOfficeLookup } from '#areas/attendance/schedule.service.js';
 import { loadWorkCalendar } from '#areas/calendar/calendar.service.js';
-import { toRecordset } from '#platform/database/queries.js';
+import { updateRows } from '#platform/database/bulk-records.js';
 import { recordChange } from '#platform/database/records.js';
 import { replaceLeaveDays } from './leave-days.service.js';
 import { lockLeave, postDueEntries } from './ledger.service.js';
 import { ACTIVE_STATUSES, LEAVE_REQUEST, selectRequests } from './requests.queries.js';
 
 const RECOUNT_FIELDS = [
-    'id',
     'workingDates',
     'droppedDates',
     'days',
@@ -69,23 +68,8 @@ function recountRequest(context, request, { workingDates, droppedDates }) {
 }
 
 async function saveRecounts(context, recounts, note) {
-    await context.db.raw(
-        `update leave_requests
-         set working_dates = recount.working_dates, dropped_dates = recount.dropped_dates,
-             days = recount.days, unpaid_days = recount.unpaid_days, status = recount.status,
-             reason = recount.reason, cancelled_at = recount.cancelled_at,
-             version = leave_requests.version + 1, updated_at = :now
-         from json_populate_recordset(cast(null as leave_requests), :rows) as recount
-         where leave_requests.company_id = :companyId and leave_requests.id = recount.id`,
-        {
-            rows: toRecordset(
-                recounts.map(({ recounted }) => recounted),
-                RECOUNT_FIELDS,
-            ),
-            companyId: context.companyId,
-            now: context.now,
-        },
-    );
+    const rows = recounts.map(({ recounted }) => recounted);
+    await updateRows(context, LEAVE_REQUEST.table, rows, RECOUNT_FIELDS);
     for (const { request, recounted } of recounts) {
         recordChange(context, LEAVE_REQUEST, {
             action: 'update',

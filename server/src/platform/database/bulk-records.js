@@ -1,7 +1,8 @@
 import { insertRows, toRecordset } from './queries.js';
 import { createId, recordChange } from './records.js';
 
-function updateRows(context, table, rows, fields) {
+/** Sets `fields` from each of `rows`, by id, and raises its version. The caller records the audit entries. */
+export function updateRows(context, table, rows, fields) {
     return context.db.raw(
         `update :table: target
          set (:fields:) = row(:sources:), version = target.version + 1, updated_at = :now
