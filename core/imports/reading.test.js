@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { cleanCellText } from './cell-text.js';
 import { EMPLOYEE_FIELDS } from './employee-fields.js';
 import { joinNameParts } from './employee-rows.js';
-import { createHeadingMatcher, findMappingProblems, toColumnLetter } from './headings.js';
+import { createHeadingMatcher, toColumnLetter } from './headings.js';
+import { findMappingProblems } from './mapping-problems.js';
 import { createRowParser, listMatchedColumns } from './rows.js';
 import { parseTypedDate, parseTypedFinancialYear, parseTypedMonth } from './typed-dates.js';
 

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { describeMissingColumn, toColumnLetter } from '@mohar/core/imports/headings.js';
+import { toColumnLetter } from '@mohar/core/imports/headings.js';
+import { describeMissingColumn } from '@mohar/core/imports/mapping-problems.js';
 import { EMPLOYEE } from '#areas/employees/directory.service.js';
 
 const MAX_LISTED_ERROR_COUNT = 1_000;

@@ -1,5 +1,5 @@
 // A preview and a commit are the same run over the sheet; only a commit saves.
-import { findMappingProblems } from '@mohar/core/imports/headings.js';
+import { findMappingProblems } from '@mohar/core/imports/mapping-problems.js';
 import { createRowParser, listMatchedColumns } from '@mohar/core/imports/rows.js';
 import { packAuditEntries } from '#platform/audit/pending-entries.js';
 import { forEachYielding } from '#platform/chunks.js';
